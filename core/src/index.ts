@@ -1,0 +1,5 @@
+export * from './adamant'
+export * from './coins'
+export * from './errors/input-error'
+export * from './relay-protocol'
+export * from './crypto-provider.type'

@@ -1,0 +1,7 @@
+export * from './chain-transaction.schema'
+export * from './frame.schema'
+export * from './node-health.schema'
+export * from './parse-frame'
+export * from './primitive.schema'
+export * from './query.schema'
+export * from './rate.schema'
