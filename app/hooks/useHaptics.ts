@@ -1,0 +1,5 @@
+import type { Haptics } from '@/types/device.type'
+
+import { useDependencies } from './useDependencies'
+
+export const useHaptics = (): Haptics => useDependencies().haptics
