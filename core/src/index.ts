@@ -1,5 +1,6 @@
 export * from './adamant'
 export * from './coins'
 export * from './errors/input-error'
+export * from './messages'
 export * from './relay-protocol'
 export * from './crypto-provider.type'
