@@ -1,0 +1,85 @@
+import type { QueryResult } from '../../relay-protocol/query.schema'
+import { addPercentage, getMaximum } from '../bigint-math'
+import { CoinError } from '../coin-error'
+
+const GWEI = 1_000_000_000n
+const MINIMUM_PRIORITY_FEE_PER_GAS = GWEI / 100n
+const HIGH_FEE_PER_GAS = 25n * GWEI
+const MAXIMUM_FEE_PER_GAS = 5000n * GWEI
+
+const MINIMUM_GAS_LIMIT = 21_000n
+const MAXIMUM_GAS_LIMIT = 1_000_000n
+const GAS_MARGIN_PERCENTAGE = 20n
+/** go-ethereum's price bump. */
+const REPLACEMENT_INCREASE_PERCENTAGE = 10n
+
+/** The fee fields of an EIP-1559 transaction. */
+export interface GasParameters {
+	gasLimit: bigint
+	maxFeePerGas: bigint
+	maxPriorityFeePerGas: bigint
+}
+
+export interface GasFeePlan extends GasParameters {
+	/** In wei. The balance has to cover it; the paid fee is usually lower. */
+	maximumFee: bigint
+	/** `maxFeePerGas` is high enough to warn the user. */
+	isHigh: boolean
+}
+
+function createGasFeePlan(parameters: GasParameters): GasFeePlan {
+	const { gasLimit, maxFeePerGas } = parameters
+	if (maxFeePerGas > MAXIMUM_FEE_PER_GAS) {
+		const message = `maxFeePerGas ${maxFeePerGas} exceeds ${MAXIMUM_FEE_PER_GAS}`
+		throw new CoinError('fee_too_high', message)
+	}
+	if (gasLimit > MAXIMUM_GAS_LIMIT) {
+		const message = `gasLimit ${gasLimit} exceeds ${MAXIMUM_GAS_LIMIT}`
+		throw new CoinError('fee_too_high', message)
+	}
+	return {
+		...parameters,
+		maximumFee: gasLimit * maxFeePerGas,
+		isHigh: maxFeePerGas > HIGH_FEE_PER_GAS
+	}
+}
+
+/** Bounds what a node reported. Throws `fee_too_high`. */
+export function planGasFee(estimate: QueryResult<'gas_fee'>): GasFeePlan {
+	const maxPriorityFeePerGas = getMaximum(
+		BigInt(estimate.priorityFeePerGas),
+		MINIMUM_PRIORITY_FEE_PER_GAS
+	)
+	return createGasFeePlan({
+		gasLimit: getMaximum(
+			addPercentage(BigInt(estimate.gasEstimate), GAS_MARGIN_PERCENTAGE),
+			MINIMUM_GAS_LIMIT
+		),
+		// Twice the base fee outlasts five consecutive full blocks.
+		maxFeePerGas:
+			2n * BigInt(estimate.baseFeePerGas) + maxPriorityFeePerGas,
+		maxPriorityFeePerGas
+	})
+}
+
+/**
+ * The fee of a transaction that reuses the nonce of `original`. `estimate` is
+ * for the replacement's own call. Throws `fee_too_high`.
+ */
+export function planReplacementGasFee(request: {
+	original: Omit<GasParameters, 'gasLimit'>
+	estimate: QueryResult<'gas_fee'>
+}): GasFeePlan {
+	const { original } = request
+	const current = planGasFee(request.estimate)
+	const raiseField = (field: keyof typeof original) =>
+		getMaximum(
+			current[field],
+			addPercentage(original[field], REPLACEMENT_INCREASE_PERCENTAGE)
+		)
+	return createGasFeePlan({
+		gasLimit: current.gasLimit,
+		maxFeePerGas: raiseField('maxFeePerGas'),
+		maxPriorityFeePerGas: raiseField('maxPriorityFeePerGas')
+	})
+}

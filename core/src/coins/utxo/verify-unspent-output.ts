@@ -1,0 +1,50 @@
+import { isSameAddress } from '../address'
+import { CoinError } from '../coin-error'
+import type { UtxoNetwork } from '../coin.constant'
+
+import { decodeUtxoTransaction } from './decode-utxo-transaction'
+import { formatOutpoint } from './list-candidates'
+import type { UnspentOutput } from './utxo.type'
+
+interface OutputVerification {
+	network: UtxoNetwork
+	ownAddress: string
+	/** As a node reported it. */
+	output: UnspentOutput
+	/** The transaction that is said to have created `output`. */
+	rawTx: string
+}
+
+/**
+ * A legacy signature does not cover input amounts, so an amount that a node
+ * understates would become fee. Returns `output` with `isCoinbase`; throws
+ * `previous_transaction_mismatch` or `malformed_transaction`.
+ */
+export function verifyUnspentOutput(
+	verification: OutputVerification
+): UnspentOutput {
+	const { network, ownAddress, output, rawTx } = verification
+	const createError = (reason: string) =>
+		new CoinError(
+			'previous_transaction_mismatch',
+			`output ${formatOutpoint(output)}: ${reason}`
+		)
+
+	const { id, outputs, isCoinbase } = decodeUtxoTransaction({
+		network,
+		rawTx
+	})
+	if (id !== output.transactionId) throw createError(`rawTx has id ${id}`)
+	const actual = outputs[output.outputIndex]
+	if (!actual) throw createError(`rawTx has ${outputs.length} outputs`)
+	if (
+		!actual.address ||
+		!isSameAddress(network, actual.address, ownAddress)
+	) {
+		throw createError('the script does not pay ownAddress')
+	}
+	if (actual.amount !== output.amount) {
+		throw createError(`amount is ${actual.amount}, not ${output.amount}`)
+	}
+	return { ...output, isCoinbase }
+}

@@ -1,0 +1,8 @@
+export * from './format-payment-uri'
+export * from './parse-address'
+export * from './parse-amount'
+export { parseDecimalAmount } from './parse-decimal-amount'
+export * from './parse-passphrase'
+export * from './parse-payment-uri'
+export * from './payment-uri.type'
+export * from './remove-invisible-characters'
