@@ -17,3 +17,7 @@ export const nodeHealthSchema = z.object({
 	height: heightSchema.nullable()
 })
 export type NodeHealth = z.infer<typeof nodeHealthSchema>
+
+export function getNodeId(node: Pick<NodeHealth, 'network' | 'url'>): string {
+	return `${node.network}:${node.url}`
+}

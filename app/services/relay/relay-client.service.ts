@@ -1,0 +1,232 @@
+import {
+	type ClientFrame,
+	NETWORKS,
+	type Network,
+	type NodeHealth,
+	type RelayFrame
+} from '@sealpost/core'
+
+import type { AppState } from '@/types/device.type'
+import type { Observable } from '@/types/subscription.type'
+
+import { createNodeTracker } from '@/services/nodes/node-tracker'
+import type { SessionScope } from '@/services/session/session-scope'
+
+import { createNetworkClock } from './network-clock'
+import type {
+	ConnectionEvent,
+	ConnectionStatus,
+	NodePreferences,
+	RelayClient
+} from './relay-client.type'
+import {
+	type RelayDependencies,
+	createRelayConnection
+} from './relay-connection'
+import { createRelayEventEmitter } from './relay-event-emitter'
+import { createRelayRequests } from './relay-requests'
+
+/** How often networks without a feed are read, and a relay without an ADM node is left. */
+const SUPERVISION_INTERVAL_MS = 10_000
+
+export interface RelayClientOptions {
+	dependencies: RelayDependencies
+	scope: SessionScope
+	preferences: Observable<NodePreferences>
+	emitEvent(event: ConnectionEvent): void
+}
+
+export interface ManagedRelayClient extends RelayClient {
+	/** Connects, and stays connected until `scope` closes. */
+	start(): void
+	/** Reads the current ping and height of each node. Rejects with `RelayError`. */
+	refreshNodeHealth(network: Network): Promise<void>
+	/** Checks the connection, or skips the reconnection delay. */
+	checkConnection(): void
+}
+
+export function createRelayClient({
+	dependencies,
+	scope,
+	preferences,
+	emitEvent
+}: RelayClientOptions): ManagedRelayClient {
+	const events = createRelayEventEmitter()
+	const subscriptions = new Map<string, ClientFrame>()
+	const blockHeights = new Map<Network, number>()
+	const getRelayUrls = (): readonly string[] =>
+		preferences.getValue().relayUrls
+	const createTracker = () => createNodeTracker(() => preferences.getValue())
+	let nodes = createTracker()
+	let activeUrls: Partial<Record<Network, string>> = {}
+
+	const connection = createRelayConnection({
+		dependencies,
+		scope,
+		getRelayUrls,
+		onFrame: handleFrame,
+		onPong: pong => networkClock.handlePong(pong),
+		onStatusChange: handleStatusChange
+	})
+	const requests = createRelayRequests(connection, scope)
+	const networkClock = createNetworkClock(
+		connection,
+		dependencies.clock,
+		scope
+	)
+
+	const isConnected = (): boolean => connection.getRelayUrl() !== null
+	const isNetworkReachable = (network: Network): boolean =>
+		activeUrls[network] !== undefined
+
+	function emitResync(networks: readonly Network[]): void {
+		for (const network of networks.filter(isNetworkReachable))
+			events.emit('resync', { network })
+	}
+
+	function sendSelections(): void {
+		for (const frame of nodes.updateSelections())
+			connection.sendFrame(frame)
+	}
+
+	function publishNodes(): void {
+		const previousUrls = activeUrls
+		activeUrls = nodes.getActiveUrls()
+		emitEvent({
+			type: 'connection/nodesChanged',
+			payload: {
+				nodes: nodes.getReportedNodes(),
+				activeNodeUrls: activeUrls
+			}
+		})
+		emitResync(
+			NETWORKS.filter(
+				network => activeUrls[network] !== previousUrls[network]
+			)
+		)
+	}
+
+	function applyReports(reports: readonly NodeHealth[]): void {
+		nodes.recordReports(reports)
+		if (!isConnected()) return
+		sendSelections()
+		publishNodes()
+	}
+
+	function handleStatusChange(status: ConnectionStatus): void {
+		if (status === 'connected') {
+			// The selection precedes every other frame, so no disabled node learns an address.
+			sendSelections()
+			for (const frame of subscriptions.values())
+				connection.sendFrame(frame)
+		} else {
+			nodes = createTracker()
+			activeUrls = {}
+			blockHeights.clear()
+			requests.handleDisconnection()
+			networkClock.handleDisconnection()
+		}
+		emitEvent({
+			type: 'connection/statusChanged',
+			payload: { status, relayUrl: connection.getRelayUrl() }
+		})
+		if (status === 'connected') publishNodes()
+	}
+
+	function handleBlock(network: Network, height: number): void {
+		const isReorganization = height <= (blockHeights.get(network) ?? -1)
+		blockHeights.set(network, height)
+		events.emit('block', { network, height })
+		if (isReorganization) emitResync([network])
+	}
+
+	function handleFrame(frame: Exclude<RelayFrame, { type: 'pong' }>): void {
+		switch (frame.type) {
+			case 'node': {
+				const { id, network, url, isCustom, status, pingMs, height } =
+					frame
+				return applyReports([
+					{ id, network, url, isCustom, status, pingMs, height }
+				])
+			}
+			case 'tx':
+				return events.emit('transaction', {
+					coin: frame.coin,
+					transaction: frame.payload
+				})
+			case 'block':
+				return handleBlock(frame.coin, frame.height)
+			default:
+				return requests.handleReply(frame)
+		}
+	}
+
+	function superviseNetworks(): void {
+		scope.scheduleTimeout(superviseNetworks, SUPERVISION_INTERVAL_MS)
+		if (!isConnected()) return
+		const canOtherRelayHelp =
+			getRelayUrls().length > 1 &&
+			(nodes.hasEnabledNode('ADM') || !nodes.hasFeed('ADM'))
+		if (!isNetworkReachable('ADM') && canOtherRelayHelp)
+			connection.failOver()
+		else emitResync(NETWORKS.filter(network => !nodes.hasFeed(network)))
+	}
+
+	function checkConnection(): void {
+		if (isConnected()) connection.sendPing()
+		else connection.restart()
+	}
+
+	function observePreferences(): void {
+		let relayUrls = getRelayUrls()
+		const unsubscribe = preferences.subscribe(nextPreferences => {
+			const hasRelayListChanged =
+				nextPreferences.relayUrls.join(' ') !== relayUrls.join(' ')
+			relayUrls = nextPreferences.relayUrls
+			if (
+				hasRelayListChanged &&
+				connection.getRelayUrl() !== relayUrls[0]
+			)
+				connection.restart()
+			else applyReports([])
+		})
+		scope.addCleanup(unsubscribe)
+	}
+
+	function handleAppState(appState: AppState): void {
+		if (appState !== 'active') return
+		checkConnection()
+		emitResync(NETWORKS)
+	}
+
+	return {
+		start() {
+			observePreferences()
+			scope.addCleanup(
+				dependencies.connectivity.subscribe(connection.restart)
+			)
+			scope.addCleanup(dependencies.appState.subscribe(handleAppState))
+			superviseNetworks()
+			connection.restart()
+		},
+		async refreshNodeHealth(network) {
+			const result = await requests.sendQuery(network, 'node_health', {})
+			applyReports(result.nodes)
+		},
+		subscribeAddress({ coin, address }) {
+			const key = `${coin}:${address}`
+			if (subscriptions.has(key)) return
+			const frame = { type: 'subscribe', coin, address } as const
+			subscriptions.set(key, frame)
+			if (isConnected()) connection.sendFrame(frame)
+		},
+		checkConnection,
+		isNetworkReachable,
+		getRelayUrl: connection.getRelayUrl,
+		sendQuery: requests.sendQuery,
+		broadcastTransaction: requests.broadcastTransaction,
+		registerPublicKey: requests.registerPublicKey,
+		getNetworkTimeMs: networkClock.getNetworkTimeMs,
+		addListener: events.addListener
+	}
+}
