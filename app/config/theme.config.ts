@@ -1,3 +1,4 @@
+import type { Coin } from '@sealpost/core'
 import type { TextStyle } from 'react-native'
 
 const DARK_COLORS = {
@@ -68,6 +69,21 @@ export const FIXED_COLORS = {
 	white: '#FFFFFF',
 	black: '#000000'
 } as const
+
+export const COIN_COLORS: Record<Coin, string> = {
+	ADM: '#474B66',
+	BTC: '#F7931A',
+	ETH: '#627EEA',
+	USDT: '#009393',
+	USDC: '#2775CA',
+	DAI: '#E9A21B',
+	DOGE: '#BA9F33',
+	DASH: '#008DE4',
+	LSK: '#0D4EA0',
+	FLUX: '#2C61D3',
+	BZZ: '#D66700',
+	SKL: '#393545'
+}
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error'
 

@@ -1,0 +1,111 @@
+import X from 'lucide-react-native/icons/x'
+import {
+	type FC,
+	type PropsWithChildren,
+	useContext,
+	useEffect,
+	useEffectEvent,
+	useState
+} from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+
+import { FONT_SCALES, SPACING } from '@/config/theme.config'
+
+import { SheetContext } from '@/providers/overlay.context'
+
+import AppText from './AppText'
+import IconButton from './IconButton'
+import SheetModal from './SheetModal'
+
+export interface BottomSheetProps extends PropsWithChildren {
+	isOpen: boolean
+	/** Called when the user dismisses the sheet; it must set `isOpen` to `false`. */
+	onClose(): void
+	title: string
+	isDismissible?: boolean
+}
+
+/** `children` render in the portal of `SheetHost` and receive only the contexts above it. */
+const BottomSheet: FC<BottomSheetProps> = ({
+	isOpen,
+	onClose,
+	title,
+	isDismissible = true,
+	children
+}) => {
+	const { t } = useTranslation()
+	const registerOpenSheet = useContext(SheetContext)
+	const [presentation, setPresentation] = useState({
+		isOpen: false,
+		count: 0
+	})
+	if (presentation.isOpen !== isOpen) {
+		setPresentation({
+			isOpen,
+			count: presentation.count + (isOpen ? 1 : 0)
+		})
+	}
+
+	const requestClose = () => {
+		if (isDismissible) onClose()
+	}
+	const handleBackPress = useEffectEvent(requestClose)
+
+	useEffect(() => {
+		if (!isOpen) return
+		Keyboard.dismiss()
+		const unregisterSheet = registerOpenSheet(() => handleBackPress())
+		return () => {
+			unregisterSheet()
+			Keyboard.dismiss()
+		}
+	}, [isOpen, registerOpenSheet])
+
+	if (presentation.count === 0) return null
+	return (
+		<SheetModal
+			key={presentation.count}
+			isOpen={isOpen}
+			isDismissible={isDismissible}
+			onClose={onClose}
+		>
+			<View
+				role='dialog'
+				aria-label={title}
+				onAccessibilityEscape={requestClose}
+				style={styles.content}
+			>
+				<View style={styles.header}>
+					<AppText
+						role='heading'
+						variant='title'
+						maxFontSizeMultiplier={FONT_SCALES.large}
+						style={styles.title}
+					>
+						{title}
+					</AppText>
+					<IconButton
+						icon={X}
+						label={t('actions.close')}
+						isDisabled={!isDismissible}
+						onPress={onClose}
+					/>
+				</View>
+				{children}
+			</View>
+		</SheetModal>
+	)
+}
+
+const styles = StyleSheet.create({
+	content: {
+		gap: SPACING.xl,
+		paddingTop: SPACING.xs,
+		paddingHorizontal: SPACING.xl
+	},
+	header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+	title: { flex: 1 }
+})
+
+export default BottomSheet

@@ -1,0 +1,147 @@
+import {
+	BottomSheetBackdrop,
+	type BottomSheetBackdropProps,
+	type BottomSheetBackgroundProps,
+	BottomSheetModal,
+	BottomSheetScrollView
+} from '@gorhom/bottom-sheet'
+import {
+	type FC,
+	type PropsWithChildren,
+	useCallback,
+	useLayoutEffect,
+	useRef
+} from 'react'
+import { View, useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { createThemedStyles } from '@/hooks/useTheme'
+import { useToastClearance } from '@/hooks/useToastClearance'
+
+import { DURATIONS_MS, SPACING } from '@/config/theme.config'
+
+interface SheetModalProps extends PropsWithChildren {
+	isOpen: boolean
+	isDismissible: boolean
+	onClose(): void
+}
+
+const MAX_HEIGHT_RATIO = 0.9
+const OPEN_SPRING = { stiffness: 320, damping: 34, mass: 1 }
+const CLOSE_TIMING = { duration: DURATIONS_MS.sheetClose }
+
+// The library's own handle and background carry English accessibility labels.
+const SheetHandle: FC = () => <View style={useStyles().handle} />
+const SheetBackground: FC<BottomSheetBackgroundProps> = ({ style }) => (
+	<View style={[style, useStyles().background]} />
+)
+
+/** One presentation of a sheet: it opens when mounted and cannot reopen. */
+const SheetModal: FC<SheetModalProps> = ({
+	isOpen,
+	isDismissible,
+	onClose,
+	children
+}) => {
+	const styles = useStyles()
+	const insets = useSafeAreaInsets()
+	const windowHeight = useWindowDimensions().height
+	const reportLayout = useToastClearance(isOpen)
+	const modalRef = useRef<BottomSheetModal>(null)
+	const isPresentedRef = useRef(false)
+
+	useLayoutEffect(() => {
+		if (!isOpen) return
+		const modal = modalRef.current
+		isPresentedRef.current = true
+		modal?.present()
+		return () => {
+			if (isPresentedRef.current) modal?.dismiss(CLOSE_TIMING)
+			isPresentedRef.current = false
+		}
+	}, [isOpen])
+
+	const handleDismiss = () => {
+		// Still set only when a drag or the scrim closed the sheet.
+		if (!isPresentedRef.current) return
+		isPresentedRef.current = false
+		onClose()
+	}
+
+	const handleChange = (snapIndex: number) => {
+		// The library ignores a `dismiss` that precedes its first layout.
+		if (snapIndex >= 0 && !isPresentedRef.current)
+			modalRef.current?.dismiss(CLOSE_TIMING)
+	}
+
+	const renderBackdrop = useCallback(
+		(props: BottomSheetBackdropProps) => (
+			<View aria-hidden style={styles.backdrop}>
+				<BottomSheetBackdrop
+					{...props}
+					appearsOnIndex={0}
+					disappearsOnIndex={-1}
+					opacity={1}
+					accessibilityRole='none'
+					pressBehavior={isDismissible ? 'close' : 'none'}
+					style={[props.style, styles.scrim]}
+				/>
+			</View>
+		),
+		[isDismissible, styles]
+	)
+
+	return (
+		<BottomSheetModal
+			ref={modalRef}
+			onDismiss={handleDismiss}
+			onChange={handleChange}
+			stackBehavior='push'
+			enablePanDownToClose={isDismissible}
+			maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+			topInset={insets.top}
+			keyboardBlurBehavior='restore'
+			animationConfigs={OPEN_SPRING}
+			backdropComponent={renderBackdrop}
+			backgroundComponent={SheetBackground}
+			handleComponent={SheetHandle}
+			accessible={false}
+			accessibilityRole={null}
+			accessibilityLabel={null}
+		>
+			<BottomSheetScrollView
+				onLayout={reportLayout}
+				keyboardShouldPersistTaps='handled'
+				contentContainerStyle={{
+					paddingBottom: Math.max(
+						insets.bottom + SPACING.md,
+						SPACING.xl
+					)
+				}}
+			>
+				{children}
+			</BottomSheetScrollView>
+		</BottomSheetModal>
+	)
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+	backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+	scrim: { backgroundColor: colors.scrim },
+	background: {
+		borderTopLeftRadius: radii.sheet,
+		borderTopRightRadius: radii.sheet,
+		backgroundColor: colors.surface
+	},
+	handle: {
+		alignSelf: 'center',
+		width: 36,
+		height: 4,
+		marginTop: spacing.md,
+		marginBottom: spacing.xs,
+		borderRadius: radii.full,
+		backgroundColor: colors.outline
+	}
+}))
+
+export default SheetModal

@@ -1,0 +1,91 @@
+import { type FC, useState } from 'react'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import Animated from 'react-native-reanimated'
+
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useHaptics } from '@/hooks/useHaptics'
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+import { useShake } from '@/hooks/useShake'
+
+import { SPACING } from '@/config/theme.config'
+
+import PinDots from './PinDots'
+import PinKeys from './PinKeys'
+import PinMessage, { type PinMessageProps } from './PinMessage'
+
+interface PinPadProps extends PinMessageProps {
+	/**
+	 * Called on the sixth digit. The dots pulse until the result arrives and
+	 * are then cleared; `false` also shakes them.
+	 */
+	onSubmit(pin: string): boolean | Promise<boolean>
+	size?: 'screen' | 'sheet'
+	/** Pulses the dots and ignores the keys, for work that `onSubmit` did not start. */
+	isBusy?: boolean
+	isDisabled?: boolean
+	/** Shows the biometric key. */
+	onBiometricPress?(): void
+}
+
+const PIN_LENGTH = 6
+const MIN_ROUND_KEYS_WINDOW_HEIGHT = 720
+
+const PinPad: FC<PinPadProps> = ({
+	onSubmit,
+	size = 'screen',
+	isBusy = false,
+	isDisabled = false,
+	onBiometricPress,
+	...messageProps
+}) => {
+	const haptics = useHaptics()
+	const { shakeStyle, startShake } = useShake()
+	const isLargeFont = useIsLargeFont()
+	const isShortWindow =
+		useWindowDimensions().height < MIN_ROUND_KEYS_WINDOW_HEIGHT
+	const [digits, setDigits] = useState('')
+	const isPending = isBusy || digits.length === PIN_LENGTH
+	// The error of a disabled pad is a countdown, which changes every second.
+	useAnnouncement(isDisabled ? undefined : messageProps.error)
+
+	const submitPin = async (pin: string) => {
+		try {
+			if (!(await onSubmit(pin))) startShake()
+		} finally {
+			setDigits('')
+		}
+	}
+
+	const changeDigits = (nextDigits: string) => {
+		haptics.playHaptic('selection')
+		setDigits(nextDigits)
+		if (nextDigits.length === PIN_LENGTH) void submitPin(nextDigits)
+	}
+
+	return (
+		<View style={styles.pad}>
+			{size === 'sheet' && <PinMessage {...messageProps} />}
+			<Animated.View style={shakeStyle}>
+				<PinDots
+					dotCount={PIN_LENGTH}
+					filledCount={isPending ? PIN_LENGTH : digits.length}
+					isPulsing={isPending}
+				/>
+			</Animated.View>
+			{size === 'screen' && <PinMessage {...messageProps} />}
+			<PinKeys
+				isCompact={size === 'sheet' || isLargeFont || isShortWindow}
+				isDisabled={isDisabled || isPending}
+				onDigitPress={digit => changeDigits(digits + digit)}
+				onDeletePress={() => changeDigits(digits.slice(0, -1))}
+				onBiometricPress={onBiometricPress}
+			/>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	pad: { alignSelf: 'stretch', gap: SPACING.xl }
+})
+
+export default PinPad
