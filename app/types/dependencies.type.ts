@@ -54,4 +54,6 @@ export interface AppDependencies {
 	links: Links
 	/** The device's BCP 47 language tag, such as `en-US`. */
 	getDeviceLocale(): string
+	/** The splash screen stays visible until this is called. */
+	hideSplashScreen(): void
 }

@@ -43,6 +43,7 @@ export interface SqlConnection extends SqlExecutor {
 /** The encrypted SQLite database. */
 export interface DatabaseStorage {
 	openDatabase(key: Uint8Array): Promise<SqlConnection>
+	hasDatabase(): Promise<boolean>
 	/** Succeeds when no database exists. */
 	deleteDatabase(): Promise<void>
 }
