@@ -12,6 +12,10 @@ jest.mock(
 	'react-native-safe-area-context',
 	() => jest.requireActual('react-native-safe-area-context/jest/mock').default
 )
+jest.mock(
+	'@gorhom/bottom-sheet',
+	() => jest.requireActual('./bottom-sheet.mock').bottomSheetMock
+)
 
 jest.requireActual('react-native-reanimated').setUpTests()
 

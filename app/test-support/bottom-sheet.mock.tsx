@@ -1,0 +1,57 @@
+import {
+	Fragment,
+	createContext,
+	useContext,
+	useId,
+	useImperativeHandle,
+	useLayoutEffect,
+	useState
+} from 'react'
+
+const SetContentsContext = createContext(null)
+
+function BottomSheetModalProvider({ children }) {
+	const [contents, setContents] = useState({})
+
+	return (
+		<SetContentsContext value={setContents}>
+			{children}
+			{Object.entries(contents).map(([id, content]) => (
+				<Fragment key={id}>{content}</Fragment>
+			))}
+		</SetContentsContext>
+	)
+}
+
+function BottomSheetModal({ ref, children }) {
+	const id = useId()
+	const setContents = useContext(SetContentsContext)
+	const [isPresented, setIsPresented] = useState(false)
+
+	useImperativeHandle(
+		ref,
+		() => ({
+			present: () => setIsPresented(true),
+			dismiss: () => setIsPresented(false)
+		}),
+		[]
+	)
+	useLayoutEffect(() => {
+		if (!isPresented) return
+		setContents(contents => ({ ...contents, [id]: children }))
+		return () => setContents(contents => ({ ...contents, [id]: null }))
+	}, [children, id, isPresented, setContents])
+
+	return null
+}
+
+/**
+ * The real sheet waits for native layout events, and the library's mock renders
+ * a dismissed modal. This one renders a presented modal in the provider, as the
+ * real portal does.
+ */
+export const bottomSheetMock = {
+	...jest.requireActual('@gorhom/bottom-sheet/mock'),
+	BottomSheetModal,
+	BottomSheetModalProvider
+}
