@@ -1,4 +1,3 @@
-export * from '../parsers/parse-passphrase'
 export * from './adamant-error'
 export * from './adamant.constant'
 export * from './calculate-safety-code'

@@ -2,6 +2,8 @@ import { sha256 } from '@noble/hashes/sha2.js'
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js'
 import nacl from 'tweetnacl'
 
+import { normalizeAddress } from '../coins/address'
+
 import { AdamantError } from './adamant-error'
 import { ADM_TRANSACTION_TYPE } from './adamant.constant'
 import { decodeHexPrefix, decodeStrictHex, formatHashNumber } from './encoding'
@@ -173,5 +175,8 @@ export function hasCanonicalRecipient(
 ): boolean {
 	const { type, recipientId } = transaction
 	if (type === ADM_TRANSACTION_TYPE.record) return recipientId === null
-	return recipientId !== null && /^U[1-9]\d{5,19}$/.test(recipientId)
+	return (
+		recipientId !== null &&
+		normalizeAddress('ADM', recipientId) === recipientId
+	)
 }

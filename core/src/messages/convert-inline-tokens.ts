@@ -6,7 +6,7 @@ type SpanStyle = Omit<TextSpan, 'text'>
 
 // Control and format characters (\p{C}) can reorder or hide part of a target.
 const SAFE_URL_PATTERN = /^(?:https?:\/\/|mailto:)[^\s\p{C}]+$/iu
-const ADDRESS_LIKE_PATTERN = /:\/\/|\S\.\p{L}/u
+const ADDRESS_LIKE_PATTERN = /^\S*(?::\/\/|\S\.\p{L})\S*$/u
 
 function convertLink(
 	token: Tokens.Link | Tokens.Image,

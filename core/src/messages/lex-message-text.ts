@@ -1,13 +1,13 @@
 import { Lexer, type Token, Tokenizer, type Tokens } from 'marked'
 
-// The lexer is quadratic in the number of delimiters and recursive in the
-// nesting depth, and any account can send 10 kB of either.
-const MAX_DELIMITER_COUNT = 500
-const DELIMITER_PATTERN = /[*_~`[\]<>]/g
+// The lexer is quadratic in the delimiter count of a paragraph and recursive in
+// the nesting depth, and any account can send 10 kB of either.
+const MAX_LEXING_COST = 200 ** 2
+const DELIMITER_PATTERN = /\*\*?|~~|[_`[<]/g
 const DEEP_NESTING_PATTERN = /^[ \t]*(?:>[ \t]*|(?:[-+*]|\d+[.)])[ \t]+){7}/m
 
 const MARKUP_PATTERN = /[*_~`[<>@]|:\/\/|www\.|^[ \t]*(?:[-+]|\d+[.)])[ \t]/im
-const OPERAND_END_PATTERN = /[\p{N}\p{Lu}\p{Ll})]/u
+const OPERAND_END_PATTERN = /[\p{N}\p{Lu}\p{Ll})*]/u
 
 /** GitHub Flavored Markdown without the constructs that would hide typed characters. */
 class MessageTokenizer extends Tokenizer {
@@ -39,7 +39,7 @@ class MessageTokenizer extends Tokenizer {
 			: undefined
 	}
 
-	/** `2*3*4` and `a*b*c` are products. */
+	/** `2*3*4`, `a*b*c` and `2**3**4` are arithmetic. */
 	override emStrong(
 		source: string,
 		maskedSource: string,
@@ -51,11 +51,19 @@ class MessageTokenizer extends Tokenizer {
 	}
 }
 
+function estimateLexingCost(text: string): number {
+	return text
+		.split('\n\n')
+		.map(paragraph => paragraph.match(DELIMITER_PATTERN)?.length ?? 0)
+		.reduce((cost, delimiterCount) => cost + delimiterCount ** 2, 0)
+}
+
 /** Returns `null` when `text` has no markup, or too much to lex in bounded time. */
 export function lexMessageText(text: string): Token[] | null {
-	if (!MARKUP_PATTERN.test(text)) return null
-	const delimiterCount = text.match(DELIMITER_PATTERN)?.length ?? 0
-	if (delimiterCount > MAX_DELIMITER_COUNT || DEEP_NESTING_PATTERN.test(text))
-		return null
+	const shouldLex =
+		MARKUP_PATTERN.test(text) &&
+		!DEEP_NESTING_PATTERN.test(text) &&
+		estimateLexingCost(text) <= MAX_LEXING_COST
+	if (!shouldLex) return null
 	return new Lexer({ gfm: true, tokenizer: new MessageTokenizer() }).lex(text)
 }

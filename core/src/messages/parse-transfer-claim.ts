@@ -1,6 +1,8 @@
 import { z } from 'zod'
 
 import { COINS, type Coin, SUPPORTED_COINS } from '../coins/coin.constant'
+import { isWithinAmountLimit, readDecimal } from '../coins/decimal'
+import { normalizeTransactionId } from '../coins/transaction-id'
 
 import type {
 	TransferClaimPayload,
@@ -8,9 +10,7 @@ import type {
 } from './message-payload.type'
 
 // JavaScript clients write a small number as `1e-7`.
-const AMOUNT_PATTERN = /^(\d{1,40})(?:\.(\d{1,40}))?(?:e([+-]?\d{1,2}))?$/i
-const HASH_PATTERN = /^(?:0x)?([0-9a-f]{64})$/
-const MAX_BASE_UNITS = 2n ** 256n - 1n
+const AMOUNT_PATTERN = /^\d{1,40}(\.\d{1,40})?(e[+-]?\d{1,2})?$/i
 
 const claimSchema = z.object({
 	type: z.string().regex(/^[a-z0-9]{1,12}_transaction$/i),
@@ -24,19 +24,11 @@ const claimSchema = z.object({
 
 /** Discards digits below the base unit, which are a floating-point client's rounding error. */
 function convertToBaseUnits(amountText: string, coin: Coin): bigint {
-	const [, whole = '', fraction = '', exponent = '0'] =
-		AMOUNT_PATTERN.exec(amountText) ?? []
-	const digits = BigInt(whole + fraction)
-	const shift = COINS[coin].decimals + Number(exponent) - fraction.length
-	const scale = 10n ** BigInt(Math.abs(shift))
-	return shift >= 0 ? digits * scale : digits / scale
-}
-
-/** One transaction has one spelling, so that it cannot settle two claims. */
-function normalizeHash(hash: string, coin: Coin): string | null {
-	const digits = HASH_PATTERN.exec(hash.toLowerCase())?.[1]
-	if (digits === undefined) return null
-	return COINS[coin].network === 'ETH' ? `0x${digits}` : digits
+	const [significand = '', exponent = '0'] = amountText.split(/e/i)
+	const { coefficient, scale } = readDecimal(significand)
+	const shift = COINS[coin].decimals + Number(exponent) - scale
+	const factor = 10n ** BigInt(Math.abs(shift))
+	return shift >= 0 ? coefficient * factor : coefficient / factor
 }
 
 /** Returns `null` when `value` is not a well-formed claim. */
@@ -63,9 +55,11 @@ export function parseTransferClaim(
 	}
 
 	const amount = convertToBaseUnits(claim.amount, coin)
-	const hash = normalizeHash(claim.hash, coin)
-	if (hash === null || amount === 0n || amount > MAX_BASE_UNITS) return null
-	const replacesHash = normalizeHash(claim.replaces_hash, coin)
+	const { network } = COINS[coin]
+	const hash = normalizeTransactionId(network, claim.hash)
+	if (hash === null || amount === 0n || !isWithinAmountLimit(amount))
+		return null
+	const replacesHash = normalizeTransactionId(network, claim.replaces_hash)
 	return {
 		kind: 'transfer_claim',
 		coin,

@@ -1,5 +1,5 @@
 import { CHAT_TYPE } from '../adamant/adamant.constant'
-import { COINS } from '../coins/coin.constant'
+import { formatAmount } from '../coins/format-amount'
 
 import type {
 	OutgoingMessagePayload,
@@ -7,17 +7,11 @@ import type {
 	TransferClaimPayload
 } from './message-payload.type'
 
-function formatClaimAmount({ amount, coin }: TransferClaimPayload): string {
-	const { decimals } = COINS[coin]
-	const digits = amount.padStart(decimals + 1, '0')
-	return `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`.replace(
-		/\.?0*$/,
-		''
-	)
-}
-
 function createClaimObject(claim: TransferClaimPayload): object {
-	const amount = formatClaimAmount(claim)
+	const amount = formatAmount({
+		amount: BigInt(claim.amount),
+		coin: claim.coin
+	})
 	return {
 		type: `${claim.coin.toLowerCase()}_transaction`,
 		amount,
