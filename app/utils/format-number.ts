@@ -1,7 +1,10 @@
-import { COINS, type Coin } from '@sealpost/core'
+import { type Coin, formatAmount as formatPlainAmount } from '@sealpost/core'
 
 /** An amount in a coin's base units, as a `bigint` or its decimal string. */
 type BaseUnits = bigint | string
+
+/** A number or its decimal string. */
+type FiatValue = number | string
 
 export interface NumberFormatters {
 	/** For lists: at most 8 decimals, rounded down. A smaller amount reads "<0.00000001". */
@@ -10,9 +13,9 @@ export interface NumberFormatters {
 	formatFullAmount(amount: BaseUnits, coin: Coin): string
 	/** Every decimal and no grouping, as the initial text of an amount field. */
 	formatInputAmount(amount: BaseUnits, coin: Coin): string
-	formatFiat(value: number, currency: string): string
+	formatFiat(value: FiatValue, currency: string): string
 	/** As `formatFiat`, with 3 significant digits for a price below 1. */
-	formatUnitPrice(price: number, currency: string): string
+	formatUnitPrice(price: FiatValue, currency: string): string
 	formatInteger(value: number): string
 }
 
@@ -29,18 +32,11 @@ function getSeparators(locale: string) {
 	return { group: separators[0] ?? ',', decimal: separators.at(-1) ?? '.' }
 }
 
-function splitAmount(amount: BaseUnits, coin: Coin) {
-	const { decimals } = COINS[coin]
-	const value = BigInt(amount)
-	const digits = String(value < 0n ? -value : value).padStart(
-		decimals + 1,
-		'0'
-	)
-	return {
-		sign: value < 0n ? MINUS_SIGN : '',
-		integer: digits.slice(0, -decimals),
-		fraction: digits.slice(-decimals)
-	}
+function splitAmount(baseUnits: BaseUnits, coin: Coin) {
+	const amount = BigInt(baseUnits)
+	const text = formatPlainAmount({ amount, coin }).replace('-', '')
+	const [integer = '', fraction = ''] = text.split('.')
+	return { sign: amount < 0n ? MINUS_SIGN : '', integer, fraction }
 }
 
 function getPriceDecimalCount(price: number): number {
@@ -102,8 +98,9 @@ export function createNumberFormatters(locale: string): NumberFormatters {
 			return sign + integer + formatFraction(fraction)
 		},
 		formatFiat: (value, currency) =>
-			getCurrencyFormat(currency).format(value),
-		formatUnitPrice(price, currency) {
+			getCurrencyFormat(currency).format(Number(value)),
+		formatUnitPrice(value, currency) {
+			const price = Number(value)
 			const decimalCount =
 				price > 0 && price < 1 ? getPriceDecimalCount(price) : undefined
 			return getCurrencyFormat(currency, decimalCount).format(price)
