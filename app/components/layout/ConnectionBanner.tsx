@@ -1,0 +1,74 @@
+import type { Network } from '@sealpost/core'
+import ServerOff from 'lucide-react-native/icons/server-off'
+import Unplug from 'lucide-react-native/icons/unplug'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { type FC, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import Banner from '@/components/ui/Banner'
+
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useAppSelector } from '@/hooks/useStore'
+
+import { selectConnectionProblem } from '@/store/connection/connection.selector'
+
+/** Most connections take less, and a banner that flashes moves the content for nothing. */
+const CONNECTING_DELAY_MS = 2000
+
+const APPEARANCES = {
+	offline: { tone: 'warning', icon: WifiOff },
+	no_relay: { tone: 'error', icon: ServerOff },
+	no_node: { tone: 'error', icon: Unplug },
+	connecting: { tone: 'primary', icon: undefined }
+} as const
+
+interface ConnectionBannerProps {
+	/** Selects the second line, which says what still works. */
+	subject: 'messages' | 'balances' | 'transfers' | 'nodes'
+	network?: Network
+}
+
+const ConnectionBanner: FC<ConnectionBannerProps> = ({
+	subject,
+	network = 'ADM'
+}) => {
+	const { t } = useTranslation('nodes')
+	const navigation = useAppNavigation()
+	const problem = useAppSelector(state =>
+		selectConnectionProblem(state, network)
+	)
+	const [isConnectingSlowly, setIsConnectingSlowly] = useState(false)
+
+	useEffect(() => {
+		if (problem !== 'connecting') return
+		const timer = setTimeout(
+			() => setIsConnectingSlowly(true),
+			CONNECTING_DELAY_MS
+		)
+		return () => {
+			clearTimeout(timer)
+			setIsConnectingSlowly(false)
+		}
+	}, [problem])
+
+	if (!problem || (problem === 'connecting' && !isConnectingSlowly))
+		return null
+	const link = subject !== 'nodes' && {
+		actionLabel: t('title'),
+		onPress: () => navigation.navigate('Nodes')
+	}
+	return (
+		<Banner
+			{...APPEARANCES[problem]}
+			title={t(`banner.${problem}`)}
+			message={
+				problem === 'no_relay'
+					? t('banner.addRelay')
+					: t(`banner.${subject}`)
+			}
+			{...link}
+		/>
+	)
+}
+
+export default ConnectionBanner

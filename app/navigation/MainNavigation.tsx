@@ -1,0 +1,76 @@
+import {
+	NavigationContainer,
+	type NavigationState,
+	StackActions,
+	useNavigationContainerRef
+} from '@react-navigation/native'
+import { type FC, type RefObject, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import Nodes from '@/components/screens/nodes/Nodes'
+import SheetHost from '@/components/ui/SheetHost'
+
+import { useToast } from '@/hooks/useToast'
+
+import StackNavigator from './StackNavigator'
+import TabNavigator from './TabNavigator'
+import { SETTINGS_ROUTES } from './account.routes'
+import { CHAT_ROUTES } from './chat.routes'
+import type { MainParamList } from './param-list.type'
+import { resolveLink } from './resolve-link'
+import { useNavigationTheme } from './useNavigationTheme'
+import type { PendingLink } from './usePendingLink'
+import { WALLET_ROUTES } from './wallet.routes'
+
+const MAIN_ROUTES = {
+	Tabs: TabNavigator,
+	Nodes,
+	...CHAT_ROUTES,
+	...WALLET_ROUTES,
+	...SETTINGS_ROUTES
+}
+
+interface MainNavigationProps {
+	/** Outlives a lock, so that unlocking returns to the same screen. */
+	savedState: RefObject<NavigationState | undefined>
+	pendingLink: PendingLink
+}
+
+const MainNavigation: FC<MainNavigationProps> = ({
+	savedState,
+	pendingLink: { url, clear }
+}) => {
+	const { t } = useTranslation()
+	const { showToast, hideToast } = useToast()
+	const navigation = useNavigationContainerRef<MainParamList>()
+	const [isReady, setIsReady] = useState(false)
+
+	// A toast can name a chat, so it must not stay above the Unlock screen.
+	useEffect(() => hideToast, [hideToast])
+
+	useEffect(() => {
+		if (!isReady || url === null) return
+		clear()
+		const target = resolveLink(url)
+		if (target === 'invalid')
+			showToast({ status: 'error', message: t('errors.invalidLink') })
+		// A new screen, so that a link cannot change a form that the user is filling in.
+		else navigation.dispatch(StackActions.push(target, { uri: url }))
+	}, [clear, isReady, navigation, showToast, t, url])
+
+	return (
+		<NavigationContainer
+			ref={navigation}
+			theme={useNavigationTheme()}
+			initialState={savedState.current}
+			onStateChange={state => (savedState.current = state)}
+			onReady={() => setIsReady(true)}
+		>
+			<SheetHost>
+				<StackNavigator routes={MAIN_ROUTES} />
+			</SheetHost>
+		</NavigationContainer>
+	)
+}
+
+export default MainNavigation
