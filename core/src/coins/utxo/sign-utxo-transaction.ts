@@ -6,7 +6,7 @@ import type { SignedCoinTransaction } from '../signed-transaction.type'
 
 import { formatOutpoint } from './list-candidates'
 import { decodeUtxoAddress } from './utxo-address'
-import { UTXO_NETWORKS } from './utxo-network.constant'
+import { OUTPUT_TYPES, UTXO_NETWORKS } from './utxo-network.constant'
 import type { UnspentOutput, UtxoPlan } from './utxo.type'
 import { verifyUnspentOutput } from './verify-unspent-output'
 
@@ -36,10 +36,12 @@ function getVerifiedRawTx(
 function buildTransaction(request: UtxoSigningRequest): Transaction {
 	const { network, ownAddress, inputs, recipient, amount, change } =
 		request.plan
-	const ownScript = decodeUtxoAddress(network, ownAddress).script
-	// The library cannot parse a Dash special transaction, so on Dash it does not
-	// repeat the check of `getVerifiedRawTx`.
+	const { type, script: ownScript } = decodeUtxoAddress(network, ownAddress)
+	// Given `nonWitnessUtxo`, the library repeats the check of `getVerifiedRawTx`.
+	// It cannot parse a Dash special transaction, and does not need the check for
+	// a SegWit input, where it would parse a large previous transaction repeatedly.
 	const isDash = network === 'DASH'
+	const usesWitnessUtxo = isDash || OUTPUT_TYPES[type].isSegwit
 	const transaction = new Transaction({
 		version: TRANSACTION_VERSION,
 		allowLegacyWitnessUtxo: isDash
@@ -50,7 +52,7 @@ function buildTransaction(request: UtxoSigningRequest): Transaction {
 			txid: input.transactionId,
 			index: input.outputIndex,
 			sequence: UTXO_NETWORKS[network].sequence,
-			...(isDash
+			...(usesWitnessUtxo
 				? { witnessUtxo: { script: ownScript, amount: input.amount } }
 				: { nonWitnessUtxo: rawTx })
 		})
