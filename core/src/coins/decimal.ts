@@ -3,7 +3,7 @@ const AMOUNT_LIMIT = 2n ** 256n
 const AMOUNT_LIMIT_DIGIT_COUNT = 78
 
 /** The number `coefficient / 10^scale`. */
-export interface Decimal {
+interface Decimal {
 	coefficient: bigint
 	scale: number
 }

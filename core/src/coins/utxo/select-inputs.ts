@@ -19,7 +19,7 @@ export interface SelectionRequest {
 }
 
 /** The required inputs and a prefix of the candidates. */
-export interface Selection {
+interface Selection {
 	inputCount: number
 	total: bigint
 	/** `total` minus the fee without a change output. Can be negative. */
