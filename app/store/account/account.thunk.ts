@@ -1,6 +1,8 @@
+import type { ExportedKey } from '@/types/wallet.type'
+
 import type { AccountService } from '@/services/account/account.type'
 
-import type { AppThunk } from '@/store/thunk'
+import { type AppThunk, createSessionThunk } from '@/store/thunk'
 
 export {
 	MAX_PIN_ATTEMPT_COUNT,
@@ -62,4 +64,11 @@ export const setNotificationsEnabled = createAccountThunk(
 export const copySecret = createAccountThunk(account => account.copySecret)
 export const forgetAccount = createAccountThunk(
 	account => account.forgetAccount
+)
+
+export const exportKeys = createSessionThunk(
+	async ({ services, session }, pin: string): Promise<ExportedKey[]> => {
+		await services.account.verifyPin(pin)
+		return session.wallets.exportKeys()
+	}
 )

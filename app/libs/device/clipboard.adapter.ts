@@ -1,0 +1,12 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard'
+
+import type { Clipboard } from '@/types/device.type'
+
+export function createClipboard(): Clipboard {
+	return {
+		readText: () => getStringAsync(),
+		async writeText(text) {
+			await setStringAsync(text)
+		}
+	}
+}
