@@ -33,7 +33,7 @@ const nodeProject = {
 	testEnvironment: 'node',
 	testMatch: ['**/*.spec.ts'],
 	// These suites need an external program and have their own npm scripts.
-	testPathIgnorePatterns: ['\\.(live|regtest)\\.spec\\.ts$'],
+	testPathIgnorePatterns: ['\\.(bundle|live|regtest)\\.spec\\.ts$'],
 	transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
 	transformIgnorePatterns: [createIgnorePattern(ES_MODULE_PACKAGES)]
 }
