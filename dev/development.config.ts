@@ -1,6 +1,7 @@
 import type { BuildConfiguration } from '@/types/dependencies.type'
 
 export const DEFAULT_STAND_IN_PORT = 8787
+export const TEST_PIN = '246810'
 
 /** The app's configuration for the stand-in network. The addresses are those of the stand-in bots. */
 export function createDevelopmentConfiguration(

@@ -1,20 +1,19 @@
 import type { Clock } from '@/types/device.type'
 
+import { createClock } from '@/libs/device/clock.adapter'
+
 export interface OffsetClock extends Clock {
 	/** Makes the wall clock wrong by `offsetMs`; the monotonic clock is unaffected. */
 	setWallTimeOffset(offsetMs: number): void
 }
 
-/** Reads the global time functions on every call, so that fake timers apply. */
+/** The production clock uses the global time functions, so fake timers apply. */
 export function createOffsetClock(): OffsetClock {
+	const clock = createClock()
 	let wallTimeOffsetMs = 0
 	return {
-		getWallTimeMs: () => Date.now() + wallTimeOffsetMs,
-		getMonotonicTimeMs: () => performance.now(),
-		scheduleTimeout(callback, delayMs) {
-			const timer = setTimeout(callback, delayMs)
-			return () => clearTimeout(timer)
-		},
+		...clock,
+		getWallTimeMs: () => clock.getWallTimeMs() + wallTimeOffsetMs,
 		setWallTimeOffset(offsetMs) {
 			wallTimeOffsetMs = offsetMs
 		}

@@ -28,7 +28,6 @@ export interface SqlJsDatabaseOptions {
 }
 
 export interface SqlJsDatabaseStorage extends DatabaseStorage, FailureControls {
-	hasDatabase(): boolean
 	isOpen(): boolean
 	/** Ends the open connection as a process exit does: an open transaction rolls back. */
 	abortConnection(): void
@@ -122,7 +121,7 @@ export function createSqlJsDatabaseStorage({
 
 	return {
 		...failures.controls,
-		hasDatabase: () => file !== null,
+		hasDatabase: async () => file !== null,
 		isOpen: () => openDatabase !== null,
 		abortConnection: closeDatabase,
 		async openDatabase(key) {

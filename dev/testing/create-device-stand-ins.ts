@@ -91,6 +91,7 @@ export async function createDeviceStandIns(
 		haptics: createRecordingHaptics(),
 		screenCapture: createMemoryScreenCapture(),
 		links: createMemoryLinks(),
+		hideSplashScreen: () => undefined,
 		getDeviceLocale: () => 'en-US',
 		...overrides
 	}
