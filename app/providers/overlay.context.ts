@@ -13,3 +13,6 @@ export const SheetContext = createContext<
 >(() => {
 	throw new Error('SheetContext has no provider; render SheetHost')
 })
+
+/** `true` inside a sheet until its opening animation has ended. */
+export const SheetOpeningContext = createContext(false)

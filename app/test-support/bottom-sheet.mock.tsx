@@ -2,6 +2,7 @@ import {
 	Fragment,
 	createContext,
 	useContext,
+	useEffectEvent,
 	useId,
 	useImperativeHandle,
 	useLayoutEffect,
@@ -23,7 +24,7 @@ function BottomSheetModalProvider({ children }) {
 	)
 }
 
-function BottomSheetModal({ ref, children }) {
+function BottomSheetModal({ ref, onChange, children }) {
 	const id = useId()
 	const setContents = useContext(SetContentsContext)
 	const [isPresented, setIsPresented] = useState(false)
@@ -36,6 +37,10 @@ function BottomSheetModal({ ref, children }) {
 		}),
 		[]
 	)
+	const reportOpened = useEffectEvent(() => onChange(0))
+	useLayoutEffect(() => {
+		if (isPresented) reportOpened()
+	}, [isPresented])
 	useLayoutEffect(() => {
 		if (!isPresented) return
 		setContents(contents => ({ ...contents, [id]: children }))

@@ -34,11 +34,11 @@ const TabBarItem: FC<TabBarItemProps> = ({
 	return (
 		<Pressable
 			role='tab'
-			aria-label={
-				hasUnread
-					? t('tabs.unread', { label, badge: unreadCount })
-					: label
-			}
+			accessibilityValue={{
+				text: hasUnread
+					? t('tabs.unread', { total: unreadCount })
+					: undefined
+			}}
 			aria-selected={isSelected}
 			onPress={onPress}
 			style={styles.tab}
@@ -46,6 +46,7 @@ const TabBarItem: FC<TabBarItemProps> = ({
 			{({ pressed }) => (
 				<>
 					<View
+						aria-hidden
 						style={[
 							styles.pill,
 							pressed && styles.pressedPill,

@@ -1,17 +1,28 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet'
-import type { FC, Ref } from 'react'
+import {
+	type FC,
+	type Ref,
+	useContext,
+	useEffect,
+	useImperativeHandle,
+	useRef
+} from 'react'
 import { type FocusEvent, TextInput, type TextInputProps } from 'react-native'
 
 import { createThemedStyles, useTheme } from '@/hooks/useTheme'
 
 import { FONT_SCALES, TYPOGRAPHY } from '@/config/theme.config'
 
+import { SheetOpeningContext } from '@/providers/overlay.context'
+
 export interface AppTextInputProps extends TextInputProps {
-	ref?: Ref<TextInput>
+	ref?: Ref<TextInput | null>
 }
 
 /** A themed input without a frame, for a screen or a sheet. */
 const AppTextInput: FC<AppTextInputProps> = ({
+	ref,
+	autoFocus,
 	onFocus,
 	style,
 	...inputProps
@@ -19,6 +30,18 @@ const AppTextInput: FC<AppTextInputProps> = ({
 	const { colors, colorScheme } = useTheme()
 	const styles = useStyles()
 	const sheet = useBottomSheetInternal(true)
+	const isSheetOpening = useContext(SheetOpeningContext)
+	const inputRef = useRef<TextInput>(null)
+	useImperativeHandle<TextInput | null, TextInput | null>(
+		ref,
+		() => inputRef.current,
+		[]
+	)
+
+	// Focusing an input that is still below the window would displace its sheet.
+	useEffect(() => {
+		if (autoFocus && !isSheetOpening) inputRef.current?.focus()
+	}, [autoFocus, isSheetOpening])
 
 	const handleFocus = (event: FocusEvent) => {
 		// A sheet moves above the keyboard only for an input that registers as its `target`.
@@ -29,6 +52,7 @@ const AppTextInput: FC<AppTextInputProps> = ({
 
 	return (
 		<TextInput
+			ref={inputRef}
 			onFocus={handleFocus}
 			placeholderTextColor={colors.textHint}
 			cursorColor={colors.primaryText}

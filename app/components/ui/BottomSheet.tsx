@@ -55,11 +55,7 @@ const BottomSheet: FC<BottomSheetProps> = ({
 	useEffect(() => {
 		if (!isOpen) return
 		Keyboard.dismiss()
-		const unregisterSheet = registerOpenSheet(() => handleBackPress())
-		return () => {
-			unregisterSheet()
-			Keyboard.dismiss()
-		}
+		return registerOpenSheet(() => handleBackPress())
 	}, [isOpen, registerOpenSheet])
 
 	if (presentation.count === 0) return null

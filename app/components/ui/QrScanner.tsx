@@ -72,6 +72,8 @@ const ScannerView: FC<Omit<QrScannerProps, 'isOpen'>> = ({
 		onScan(text)
 	}
 
+	// A refusal must not present and dismiss the modal within one transition.
+	if (!isPermitted) return null
 	return (
 		<Modal
 			animationType='fade'
@@ -82,7 +84,7 @@ const ScannerView: FC<Omit<QrScannerProps, 'isOpen'>> = ({
 		>
 			<StatusBar style='light' />
 			<View style={styles.preview}>
-				{isPermitted && <camera.Preview onScan={handleScan} />}
+				<camera.Preview onScan={handleScan} />
 			</View>
 			<View style={styles.target}>
 				<View style={styles.frame} />

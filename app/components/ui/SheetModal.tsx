@@ -10,7 +10,8 @@ import {
 	type PropsWithChildren,
 	useCallback,
 	useLayoutEffect,
-	useRef
+	useRef,
+	useState
 } from 'react'
 import { View, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -20,6 +21,8 @@ import { useToastClearance } from '@/hooks/useToastClearance'
 
 import { DURATIONS_MS, SPACING } from '@/config/theme.config'
 
+import { SheetOpeningContext } from '@/providers/overlay.context'
+
 interface SheetModalProps extends PropsWithChildren {
 	isOpen: boolean
 	isDismissible: boolean
@@ -27,6 +30,7 @@ interface SheetModalProps extends PropsWithChildren {
 }
 
 const MAX_HEIGHT_RATIO = 0.9
+const HANDLE_AREA_HEIGHT = 16
 const OPEN_SPRING = { stiffness: 320, damping: 34, mass: 1 }
 const CLOSE_TIMING = { duration: DURATIONS_MS.sheetClose }
 
@@ -46,7 +50,8 @@ const SheetModal: FC<SheetModalProps> = ({
 	const styles = useStyles()
 	const insets = useSafeAreaInsets()
 	const windowHeight = useWindowDimensions().height
-	const reportLayout = useToastClearance(isOpen)
+	const reportLayout = useToastClearance(isOpen, HANDLE_AREA_HEIGHT)
+	const [isOpening, setIsOpening] = useState(true)
 	const modalRef = useRef<BottomSheetModal>(null)
 	const isPresentedRef = useRef(false)
 
@@ -56,8 +61,9 @@ const SheetModal: FC<SheetModalProps> = ({
 		isPresentedRef.current = true
 		modal?.present()
 		return () => {
-			if (isPresentedRef.current) modal?.dismiss(CLOSE_TIMING)
+			if (!isPresentedRef.current) return
 			isPresentedRef.current = false
+			modal?.dismiss(CLOSE_TIMING)
 		}
 	}, [isOpen])
 
@@ -69,9 +75,10 @@ const SheetModal: FC<SheetModalProps> = ({
 	}
 
 	const handleChange = (snapIndex: number) => {
+		if (snapIndex < 0) return
+		setIsOpening(false)
 		// The library ignores a `dismiss` that precedes its first layout.
-		if (snapIndex >= 0 && !isPresentedRef.current)
-			modalRef.current?.dismiss(CLOSE_TIMING)
+		if (!isPresentedRef.current) modalRef.current?.dismiss(CLOSE_TIMING)
 	}
 
 	const renderBackdrop = useCallback(
@@ -119,7 +126,9 @@ const SheetModal: FC<SheetModalProps> = ({
 					)
 				}}
 			>
-				{children}
+				<SheetOpeningContext value={isOpening}>
+					{children}
+				</SheetOpeningContext>
 			</BottomSheetScrollView>
 		</BottomSheetModal>
 	)
