@@ -48,6 +48,8 @@ export interface MessageSummary {
 	status: MessageStatus
 	/** Unix time by the network's clock; the block's time once confirmed. */
 	timeMs: number
+	/** `null` until signed. */
+	transactionId: string | null
 }
 
 export interface Reaction {
@@ -76,8 +78,7 @@ export interface Message extends MessageSummary {
 	/** Decimal string of base units. */
 	fee: string
 	blockHeight: number | null
-	/** `null` until signed. Only messages with a valid signature are stored. */
-	transactionId: string | null
+	/** Only messages with a valid signature are stored. */
 	signature: string | null
 	nonce: string | null
 }

@@ -90,9 +90,29 @@ export interface NewChat {
 	nickname?: string
 }
 
+export interface MessageSearchResult {
+	messages: MessageSummary[]
+	hasMore: boolean
+}
+
+/** What the app has already received, for a task that cannot open the database. */
+export interface NotificationBaseline {
+	hiddenAddresses: string[]
+	syncedHeight: number | null
+	/** Stored incoming transactions that are pending or above `syncedHeight`. */
+	recentIncomingIds: string[]
+}
+
 /** Results reach the store as events. Refusals are `MessagingError`, `InputError` or `RelayError`. */
 export interface MessagingService extends AdmLedger {
 	start(): void
+	/** Reads the chats and contacts again after `messaging/loadFailed`. */
+	reloadChats(): void
+	/** This device's queued, pending and failed messages, which the chain cannot restore. */
+	countUnsentMessages(): Promise<number>
+	readNotificationBaseline(): Promise<NotificationBaseline>
+	/** Calls `listener` after each commit that can change the two results above. */
+	subscribeToChanges(listener: () => void): Unsubscribe
 
 	/** Resolves to the message's id once it is committed to the outbox. */
 	sendText(order: TextOrder): Promise<string>
@@ -114,7 +134,7 @@ export interface MessagingService extends AdmLedger {
 	searchMessages(query: {
 		text: string
 		offset?: number
-	}): Promise<{ messages: MessageSummary[]; hasMore: boolean }>
+	}): Promise<MessageSearchResult>
 
 	/** Pins the partner's key and creates the chat, or restores a hidden one. */
 	startChat(chat: NewChat): Promise<void>
@@ -125,9 +145,9 @@ export interface MessagingService extends AdmLedger {
 	markChatRead(partnerAddress: string): Promise<void>
 	setChatPinned(partnerAddress: string, isPinned: boolean): Promise<void>
 	setChatHidden(partnerAddress: string, isHidden: boolean): Promise<void>
-	/** Calls `listener` with every hidden address, soon after the call and after each change. */
-	observeHiddenAddresses(listener: (addresses: string[]) => void): Unsubscribe
 
+	/** Whether the balance of `address` is below the fee of one message. */
+	needsInvitation(address: string): Promise<boolean>
 	/** A blank `nickname` removes it. */
 	setNickname(address: string, nickname: string): Promise<void>
 	setBotKind(address: string, botKind: BotKind | null): Promise<void>

@@ -1,0 +1,51 @@
+import type { SqlExecutor } from '@/types/storage.type'
+
+import type { SessionContext } from '@/services/session/session-context.type'
+
+import { saveState, selectState } from './storage/state-table'
+
+/** Nodes and relays replace blocks only this close to the tip. */
+export const REORGANIZATION_WINDOW_BLOCKS = 30
+
+/** The ADM chain's height and time, as last reported. */
+export interface ChainState {
+	load(sql: SqlExecutor): Promise<void>
+	saveClockOffset(sql: SqlExecutor): Promise<void>
+	/** `null` until the relay reports a height in this session. */
+	getHeight(): number | null
+	setHeight(height: number): void
+	/** The reported height, or else the stored one. */
+	estimateHeight(): number
+	/** Rejects with `RelayError`. */
+	fetchTimeMs(): Promise<number>
+	/** Device time corrected by its last known error. For display, never for signing or a timeout. */
+	estimateTimeMs(): number
+}
+
+export function createChainState({ clock, relay }: SessionContext): ChainState {
+	let reportedHeight: number | null = null
+	let storedHeight = 0
+	let clockOffsetMs: number | null = null
+
+	return {
+		async load(sql) {
+			storedHeight = (await selectState(sql, 'syncedHeight')) ?? 0
+			const storedOffsetMs = await selectState(sql, 'clockOffsetMs')
+			clockOffsetMs ??= storedOffsetMs
+		},
+		saveClockOffset: sql =>
+			saveState(sql, 'clockOffsetMs', clockOffsetMs ?? 0),
+		getHeight: () => reportedHeight,
+		setHeight(height) {
+			reportedHeight = height
+		},
+		estimateHeight: () => reportedHeight ?? storedHeight,
+		async fetchTimeMs() {
+			const networkTimeMs = Math.floor(await relay.getNetworkTimeMs())
+			clockOffsetMs = networkTimeMs - clock.getWallTimeMs()
+			return networkTimeMs
+		},
+		estimateTimeMs: () =>
+			Math.floor(clock.getWallTimeMs() + (clockOffsetMs ?? 0))
+	}
+}

@@ -1,0 +1,202 @@
+import {
+	ADM_TRANSACTION_TYPE,
+	type ReportedAdmTransaction,
+	type TransactionVerifier,
+	calculateAdmTransactionFee,
+	isPublicKeyOfAddress
+} from '@sealpost/core'
+
+import { SessionClosedError } from '@/services/session/session-closed.error'
+
+import { selectPublicKeys } from '../contacts/contact-table'
+import { type MessageCipher, createContent } from '../contacts/message-cipher'
+import type { PublicKeyDirectory } from '../contacts/public-key-directory'
+import type { MessagingContext } from '../messaging-context.type'
+import { attachTransaction } from '../storage/message-transitions'
+import { NO_PARTNER } from '../storage/stored-message'
+import type { StoredMessage } from '../storage/stored-message.type'
+
+/** Half a frame at 60 Hz. */
+const MAX_BLOCKING_TIME_MS = 8
+
+export interface DecodedTransactions {
+	/** Verified messages by reported id, without their inclusion and their time. */
+	messages: Map<string, StoredMessage>
+	/** Checked keys of partners that had none pinned, by address. */
+	newPublicKeys: Map<string, string>
+}
+
+export type TransactionDecoder = (
+	transactions: readonly ReportedAdmTransaction[]
+) => Promise<DecodedTransactions>
+
+export function getPartnerAddress(
+	{ recipientId, senderId }: ReportedAdmTransaction,
+	ownAddress: string
+): string {
+	return senderId === ownAddress ? (recipientId ?? NO_PARTNER) : senderId
+}
+
+export function createTransactionDecoder(
+	context: MessagingContext,
+	{
+		cipher,
+		directory,
+		verifyTransaction
+	}: {
+		cipher: MessageCipher
+		directory: PublicKeyDirectory
+		verifyTransaction: TransactionVerifier
+	}
+): TransactionDecoder {
+	const { clock, database, keys, logger, scope } = context
+
+	function decodeContent(
+		transaction: ReportedAdmTransaction,
+		isWellFormed: boolean,
+		publicKey: string | undefined
+	): Pick<StoredMessage, 'content' | 'encryptedContent'> {
+		const { chat, state } = transaction.asset
+		const amount = BigInt(transaction.amount).toString()
+		if (transaction.type === ADM_TRANSACTION_TYPE.transfer) {
+			return { content: { kind: 'adm_transfer', amount, comment: null } }
+		}
+		if (transaction.type === ADM_TRANSACTION_TYPE.record && state) {
+			return {
+				content: { kind: 'record', key: state.key, value: state.value }
+			}
+		}
+		if (!chat || !isWellFormed) {
+			logger.logWarning('message_dropped', {
+				reason: 'malformed_ciphertext'
+			})
+			return { content: createContent(null, amount) }
+		}
+		const encryptedContent = {
+			ciphertext: chat.message,
+			nonce: chat.own_message,
+			chatType: chat.type
+		}
+		return publicKey
+			? {
+					content: cipher.decryptContent(
+						encryptedContent,
+						publicKey,
+						amount
+					)
+				}
+			: { content: createContent(null, amount), encryptedContent }
+	}
+
+	/** Adds the key that a verified transaction reveals. Returns false if it contradicts a known one. */
+	function learnPublicKey(
+		transaction: ReportedAdmTransaction,
+		publicKeys: Map<string, string>
+	): boolean {
+		const address = getPartnerAddress(transaction, keys.address)
+		const knownKey = publicKeys.get(address)
+		if (transaction.senderId === address) {
+			if (!knownKey) publicKeys.set(address, transaction.senderPublicKey)
+			return !knownKey || knownKey === transaction.senderPublicKey
+		}
+		// No signature covers `recipientPublicKey`.
+		const publicKeyHex = transaction.recipientPublicKey
+		if (
+			!knownKey &&
+			publicKeyHex &&
+			isPublicKeyOfAddress({ publicKeyHex, address })
+		)
+			publicKeys.set(address, publicKeyHex)
+		return true
+	}
+
+	function decodeTransaction(
+		transaction: ReportedAdmTransaction,
+		publicKeys: Map<string, string>
+	): StoredMessage | null {
+		const verdict = verifyTransaction(transaction)
+		if (!verdict.isValid || !learnPublicKey(transaction, publicKeys)) {
+			logger.logWarning('message_dropped', {
+				reason: verdict.isValid ? 'public_key_mismatch' : verdict.reason
+			})
+			return null
+		}
+		const partnerAddress = getPartnerAddress(transaction, keys.address)
+		const message: StoredMessage = {
+			id: verdict.deduplicationId,
+			partnerAddress,
+			direction: transaction.senderId === keys.address ? 'out' : 'in',
+			...decodeContent(
+				transaction,
+				verdict.encryptedMessage !== null,
+				publicKeys.get(partnerAddress)
+			),
+			fee: calculateAdmTransactionFee(transaction).toString(),
+			status: 'pending',
+			failure: null,
+			signed: null,
+			height: null,
+			timeMs: 0,
+			deadlineMs: null,
+			outbox: null,
+			isUnread: false
+		}
+		return attachTransaction(message, {
+			transactionId: verdict.id,
+			transaction
+		})
+	}
+
+	/** A message that stays encrypted is decrypted when its key is pinned later. */
+	async function fetchMissingKeys(
+		messages: Iterable<StoredMessage>,
+		publicKeys: Map<string, string>
+	): Promise<void> {
+		const addresses = new Set(
+			[...messages]
+				.filter(message => message.encryptedContent)
+				.map(message => message.partnerAddress)
+		)
+		for (const address of addresses) {
+			if (publicKeys.has(address)) continue
+			const publicKey = await directory.fetchPublicKey(address)
+			if (publicKey) publicKeys.set(address, publicKey)
+		}
+	}
+
+	return async transactions => {
+		const messages = new Map<string, StoredMessage>()
+		if (transactions.length === 0)
+			return { messages, newPublicKeys: new Map() }
+		const addresses = new Set(
+			transactions.map(transaction =>
+				getPartnerAddress(transaction, keys.address)
+			)
+		)
+		const pinnedKeys = await database.runRead(sql =>
+			selectPublicKeys(sql, [...addresses])
+		)
+		const publicKeys = new Map(pinnedKeys)
+		let yieldTimeMs = clock.getMonotonicTimeMs()
+		for (const transaction of transactions) {
+			if (
+				clock.getMonotonicTimeMs() - yieldTimeMs >=
+				MAX_BLOCKING_TIME_MS
+			) {
+				await scope.waitForDelay(0)
+				yieldTimeMs = clock.getMonotonicTimeMs()
+			}
+			// Closing zeroes the secret key, which would make every message look undecryptable.
+			if (scope.isClosed()) throw new SessionClosedError()
+			const message = decodeTransaction(transaction, publicKeys)
+			if (message) messages.set(transaction.id, message)
+		}
+		await fetchMissingKeys(messages.values(), publicKeys)
+		return {
+			messages,
+			newPublicKeys: new Map(
+				[...publicKeys].filter(([address]) => !pinnedKeys.has(address))
+			)
+		}
+	}
+}
