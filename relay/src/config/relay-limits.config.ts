@@ -30,7 +30,8 @@ export const DEFAULT_INTERVALS = {
 	hedgeDelayMs: 2000,
 	statusTimeoutMs: 3000,
 	requestTimeoutMs: 12_000,
-	blockTimeoutMs: 120_000,
+	/** A full UTXO block takes many requests. */
+	utxoBlockTimeoutMs: 120_000,
 	heartbeatMs: 60_000,
 	shutdownTimeoutMs: 5000
 }

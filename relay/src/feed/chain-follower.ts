@@ -27,9 +27,8 @@ export function createChainFollower({
 	onBlock
 }: ChainFollowerOptions): ChainFollower {
 	let startHeight: number | undefined
-	let targetHeight = 0
+	let requestedHeight: number | undefined
 	let heightToVerify: number | undefined
-	let hasNewTarget = false
 	let isSynchronizing = false
 
 	async function preloadAncestors(startBlock: ChainBlock): Promise<void> {
@@ -79,36 +78,36 @@ export function createChainFollower({
 		return true
 	}
 
-	function takeNextHeight(): number | undefined {
-		const tipHeight = recentBlocks.getTipHeight() ?? 0
-		const height = heightToVerify
-		heightToVerify = undefined
-		if (height !== undefined) return height
-		return tipHeight < targetHeight ? tipHeight + 1 : undefined
-	}
-
-	async function synchronizeBlocks(firstHeight: number): Promise<void> {
+	async function synchronizeBlocks(
+		firstHeight: number,
+		targetHeight: number
+	): Promise<void> {
 		if (recentBlocks.getTipHeight() === undefined) {
 			const startBlock = await fetchBlock(firstHeight)
 			if (!startBlock) return
 			recentBlocks.appendBlock(startBlock)
 			await preloadAncestors(startBlock)
 		}
-		let height = takeNextHeight()
-		while (height !== undefined && (await importHeight(height)))
-			height = takeNextHeight()
+		const suspectHeight = heightToVerify
+		heightToVerify = undefined
+		if (suspectHeight !== undefined) await importHeight(suspectHeight)
+
+		const tipHeight = recentBlocks.getTipHeight() ?? firstHeight
+		for (let height = tipHeight + 1; height <= targetHeight; height += 1) {
+			if (!(await importHeight(height))) return
+		}
 	}
 
 	async function followHeight(height: number): Promise<void> {
 		startHeight = Math.min(startHeight ?? height, height)
-		targetHeight = height
-		hasNewTarget = true
+		requestedHeight = Math.max(requestedHeight ?? height, height)
 		if (isSynchronizing) return
 		isSynchronizing = true
 		try {
-			while (hasNewTarget) {
-				hasNewTarget = false
-				await synchronizeBlocks(startHeight)
+			while (requestedHeight !== undefined) {
+				const targetHeight: number = requestedHeight
+				requestedHeight = undefined
+				await synchronizeBlocks(startHeight, targetHeight)
 			}
 		} finally {
 			isSynchronizing = false

@@ -121,9 +121,8 @@ export function createNetworkFeed(
 		await node.health.checkHealth()
 		const { height } = node.health.state
 		if (height === null) return
-		await (height < previousHeight
-			? follower.verifyHeight(height)
-			: follower.followHeight(height))
+		if (height < previousHeight) await follower.verifyHeight(height)
+		else await follower.followHeight(pool.getTipHeight())
 	}
 
 	function pollSource(): void {

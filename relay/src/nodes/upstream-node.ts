@@ -1,4 +1,4 @@
-import { type NodeHealth, getNodeId } from '@sealpost/core'
+import { COINS, type NodeHealth, getNodeId } from '@sealpost/core'
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible'
 
 import type {
@@ -113,10 +113,13 @@ export function createUpstreamNode(
 	}
 
 	async function fetchBlock(height: number): Promise<ChainBlock> {
+		const isUtxo = COINS[endpoint.network].family === 'utxo'
+		const timeoutMs = isUtxo
+			? intervals.utxoBlockTimeoutMs
+			: intervals.requestTimeoutMs
 		const block = await caller
-			.callAdapter(
-				{ scope: 'read', timeoutMs: intervals.blockTimeoutMs },
-				signal => adapter.getBlock(height, signal)
+			.callAdapter({ scope: 'read', timeoutMs }, signal =>
+				adapter.getBlock(height, signal)
 			)
 			.catch(reportFailure)
 		if (block.height === height) return block
