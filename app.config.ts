@@ -94,7 +94,6 @@ export default function createExpoConfig(): ExpoConfig {
 		version,
 		platforms: ['android', 'ios'],
 		orientation: 'portrait',
-		userInterfaceStyle: 'automatic',
 		icon: './app/assets/icon.png',
 		scheme: ['adm', 'bitcoin', 'ethereum', 'dogecoin', 'dash'],
 		// Code that handles keys changes only through a signed store release.
@@ -117,6 +116,7 @@ export default function createExpoConfig(): ExpoConfig {
 		},
 		ios: {
 			bundleIdentifier: APPLICATION_ID,
+			userInterfaceStyle: 'automatic',
 			infoPlist: {
 				CFBundleAllowMixedLocalizations: true,
 				// Development builds reach Metro and the stand-in relay on the local network.

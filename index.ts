@@ -1,4 +1,5 @@
 import './app/polyfills'
+import './app/libs/device/install-random-source'
 
 import { registerRootComponent } from 'expo'
 

@@ -21,7 +21,7 @@ import { createHaptics } from './haptics.adapter'
 import { createLinks } from './links.adapter'
 import { createLogger } from './logger.adapter'
 import { createNotifications } from './notifications.adapter'
-import { getRandomBytes, installNaclRandomSource } from './random.adapter'
+import { getRandomBytes } from './random.adapter'
 import { createScreenCapture } from './screen-capture.adapter'
 import { createSecureStorage } from './secure-storage.adapter'
 import { createSocketFactory } from './socket.adapter'
@@ -32,7 +32,6 @@ export function createDeviceDependencies(
 ): AppDependencies {
 	const logger = createLogger(console)
 	const appState = createAppState()
-	installNaclRandomSource()
 	SplashScreen.preventAutoHideAsync().catch(() =>
 		logger.logWarning('splash_screen_failed')
 	)

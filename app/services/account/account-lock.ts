@@ -5,6 +5,7 @@ import type { Session } from '@/services/session/session-manager'
 
 import type { AccountContext } from './account-context'
 import { type ExpiryTimer, startExpiryTimer } from './expiry-timer'
+import { trackUnsentMessages } from './track-unsent-messages'
 
 const MINUTE_MS = 60_000
 
@@ -50,6 +51,7 @@ export function createAccountLock(context: AccountContext): AccountLock {
 		async unlockAccount(keys) {
 			await sessions.openSession(keys)
 			const session = sessions.getSession()
+			trackUnsentMessages(context, session)
 			context.notifications.followSession(session)
 			context.emitStatus('unlocked')
 			startAutoLock(session)

@@ -135,7 +135,10 @@ export function createNotificationService(
 
 	return {
 		async publishState() {
-			setEnabled((await store.readState()) !== null)
+			setEnabled(
+				(await store.readState()) !== null &&
+					(await store.readAddressHasher()) !== null
+			)
 		},
 		async enableNotifications(session) {
 			if (!(await notifications.requestPermission())) {
