@@ -8,6 +8,7 @@ import {
 import {
 	type FC,
 	type PropsWithChildren,
+	memo,
 	useCallback,
 	useLayoutEffect,
 	useRef,
@@ -38,6 +39,15 @@ const CLOSE_TIMING = { duration: DURATIONS_MS.sheetClose }
 const SheetHandle: FC = () => <View style={useStyles().handle} />
 const SheetBackground: FC<BottomSheetBackgroundProps> = ({ style }) => (
 	<View style={[style, useStyles().background]} />
+)
+
+/**
+ * Keeps the last open content during the closing animation. A render in the
+ * commit that dismisses without an animation would also add the portal again.
+ */
+const FrozenWhenClosed = memo<PropsWithChildren<{ isOpen: boolean }>>(
+	({ children }) => children,
+	(_, nextProps) => !nextProps.isOpen
 )
 
 /** One presentation of a sheet: it opens when mounted and cannot reopen. */
@@ -81,6 +91,9 @@ const SheetModal: FC<SheetModalProps> = ({
 		if (!isPresentedRef.current) modalRef.current?.dismiss(CLOSE_TIMING)
 	}
 
+	// Touches are captured while closing, so that a double tap cannot repeat an action.
+	const isClosing = () => !isPresentedRef.current
+
 	const renderBackdrop = useCallback(
 		(props: BottomSheetBackdropProps) => (
 			<View aria-hidden style={styles.backdrop}>
@@ -99,38 +112,42 @@ const SheetModal: FC<SheetModalProps> = ({
 	)
 
 	return (
-		<BottomSheetModal
-			ref={modalRef}
-			onDismiss={handleDismiss}
-			onChange={handleChange}
-			stackBehavior='push'
-			enablePanDownToClose={isDismissible}
-			maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
-			topInset={insets.top}
-			keyboardBlurBehavior='restore'
-			animationConfigs={OPEN_SPRING}
-			backdropComponent={renderBackdrop}
-			backgroundComponent={SheetBackground}
-			handleComponent={SheetHandle}
-			accessible={false}
-			accessibilityRole={null}
-			accessibilityLabel={null}
-		>
-			<BottomSheetScrollView
-				onLayout={reportLayout}
-				keyboardShouldPersistTaps='handled'
-				contentContainerStyle={{
-					paddingBottom: Math.max(
-						insets.bottom + SPACING.md,
-						SPACING.xl
-					)
-				}}
+		<FrozenWhenClosed isOpen={isOpen}>
+			<BottomSheetModal
+				ref={modalRef}
+				onDismiss={handleDismiss}
+				onChange={handleChange}
+				stackBehavior='push'
+				enablePanDownToClose={isDismissible}
+				maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+				topInset={insets.top}
+				keyboardBlurBehavior='restore'
+				animationConfigs={OPEN_SPRING}
+				backdropComponent={renderBackdrop}
+				backgroundComponent={SheetBackground}
+				handleComponent={SheetHandle}
+				accessible={false}
+				accessibilityRole={null}
+				accessibilityLabel={null}
 			>
-				<SheetOpeningContext value={isOpening}>
-					{children}
-				</SheetOpeningContext>
-			</BottomSheetScrollView>
-		</BottomSheetModal>
+				<BottomSheetScrollView
+					onLayout={reportLayout}
+					keyboardShouldPersistTaps='handled'
+					contentContainerStyle={{
+						paddingBottom: Math.max(
+							insets.bottom + SPACING.md,
+							SPACING.xl
+						)
+					}}
+				>
+					<SheetOpeningContext value={isOpening}>
+						<View onStartShouldSetResponderCapture={isClosing}>
+							{children}
+						</View>
+					</SheetOpeningContext>
+				</BottomSheetScrollView>
+			</BottomSheetModal>
+		</FrozenWhenClosed>
 	)
 }
 
