@@ -54,6 +54,8 @@ export interface Transfer {
 	replacement: ReplacementKind | null
 	/** Whether to offer Speed up and Cancel. */
 	isReplaceable: boolean
+	/** A failed ADM transfer: offer `sendTransferAgain`, with a warning that the first may still arrive. */
+	canSendAgain: boolean
 }
 
 export type TransferRecipient =

@@ -1,5 +1,8 @@
 import type { Coin, DerivationScheme, Network } from '@sealpost/core'
 
+/** A coin on another chain than the one that carries the messages. */
+export type ExternalCoin = Exclude<Coin, 'ADM'>
+
 /** A network whose address depends on the derivation scheme. */
 export type CoinNetwork = Exclude<Network, 'ADM'>
 

@@ -28,7 +28,8 @@ export interface HistoryPage {
 	coin: Coin
 	address: string
 	transfers: Transfer[]
-	hasMore: boolean
+	/** Where the next page starts; `null` at the end of the history. */
+	endPosition: HistoryPosition | null
 }
 
 export type WalletEvent =
@@ -45,7 +46,7 @@ export type WalletEvent =
 			type: 'wallets/addressRecordRead'
 			payload: { network: CoinNetwork; record: OwnAddressRecord }
 	  }
-	| { type: 'rates/fetched'; payload: { rates: Rate[] } }
+	| { type: 'rates/fetched'; payload: { rates: Rate[]; nowMs: number } }
 	| { type: 'rates/ageChecked'; payload: { nowMs: number } }
 	| {
 			type: 'transfers/changed'
@@ -87,4 +88,6 @@ export interface WalletService {
 	): Promise<ReplacementQuote>
 	/** The caller checks the PIN first. Repeated calls with one `quoteId` send once. */
 	submitTransfer(quoteId: string): Promise<SubmittedTransfer>
+	/** Repeats a failed ADM transfer. The caller checks the PIN first. */
+	sendTransferAgain(transferId: string): Promise<SubmittedTransfer>
 }

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
-import type { Rate } from '@sealpost/core'
+import type { Coin, Rate } from '@sealpost/core'
 
 import { matchEvent } from '@/store/match-event'
 
@@ -12,10 +12,17 @@ export interface StoredRate extends Omit<Rate, 'coin' | 'fetchedAt'> {
 
 export interface RatesState {
 	/** By fiat currency, then by coin. */
-	ratesByFiat: Record<string, Record<string, StoredRate>>
+	ratesByFiat: Record<string, Partial<Record<Coin, StoredRate>>>
 }
 
 const initialState: RatesState = { ratesByFiat: {} }
+
+function markStaleRates(state: RatesState, nowMs: number): void {
+	for (const rates of Object.values(state.ratesByFiat)) {
+		for (const rate of Object.values(rates))
+			rate.isStale = nowMs - rate.fetchedAtMs > MAX_RATE_AGE_MS
+	}
+}
 
 export const ratesSlice = createSlice({
 	name: 'rates',
@@ -26,23 +33,19 @@ export const ratesSlice = createSlice({
 			// A rate that the relay no longer lists is kept, and becomes stale.
 			.addMatcher(matchEvent('rates/fetched'), (state, { payload }) => {
 				for (const { coin, fetchedAt, ...rate } of payload.rates) {
-					const rates = (state.ratesByFiat[rate.fiat] ??= {})
-					rates[coin] = {
+					const storedRate = {
 						...rate,
 						fetchedAtMs: Date.parse(fetchedAt),
 						isStale: false
 					}
-				}
-			})
-			.addMatcher(
-				matchEvent('rates/ageChecked'),
-				(state, { payload }) => {
-					for (const rate of Object.values(state.ratesByFiat).flatMap(
-						rates => Object.values(rates)
-					)) {
-						rate.isStale =
-							payload.nowMs - rate.fetchedAtMs > MAX_RATE_AGE_MS
+					state.ratesByFiat[rate.fiat] = {
+						...state.ratesByFiat[rate.fiat],
+						[coin]: storedRate
 					}
 				}
+				markStaleRates(state, payload.nowMs)
+			})
+			.addMatcher(matchEvent('rates/ageChecked'), (state, { payload }) =>
+				markStaleRates(state, payload.nowMs)
 			)
 })

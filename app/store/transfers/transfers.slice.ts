@@ -14,7 +14,7 @@ export type HistoryStatus = 'loading' | 'loading_older' | 'ready' | 'error'
 
 export interface HistoryWindow {
 	address: string
-	/** The oldest loaded row; `null` when the whole history is loaded. */
+	/** The lower bound of the loaded rows; `null` when the whole history is loaded. */
 	endPosition: HistoryPosition | null
 }
 
@@ -95,18 +95,9 @@ export const transfersSlice = createSlice({
 			.addMatcher(
 				matchEvent('transfers/pageLoaded'),
 				(state, { payload }) => {
-					const { coin, address, transfers, hasMore } = payload
+					const { coin, address, transfers, endPosition } = payload
 					for (const transfer of transfers)
 						putTransfer(state, transfer)
-					const oldest = transfers.at(-1)
-					const endPosition =
-						hasMore && oldest
-							? {
-									timeMs: oldest.timeMs,
-									hash: oldest.hash,
-									id: oldest.id
-								}
-							: null
 					state.historyWindows[coin] = { address, endPosition }
 				}
 			)

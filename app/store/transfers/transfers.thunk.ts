@@ -84,3 +84,11 @@ export const submitTransfer = createSessionThunk(
 		return session.wallets.submitTransfer(quoteId)
 	}
 )
+
+/** For a transfer with `canSendAgain`. It first looks the failed transaction up, and follows it if the network has it. */
+export const sendTransferAgain = createSessionThunk(
+	async ({ session, services }, transferId: string, pin: string) => {
+		await services.account.verifyPin(pin)
+		return session.wallets.sendTransferAgain(transferId)
+	}
+)

@@ -102,6 +102,32 @@ export const walletsSlice = createSlice({
 					entry.isOutdated = true
 				}
 			)
+			// ADM has one address in both schemes.
+			.addMatcher(
+				matchEvent('messaging/balanceChanged'),
+				(state, { payload }) => {
+					const balance = {
+						amount: payload.available,
+						incomingAmount: '0',
+						syncedAtMs: payload.syncedAtMs
+					}
+					for (const balances of Object.values(state.balances)) {
+						// The event also reports pending spending, which is no new read.
+						const isOutdated =
+							balances.ADM?.isOutdated === true &&
+							balances.ADM.balance?.syncedAtMs ===
+								payload.syncedAtMs
+						balances.ADM = { balance, isOutdated }
+					}
+				}
+			)
+			.addMatcher(matchEvent('messaging/balanceSyncFailed'), state => {
+				for (const balances of Object.values(state.balances))
+					balances.ADM = {
+						balance: balances.ADM?.balance ?? null,
+						isOutdated: true
+					}
+			})
 			.addMatcher(
 				matchEvent('wallets/addressRecordRead'),
 				(state, { payload }) => {

@@ -1,0 +1,230 @@
+import type { DatabaseTransaction } from '@/services/database/database.service'
+import { MessagingError } from '@/services/messaging/messaging.error'
+import { getCurrentTimeMs } from '@/services/wallets/get-current-time'
+
+import {
+	findCurrentAttempt,
+	getPlanFee,
+	isRejected,
+	isReplaceable
+} from '../signed-record'
+import { findRecord } from '../storage/transfer-queries'
+import { formatAdmTransferId } from '../store-payment-message'
+import { discardHeldClaims } from '../tracking/held-claims'
+import { resolveUnminedRecord } from '../tracking/resolve-signed-record'
+import {
+	createRecordDefaults,
+	formatWalletTransferId
+} from '../transfer-defaults'
+import type { SignedAttempt, SignedRecord } from '../transfer-record.type'
+import { TransferError } from '../transfer.error'
+
+import type { AdmOrder, CoinOrder, ReplacementOrder } from './order.type'
+import { assertEthereumPlanCurrent } from './price-ethereum-transfer'
+import { recheckRejectedTransfers } from './price-transfer'
+import { assertUtxoPlanCurrent } from './price-utxo-transfer'
+import { loadReplaceableTransfer } from './quote-replacement'
+import { assertNetworksReachable } from './quote-transfer'
+import { type Partner, assertOwnAddressPublished } from './resolve-recipient'
+import type { SendContext } from './send-context'
+import { signAttempt } from './sign-attempt'
+
+export interface CommittedAttempt {
+	record: SignedRecord
+	attempt: SignedAttempt
+}
+
+async function pinScannedKey(
+	{ messaging }: SendContext,
+	partner: Partner | null
+): Promise<void> {
+	if (partner?.publicKey !== undefined) await messaging.startChat(partner)
+}
+
+/** Resolves to the transfer's id. The ledger signs and broadcasts it. */
+export async function commitAdmOrder(
+	context: SendContext,
+	{ toAddress, amount, comment, partner }: AdmOrder
+): Promise<string> {
+	const { database, messaging, writer } = context
+	assertNetworksReachable(context, ['ADM'])
+	await pinScannedKey(context, partner)
+	try {
+		return await database.runTransaction(async transaction => {
+			const messageId = await messaging.enqueueAdmTransfer(transaction, {
+				recipientAddress: toAddress,
+				amount,
+				comment: partner ? comment : null
+			})
+			const transferId = formatAdmTransferId(messageId)
+			const record = await findRecord(transaction, transferId)
+			if (record && !partner)
+				await writer.saveRecord(transaction, { ...record, comment })
+			return transferId
+		})
+	} catch (error) {
+		const hasBalanceChanged =
+			error instanceof MessagingError &&
+			error.code === 'insufficient_balance'
+		throw hasBalanceChanged
+			? new TransferError('quote_expired', error.message)
+			: error
+	}
+}
+
+/** Stores `record`, whose last attempt is new, together with that attempt's claim. */
+async function saveWithClaim(
+	{ messaging, writer }: SendContext,
+	transaction: DatabaseTransaction,
+	{ record, attempt }: CommittedAttempt,
+	replacesHash?: string
+): Promise<CommittedAttempt> {
+	const { id, coin, amount, comment, partnerAddress } = record
+	await writer.saveRecord(transaction, record)
+	if (partnerAddress === null) return { record, attempt }
+	const heldClaimId = await messaging.enqueueClaim(transaction, {
+		partnerAddress,
+		claim: { coin, amount, comment, hash: attempt.hash, replacesHash }
+	})
+	// The ledger observer has added the claim to the stored record's `messageIds`.
+	const messageIds = (await findRecord(transaction, id))?.messageIds ?? []
+	await writer.saveRecord(transaction, {
+		...record,
+		messageIds,
+		attempts: [...record.attempts.slice(0, -1), { ...attempt, heldClaimId }]
+	})
+	return { record, attempt }
+}
+
+async function assertOrderCurrent(
+	context: SendContext,
+	order: CoinOrder
+): Promise<void> {
+	const { coin, network, plan, partner } = order
+	assertNetworksReachable(context, partner ? [network, 'ADM'] : [network])
+	context.clearCache()
+	if (partner)
+		assertOwnAddressPublished(
+			await context.ownRecords.refreshRecord(network),
+			plan.ownAddress
+		)
+	await recheckRejectedTransfers(context, {
+		coin,
+		ownAddress: plan.ownAddress
+	})
+	await (plan.family === 'utxo'
+		? assertUtxoPlanCurrent(context, plan)
+		: assertEthereumPlanCurrent(context, order, plan))
+}
+
+function createSignedRecord(
+	order: CoinOrder,
+	attempt: SignedAttempt,
+	timeMs: number
+): SignedRecord {
+	const { coin, network, plan, toAddress, comment, isExchangerDeposit } =
+		order
+	const wallet = { coin, hash: attempt.hash, walletAddress: plan.ownAddress }
+	return {
+		...createRecordDefaults(),
+		...wallet,
+		origin: 'signed',
+		id: formatWalletTransferId(wallet),
+		network,
+		direction: 'out',
+		amount: String(order.amount),
+		fee: String(getPlanFee(plan)),
+		fromAddress: plan.ownAddress,
+		toAddress,
+		comment,
+		timeMs,
+		partnerAddress: order.partner?.address ?? null,
+		attempts: [attempt],
+		isExchangerDeposit
+	}
+}
+
+export async function commitCoinOrder(
+	context: SendContext,
+	order: CoinOrder
+): Promise<CommittedAttempt> {
+	await assertOrderCurrent(context, order)
+	await pinScannedKey(context, order.partner)
+	const attempt = await signAttempt(context, order.plan, null)
+	const record = createSignedRecord(
+		order,
+		attempt,
+		await getCurrentTimeMs(context)
+	)
+	return context.database.runTransaction(async transaction => {
+		// Signing is deterministic, so sending a rejected transfer again can give the same bytes.
+		const previous = await findRecord(transaction, record.id)
+		if (!previous)
+			return saveWithClaim(context, transaction, { record, attempt })
+		if (previous.origin !== 'signed' || !isRejected(previous))
+			throw new TransferError(
+				'quote_expired',
+				'the signed transaction was sent before'
+			)
+		const { messageIds, attempts } = await discardHeldClaims(
+			context.messaging,
+			transaction,
+			previous
+		)
+		const otherAttempts = attempts.filter(
+			({ hash }) => hash !== attempt.hash
+		)
+		return saveWithClaim(context, transaction, {
+			record: {
+				...record,
+				messageIds,
+				attempts: [...otherAttempts, attempt]
+			},
+			attempt
+		})
+	})
+}
+
+export async function commitReplacementOrder(
+	context: SendContext,
+	order: ReplacementOrder
+): Promise<CommittedAttempt> {
+	const { transferId, replacedHash } = order
+	await loadReplaceableTransfer(context, transferId)
+	const attempt = await signAttempt(context, order.plan, order.replacement)
+	return context.database.runTransaction(async transaction => {
+		const stored = await findRecord(transaction, transferId)
+		if (stored?.origin !== 'signed' || !isReplaceable(stored))
+			throw new TransferError(
+				'not_replaceable',
+				'the transfer is no longer pending'
+			)
+		if (findCurrentAttempt(stored)?.hash !== replacedHash)
+			throw new TransferError(
+				'quote_expired',
+				'the transfer was replaced after the quote'
+			)
+		// A rejected replacement can have the same bytes as this one.
+		const previous = await discardHeldClaims(
+			context.messaging,
+			transaction,
+			stored,
+			attempt.hash
+		)
+		const record = resolveUnminedRecord({
+			...previous,
+			attempts: [
+				...previous.attempts.filter(
+					({ hash }) => hash !== attempt.hash
+				),
+				attempt
+			]
+		})
+		return saveWithClaim(
+			context,
+			transaction,
+			{ record, attempt },
+			replacedHash
+		)
+	})
+}

@@ -1,0 +1,115 @@
+import {
+	COINS,
+	type GasFeePlan,
+	createTransferCall,
+	planGasFee
+} from '@sealpost/core'
+
+import type { SigningPlan } from '../transfer-record.type'
+import { TransferError } from '../transfer.error'
+
+import { estimateGas, readEthereumFunds } from './ethereum-funds'
+import type { Pricing, PricingRequest } from './pricing.type'
+import type { SendContext } from './send-context'
+
+/**
+ * One estimate serves every amount typed for a recipient: the gas margin covers
+ * the difference, and `assertEthereumPlanCurrent` estimates the final amount.
+ */
+async function planGas(
+	context: SendContext,
+	{ coin, ownAddress, toAddress }: PricingRequest,
+	amount: bigint
+): Promise<GasFeePlan> {
+	const recipient = toAddress ?? ownAddress
+	const call = createTransferCall({ coin, recipient, amount })
+	return planGasFee(
+		await context.getCached(`gas:${coin}:${ownAddress}:${recipient}`, () =>
+			estimateGas(context, ownAddress, call)
+		)
+	)
+}
+
+export async function priceEthereumTransfer(
+	context: SendContext,
+	request: PricingRequest
+): Promise<Pricing> {
+	const { coin, ownAddress, toAddress, amount } = request
+	const { availableAmount, availableEther, getNextNonce } =
+		await readEthereumFunds(context, coin, ownAddress)
+	const isCovered = amount !== null && amount <= availableAmount
+	const unpriced = {
+		availableAmount,
+		maxAmount: null,
+		fee: null,
+		isGasPriceHigh: false,
+		plan: null,
+		shortfall: amount === null ? null : 'insufficient_balance'
+	} as const
+	// A node refuses to estimate a transfer of more than the balance.
+	if (availableAmount === 0n) return unpriced
+	const gas = await planGas(context, request, isCovered ? amount : 1n).catch(
+		(error: unknown) => {
+			if (!isCovered && error instanceof TransferError) return null
+			throw error
+		}
+	)
+	if (!gas) return unpriced
+
+	const fee = gas.maximumFee
+	const isToken = COINS[coin].contract !== undefined
+	const spendableAmount = isToken ? availableAmount : availableAmount - fee
+	const priced = {
+		...unpriced,
+		fee,
+		maxAmount: spendableAmount > 0n ? spendableAmount : null,
+		isGasPriceHigh: gas.isHigh
+	}
+	if (amount === null || amount > spendableAmount) return priced
+	if (fee > availableEther)
+		return { ...priced, shortfall: 'insufficient_fee_balance' }
+	if (toAddress === null) return { ...priced, shortfall: null }
+	const call = createTransferCall({ coin, recipient: toAddress, amount })
+	return {
+		...priced,
+		shortfall: null,
+		plan: {
+			family: 'ethereum',
+			ownAddress,
+			call,
+			gas,
+			nonce: getNextNonce()
+		}
+	}
+}
+
+/** Throws `quote_expired` when another transaction took the nonce or the funds, or the gas limit is too low. */
+export async function assertEthereumPlanCurrent(
+	context: SendContext,
+	request: Pick<PricingRequest, 'coin'> & { amount: bigint },
+	plan: Extract<SigningPlan, { family: 'ethereum' }>
+): Promise<void> {
+	const funds = await readEthereumFunds(
+		context,
+		request.coin,
+		plan.ownAddress
+	)
+	const isCovered =
+		request.amount <= funds.availableAmount &&
+		plan.call.value + plan.gas.maximumFee <= funds.availableEther
+	if (!isCovered || funds.getNextNonce() !== plan.nonce)
+		throw new TransferError(
+			'quote_expired',
+			`nonce ${plan.nonce} or its funds are no longer available`
+		)
+	const { gasEstimate } = await estimateGas(
+		context,
+		plan.ownAddress,
+		plan.call
+	)
+	if (BigInt(gasEstimate) > plan.gas.gasLimit)
+		throw new TransferError(
+			'quote_expired',
+			`gas estimate ${gasEstimate} exceeds gasLimit ${plan.gas.gasLimit}`
+		)
+}

@@ -1,0 +1,229 @@
+import {
+	InputError,
+	type ReplacementKind,
+	type UtxoPlan,
+	createTransferCall,
+	formatOutpoint,
+	planReplacementGasFee,
+	planUtxoReplacement
+} from '@sealpost/core'
+
+import type { ReplacementQuote } from '@/types/transfer.type'
+
+import { findCurrentAttempt, getPlanFee, isReplaceable } from '../signed-record'
+import { findRecord } from '../storage/transfer-queries'
+import type {
+	SignedAttempt,
+	SignedRecord,
+	SigningPlan
+} from '../transfer-record.type'
+import { TransferError } from '../transfer.error'
+
+import { assertClaimAffordable, calculateClaimFee } from './claim-fee'
+import { estimateGas, readEthereumFunds } from './ethereum-funds'
+import { isFeeHigh } from './list-warnings'
+import type { ReplacementOrder } from './order.type'
+import { isExchanger } from './resolve-recipient'
+import type { SendContext } from './send-context'
+import {
+	type UtxoFunds,
+	planWithVerifiedInputs,
+	readFeeRate,
+	readUtxoFunds
+} from './utxo-funds'
+
+const CHANGE_OUTPUT_INDEX = 1
+
+interface ReplaceableTransfer {
+	record: SignedRecord
+	attempt: SignedAttempt
+}
+
+/** A replacement would evict the later payment that spends this transaction's own output. */
+function hasDescendants(
+	{ reportedOutputs, reservedOutpoints }: UtxoFunds,
+	hash: string,
+	plan: UtxoPlan
+): boolean {
+	const ownOutputIndexes = [
+		...(plan.recipient === plan.ownAddress ? [0] : []),
+		...(plan.change > 0n ? [CHANGE_OUTPUT_INDEX] : [])
+	]
+	const isInPool = plan.inputs.every(
+		input => !reportedOutputs.has(formatOutpoint(input))
+	)
+	return ownOutputIndexes
+		.map(outputIndex =>
+			formatOutpoint({ transactionId: hash, outputIndex })
+		)
+		.some(
+			outpoint =>
+				reservedOutpoints.has(outpoint) ||
+				(isInPool && !reportedOutputs.has(outpoint))
+		)
+}
+
+/** Reads the transfer's state from its chain, and throws unless it can be replaced now. */
+export async function loadReplaceableTransfer(
+	context: SendContext,
+	transferId: string
+): Promise<ReplaceableTransfer> {
+	const loadRecord = async (): Promise<ReplaceableTransfer> => {
+		const record = await context.database.runRead(sql =>
+			findRecord(sql, transferId)
+		)
+		const attempt =
+			record?.origin === 'signed' && isReplaceable(record)
+				? findCurrentAttempt(record)
+				: undefined
+		if (record?.origin !== 'signed' || !attempt)
+			throw new TransferError(
+				'not_replaceable',
+				'the transfer is not a pending one of this device'
+			)
+		return { record, attempt }
+	}
+	await context.tracker.runCheck((await loadRecord()).record)
+	const { record, attempt } = await loadRecord()
+	if (
+		record.partnerAddress !== null &&
+		(await isExchanger(context, record.partnerAddress))
+	) {
+		throw new TransferError(
+			'not_replaceable',
+			'an exchanger follows only the announced hash'
+		)
+	}
+	context.clearCache()
+	const { plan, hash } = attempt
+	if (
+		plan.family === 'utxo' &&
+		hasDescendants(
+			await readUtxoFunds(context, plan.network, plan.ownAddress),
+			hash,
+			plan
+		)
+	) {
+		throw new TransferError(
+			'has_descendants',
+			'a later transaction spends an output of the transfer'
+		)
+	}
+	return { record, attempt }
+}
+
+async function planUtxoAttempt(
+	context: SendContext,
+	original: UtxoPlan,
+	kind: ReplacementKind
+): Promise<SigningPlan> {
+	const { network, ownAddress } = original
+	const { unspentOutputs, tipHeight } = await readUtxoFunds(
+		context,
+		network,
+		ownAddress
+	)
+	const satoshisPerKilobyte = (await readFeeRate(context, network)) ?? 0n
+	try {
+		const plan = await planWithVerifiedInputs(
+			context,
+			unspentOutputs,
+			outputs =>
+				planUtxoReplacement({
+					kind,
+					original,
+					unspentOutputs: outputs,
+					tipHeight,
+					satoshisPerKilobyte
+				})
+		)
+		return { family: 'utxo', ...plan }
+	} catch (error) {
+		throw error instanceof InputError
+			? new TransferError('insufficient_replacement_fee', error.message)
+			: error
+	}
+}
+
+async function planEthereumAttempt(
+	context: SendContext,
+	record: SignedRecord,
+	original: Extract<SigningPlan, { family: 'ethereum' }>,
+	kind: ReplacementKind
+): Promise<SigningPlan> {
+	const { ownAddress } = original
+	const call =
+		kind === 'cancel'
+			? createTransferCall({
+					coin: 'ETH',
+					recipient: ownAddress,
+					amount: 0n
+				})
+			: original.call
+	const gas = planReplacementGasFee({
+		original: original.gas,
+		estimate: await estimateGas(context, ownAddress, call)
+	})
+	const { availableEther } = await readEthereumFunds(
+		context,
+		'ETH',
+		ownAddress,
+		record.id
+	)
+	if (call.value + gas.maximumFee > availableEther) {
+		throw new TransferError(
+			'insufficient_replacement_fee',
+			`fee ${gas.maximumFee} and value ${call.value} exceed the available ETH ${availableEther}`
+		)
+	}
+	return { ...original, call, gas }
+}
+
+export async function quoteReplacement(
+	context: SendContext,
+	transferId: string,
+	requestedKind: ReplacementKind
+): Promise<{ quote: Omit<ReplacementQuote, 'id'>; order: ReplacementOrder }> {
+	const { record, attempt } = await loadReplaceableTransfer(
+		context,
+		transferId
+	)
+	const { coin, network, amount, comment } = record
+	// Speeding up a cancellation must not restore the payment.
+	const kind = attempt.replacement === 'cancel' ? 'cancel' : requestedKind
+	const plan =
+		attempt.plan.family === 'utxo'
+			? await planUtxoAttempt(context, attempt.plan, kind)
+			: await planEthereumAttempt(context, record, attempt.plan, kind)
+	const claimFee =
+		record.partnerAddress === null
+			? null
+			: calculateClaimFee(context, {
+					coin,
+					amount,
+					comment,
+					replacesHash: attempt.hash
+				})
+	if (claimFee !== null) await assertClaimAffordable(context, claimFee)
+	const fee = getPlanFee(plan)
+	return {
+		order: {
+			kind: 'replacement',
+			network,
+			transferId,
+			replacedHash: attempt.hash,
+			replacement: kind,
+			plan
+		},
+		quote: {
+			kind,
+			feeCoin: network,
+			previousFee: String(getPlanFee(attempt.plan)),
+			fee: String(fee),
+			claimFee: claimFee?.toString() ?? null,
+			isFeeHigh:
+				(plan.family === 'ethereum' && plan.gas.isHigh) ||
+				isFeeHigh(coin, BigInt(amount), fee)
+		}
+	}
+}

@@ -1,0 +1,38 @@
+import type {
+	SignedAttempt,
+	SignedRecord,
+	SigningPlan
+} from './transfer-record.type'
+
+/** The attempt that is rebroadcast and that a replacement builds on; none when all were rejected. */
+export function findCurrentAttempt(
+	record: SignedRecord
+): SignedAttempt | undefined {
+	return record.attempts.filter(attempt => !attempt.isRejected).at(-1)
+}
+
+export function isRejected(record: SignedRecord): boolean {
+	return record.failure?.code === 'rejected'
+}
+
+/** Whether the transfer has used, or can still use, its inputs or nonce with a node's consent. */
+export function holdsSpendKeys(record: SignedRecord): boolean {
+	return !isRejected(record) && record.failure?.code !== 'conflict'
+}
+
+/** An exchanger follows only the hash that was announced first. */
+export function isReplaceable(record: SignedRecord): boolean {
+	const supportsReplacement =
+		record.network === 'BTC' || record.network === 'ETH'
+	return (
+		supportsReplacement &&
+		record.status === 'pending' &&
+		record.height === null &&
+		!record.isExchangerDeposit
+	)
+}
+
+/** On Ethereum, the maximum. */
+export function getPlanFee(plan: SigningPlan): bigint {
+	return plan.family === 'utxo' ? plan.fee : plan.gas.maximumFee
+}

@@ -1,0 +1,99 @@
+import {
+	COINS,
+	type Coin,
+	type CoinTransaction,
+	isAdmTransaction
+} from '@sealpost/core'
+
+import type { TransferFailure } from '@/types/transfer.type'
+import type { CoinNetwork } from '@/types/wallet.type'
+
+import type { RelayClient } from '@/services/relay/relay-client.type'
+
+import type { Tracking } from '../transfer-record.type'
+import { TRACKING_RULES } from '../transfer.constant'
+import { TransferError } from '../transfer.error'
+
+/** A transaction in a pool or a block, with the height of the node that reported it. */
+export interface Sighting {
+	transaction: CoinTransaction
+	tipHeight: number
+}
+
+/** What the relay reported about one transfer during one check. */
+export interface Observation {
+	/** By hash; an attempt that no node has is absent. */
+	sightings: ReadonlyMap<string, Sighting>
+	/** Another transaction whose bytes spend one of the attempts' inputs, or their nonce. */
+	conflict: Sighting | null
+	nowMs: number
+}
+
+export async function lookUpTransaction(
+	relay: RelayClient,
+	coin: Coin,
+	id: string
+): Promise<{ transaction: CoinTransaction | null; tipHeight: number }> {
+	const { transaction, height } = await relay.sendQuery(coin, 'transaction', {
+		id
+	})
+	if (
+		transaction &&
+		(isAdmTransaction(transaction) ||
+			transaction.id !== id ||
+			transaction.family !== COINS[coin].family)
+	) {
+		throw new TransferError(
+			'invalid_relay_data',
+			`the relay returned another transaction than the requested one of ${coin}`
+		)
+	}
+	return { transaction, tipHeight: height }
+}
+
+/** The node's height is read before the transaction, so it can be below the transaction's. */
+function countConfirmations({ transaction, tipHeight }: Sighting): number {
+	return transaction.height === null
+		? 0
+		: Math.max(1, tipHeight - transaction.height + 1)
+}
+
+export function isConfirmed(network: CoinNetwork, sighting: Sighting): boolean {
+	return countConfirmations(sighting) >= COINS[network].confirmationThreshold
+}
+
+export function getTracking(
+	network: CoinNetwork,
+	sighting: Sighting
+): Tracking | null {
+	if (!isConfirmed(network, sighting)) return 'active'
+	return countConfirmations(sighting) >= TRACKING_RULES[network].finalityDepth
+		? null
+		: 'recent'
+}
+
+/** The state of a record whose transaction is `sighting`. A `failure` overrides the confirmations. */
+export function getSightedState(
+	network: CoinNetwork,
+	sighting: Sighting,
+	failure: TransferFailure | null
+) {
+	const { id, height, blockHash, blockTimeMs, fee } = sighting.transaction
+	const progress = isConfirmed(network, sighting) ? 'confirmed' : 'pending'
+	return {
+		hash: id,
+		height,
+		blockHash,
+		...(blockTimeMs !== null && { timeMs: blockTimeMs }),
+		...(fee !== null && { fee }),
+		status: failure ? 'failed' : progress,
+		failure,
+		confirmationCount: failure
+			? 0
+			: Math.min(
+					countConfirmations(sighting),
+					COINS[network].confirmationThreshold
+				),
+		tracking: getTracking(network, sighting)
+	} as const
+}

@@ -1,0 +1,85 @@
+import { formatOutpoint } from '@sealpost/core'
+
+import { getCurrentTimeMs } from '@/services/wallets/get-current-time'
+
+import { formatNonceKey, listSpendKeys } from '../spend-keys'
+import type { TransferContext } from '../transfer-context.type'
+import type { CoinRecord } from '../transfer-record.type'
+import { TransferError } from '../transfer.error'
+
+import {
+	type Observation,
+	type Sighting,
+	lookUpTransaction
+} from './observation'
+
+async function readSpendKeys(
+	{ rawTransactions }: TransferContext,
+	{ network }: CoinRecord,
+	hash: string
+): Promise<string[]> {
+	if (network !== 'ETH')
+		return (
+			await rawTransactions.getUtxoTransaction(network, hash)
+		).inputs.map(formatOutpoint)
+	const { from, nonce } = await rawTransactions.getEthereumTransaction(hash)
+	return [formatNonceKey(from, nonce)]
+}
+
+/** A conflict releases the inputs or the nonce, so the relay's word for it is not enough. */
+async function findConflict(
+	context: TransferContext,
+	record: CoinRecord
+): Promise<Sighting | null> {
+	const { conflictHash } = record
+	if (
+		conflictHash === null ||
+		record.attempts.some(({ hash }) => hash === conflictHash)
+	)
+		return null
+	const { transaction, tipHeight } = await lookUpTransaction(
+		context.relay,
+		record.network,
+		conflictHash
+	)
+	if (!transaction) return null
+	const ownSpendKeys = new Set(listSpendKeys(record))
+	const spendKeys = await readSpendKeys(context, record, conflictHash)
+	return spendKeys.some(key => ownSpendKeys.has(key))
+		? { transaction, tipHeight }
+		: null
+}
+
+export async function observeTransfer(
+	context: TransferContext,
+	record: CoinRecord
+): Promise<Observation> {
+	const sightings = new Map<string, Sighting>()
+	for (const { hash } of record.attempts) {
+		const { transaction, tipHeight } = await lookUpTransaction(
+			context.relay,
+			record.coin,
+			hash
+		)
+		const isMined = transaction !== null && transaction.height !== null
+		if (
+			hash === record.hash &&
+			!isMined &&
+			record.height !== null &&
+			tipHeight < record.height - 1
+		) {
+			throw new TransferError(
+				'invalid_relay_data',
+				`node height ${tipHeight} lags behind the transaction's height ${record.height}`
+			)
+		}
+		if (transaction) sightings.set(hash, { transaction, tipHeight })
+	}
+	const hasMinedAttempt = [...sightings.values()].some(
+		({ transaction }) => transaction.height !== null
+	)
+	const conflict = hasMinedAttempt
+		? null
+		: await findConflict(context, record)
+	return { sightings, conflict, nowMs: await getCurrentTimeMs(context) }
+}

@@ -1,0 +1,71 @@
+import type { Coin } from '@sealpost/core'
+
+import type { CoinNetwork } from '@/types/wallet.type'
+
+import type { TransferContext } from '../transfer-context.type'
+import type { CoinRecord } from '../transfer-record.type'
+
+import {
+	type CheckScheduler,
+	type NextCheck,
+	createCheckScheduler
+} from './check-scheduler'
+import { checkTransfer } from './check-transfer'
+
+type RecordReference = Pick<CoinRecord, 'id' | 'network'>
+
+/** Follows every transfer of another coin than ADM until its outcome is final. */
+export interface TransferTracker {
+	start(): void
+	requestCheck(record: RecordReference): void
+	/** Resolves after the check, and rejects when it fails. */
+	runCheck(record: RecordReference): Promise<void>
+	resumeBacklog(network: CoinNetwork): void
+}
+
+export function createTransferTracker(
+	context: TransferContext,
+	onBalanceChange: (coin: Coin) => void
+): TransferTracker {
+	const { relay, scope } = context
+	const createScheduler = (network: CoinNetwork): CheckScheduler =>
+		createCheckScheduler(context, network, checkAndReport)
+	const schedulers: Record<CoinNetwork, CheckScheduler> = {
+		BTC: createScheduler('BTC'),
+		ETH: createScheduler('ETH'),
+		DOGE: createScheduler('DOGE'),
+		DASH: createScheduler('DASH')
+	}
+
+	function requestCheck({ id, network }: RecordReference): void {
+		schedulers[network].requestCheck(id)
+	}
+
+	async function checkAndReport(id: string): Promise<NextCheck> {
+		const { record, hasMoved, awaitsBlocks, conflictingRecords } =
+			await checkTransfer(context, id)
+		conflictingRecords.forEach(requestCheck)
+		if (record && hasMoved && record.tracking !== null)
+			onBalanceChange(record.coin)
+		if (record?.tracking !== 'active') return 'never'
+		return awaitsBlocks ? 'after_block' : 'after_delay'
+	}
+
+	return {
+		start() {
+			scope.addCleanup(
+				relay.addListener('block', ({ network }) => {
+					if (network !== 'ADM') schedulers[network].handleBlock()
+				})
+			)
+			scope.addCleanup(
+				relay.addListener('resync', ({ network }) => {
+					if (network !== 'ADM') schedulers[network].handleResync()
+				})
+			)
+		},
+		requestCheck,
+		runCheck: ({ id, network }) => schedulers[network].runCheck(id),
+		resumeBacklog: network => schedulers[network].resumeBacklog()
+	}
+}

@@ -1,0 +1,110 @@
+import { type Coin, isAdmTransaction } from '@sealpost/core'
+
+import type { BalanceReading } from '@/services/wallets/balance-reader'
+import type { WalletService } from '@/services/wallets/wallets.type'
+
+import { createHistoryPager } from './history/history-pager'
+import { createHistorySync } from './history/history-sync'
+import { createSendService } from './sending/send.service'
+import { convertToTransfer } from './storage/convert-to-transfer'
+import {
+	findRecord,
+	findReferencedRecords,
+	isCoinRecord
+} from './storage/transfer-queries'
+import { storePaymentMessage } from './store-payment-message'
+import { createTransferTracker } from './tracking/transfer-tracker'
+import type { TransferContext } from './transfer-context.type'
+
+type TransferMethodName =
+	| 'loadHistory'
+	| 'loadOlderHistory'
+	| 'loadMessageTransfers'
+	| 'recheckTransfer'
+	| 'quoteTransfer'
+	| 'quoteReplacement'
+	| 'submitTransfer'
+	| 'sendTransferAgain'
+
+export interface TransferService extends Pick<
+	WalletService,
+	TransferMethodName
+> {
+	start(): void
+	handleBalanceRead(reading: BalanceReading): void
+}
+
+/** `onBalanceChange` reports that a transaction has changed a coin's balance. */
+export function createTransferService(
+	context: TransferContext,
+	onBalanceChange: (coin: Coin) => void
+): TransferService {
+	const { database, emitEvent, messaging, relay, scope } = context
+	const tracker = createTransferTracker(context, reportBalanceChange)
+	const historySync = createHistorySync(context, tracker)
+	const { clearCache, ...sendMethods } = createSendService(
+		context,
+		tracker,
+		record => onBalanceChange(record.coin)
+	)
+
+	function reportBalanceChange(coin: Coin): void {
+		clearCache()
+		onBalanceChange(coin)
+	}
+
+	messaging.addLedgerObserver(async (transaction, { payments }) => {
+		for (const payment of payments)
+			await storePaymentMessage(context, tracker, transaction, payment)
+	})
+
+	return {
+		...sendMethods,
+		...createHistoryPager(context, historySync),
+		start() {
+			tracker.start()
+			scope.addCleanup(relay.addListener('resync', clearCache))
+			scope.addCleanup(
+				relay.addListener('transaction', ({ coin, transaction }) => {
+					if (coin === 'ADM' || isAdmTransaction(transaction)) return
+					scope.runInBackground('store_push', () =>
+						historySync.storePush(coin, transaction)
+					)
+					reportBalanceChange(coin)
+				})
+			)
+		},
+		handleBalanceRead({ coin, address, ...balance }) {
+			if (coin !== 'ADM')
+				scope.runInBackground('sync_history', () =>
+					historySync.syncAfterBalanceChange(
+						{ coin, address },
+						balance
+					)
+				)
+		},
+		loadMessageTransfers: messageIds =>
+			database.runRead(async sql => {
+				const records = await findReferencedRecords(
+					sql,
+					'message',
+					messageIds
+				)
+				emitEvent({
+					type: 'transfers/loaded',
+					payload: { transfers: records.map(convertToTransfer) }
+				})
+				// A card on the screen does not wait for its turn in the backlog.
+				records
+					.filter(isCoinRecord)
+					.filter(record => record.tracking === 'backlog')
+					.forEach(tracker.requestCheck)
+			}),
+		async recheckTransfer(transferId) {
+			const record = await database.runRead(sql =>
+				findRecord(sql, transferId)
+			)
+			if (isCoinRecord(record)) await tracker.runCheck(record)
+		}
+	}
+}
