@@ -3,6 +3,7 @@ import { pino } from 'pino'
 import { RateLimiterMemory } from 'rate-limiter-flexible'
 
 import { DEFAULT_INTERVALS, DEFAULT_LIMITS } from './config/relay-limits.config'
+import { ClientConnection } from './connections/client-connection'
 import type {
 	Client,
 	ClientTransport,
@@ -10,14 +11,11 @@ import type {
 	ConnectionHandler
 } from './connections/connection.type'
 import {
-	openConnection,
-	publishNodeHealth
-} from './connections/open-connection'
-import {
 	type NetworkService,
 	createNetworkService
 } from './feed/network-service'
 import { createSubscriptionIndex } from './feed/subscription-index'
+import { publishNodeHealth } from './nodes/publish-node-health'
 import { createMetrics } from './observability/create-metrics'
 import type { RelayContext, RelayOptions } from './relay-context.type'
 
@@ -96,14 +94,14 @@ export function createRelay(options: RelayOptions): Relay {
 		},
 		acceptConnection(transport) {
 			connectionCount += 1
-			const { client, handler } = openConnection(
-				transport,
+			const client = new ClientConnection(
 				connectionCount,
+				transport,
 				connectionContext
 			)
 			if (isStopped) client.closeConnection('shutting_down')
 			for (const node of operatorNodes) publishNodeHealth([client], node)
-			return handler
+			return client
 		},
 		hasPendingRequests: () =>
 			[...clients].some(client => client.pendingRequestCount > 0),

@@ -15,7 +15,7 @@ export interface ClientTransport {
 	getUnsentByteCount(): number
 }
 
-/** The transport's owner calls these for the socket's events. */
+/** The transport's owner calls these, as methods, for the socket's events. */
 export interface ConnectionHandler {
 	receiveFrame(text: string): void
 	handleClose(): void

@@ -1,9 +1,11 @@
 import type { Network } from '@sealpost/core'
 
+import type { Subscriber } from '../feed/subscription-index'
 import type { RelayContext } from '../relay-context.type'
 
 import { createCustomNode } from './create-custom-node'
 import type { NodePool } from './node-pool'
+import { publishNodeHealth } from './publish-node-health'
 import { filterUsableNodes } from './rank-nodes'
 import type { UpstreamNode } from './upstream-node'
 
@@ -13,42 +15,24 @@ interface SelectionChange {
 	ignoredUrlCount: number
 }
 
-/** The nodes that may receive one client's requests. */
-export interface NodeSelection {
-	selectNodes(pool: NodePool, urls: readonly string[]): SelectionChange
-	/** Captures the selection when called, then waits for the first check of its custom nodes. */
-	getUsableNodes(pool: NodePool): Promise<UpstreamNode[]>
-	getCustomNodes(network: Network): UpstreamNode[]
-	stop(): void
-}
+/** The nodes that may receive one client's requests. A class, so that connections share its methods. */
+export class NodeSelection {
+	private readonly selectedNodes: Partial<Record<Network, UpstreamNode[]>> =
+		{}
 
-export function createNodeSelection(
-	onCustomStatusChange: (node: UpstreamNode) => void,
-	context: RelayContext
-): NodeSelection {
-	const selectedNodes: Partial<Record<Network, UpstreamNode[]>> = {}
+	constructor(
+		private readonly client: Subscriber,
+		private readonly context: RelayContext
+	) {}
 
-	function getAllCustomNodes(): UpstreamNode[] {
-		return Object.values(selectedNodes)
-			.flat()
-			.filter(node => node.isCustom)
-	}
-
-	function getCustomNodes(network: Network): UpstreamNode[] {
-		return getAllCustomNodes().filter(node => node.network === network)
-	}
-
-	function selectNodes(
-		pool: NodePool,
-		urls: readonly string[]
-	): SelectionChange {
-		const previousNodes = getCustomNodes(pool.network)
+	selectNodes(pool: NodePool, urls: readonly string[]): SelectionChange {
+		const previousNodes = this.getCustomNodes(pool.network)
 		const removedNodes = previousNodes.filter(
 			node => !urls.includes(node.url)
 		)
 		const freeSlotCount =
-			context.limits.maxCustomNodes -
-			getAllCustomNodes().length +
+			this.context.limits.maxCustomNodes -
+			this.getAllCustomNodes().length +
 			removedNodes.length
 		for (const node of removedNodes) node.stop()
 
@@ -60,31 +44,41 @@ export function createNodeSelection(
 			if (knownNode) {
 				nodes.push(knownNode)
 			} else if (change.createdNodeCount < freeSlotCount) {
-				nodes.push(
-					createCustomNode(
-						{ url, pool, onStatusChange: onCustomStatusChange },
-						context
-					)
-				)
+				nodes.push(this.createNode(pool, url))
 				change.createdNodeCount += 1
 			} else {
 				change.ignoredUrlCount += 1
 			}
 		}
-		selectedNodes[pool.network] = nodes
+		this.selectedNodes[pool.network] = nodes
 		return change
 	}
 
-	async function getUsableNodes(pool: NodePool): Promise<UpstreamNode[]> {
-		const nodes = selectedNodes[pool.network]
+	/** Captures the selection when called, then waits for the first check of its custom nodes. */
+	async getUsableNodes(pool: NodePool): Promise<UpstreamNode[]> {
+		const nodes = this.selectedNodes[pool.network]
 		if (!nodes) return pool.getRankedNodes()
 		await Promise.all(nodes.map(node => node.health.checkHealth(Infinity)))
 		return filterUsableNodes(nodes)
 	}
 
-	function stop(): void {
-		for (const node of getAllCustomNodes()) node.stop()
+	getCustomNodes(network: Network): UpstreamNode[] {
+		return this.getAllCustomNodes().filter(node => node.network === network)
 	}
 
-	return { selectNodes, getUsableNodes, getCustomNodes, stop }
+	stop(): void {
+		for (const node of this.getAllCustomNodes()) node.stop()
+	}
+
+	private getAllCustomNodes(): UpstreamNode[] {
+		return Object.values(this.selectedNodes)
+			.flat()
+			.filter(node => node.isCustom)
+	}
+
+	private createNode(pool: NodePool, url: string): UpstreamNode {
+		const onStatusChange = (node: UpstreamNode) =>
+			publishNodeHealth([this.client], node)
+		return createCustomNode({ url, pool, onStatusChange }, this.context)
+	}
 }

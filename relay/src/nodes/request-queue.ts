@@ -50,13 +50,17 @@ export function createRequestQueue({
 	}
 
 	function waitForSlot({ priority, clientId }: RequestOrigin): Promise<void> {
-		if (waitingCounts[priority] >= limits.maxNodeQueueLength) {
+		const waiters = waitersByPriority[priority].get(clientId) ?? []
+		// A queue that other clients have filled still admits one request per client.
+		if (
+			waiters.length > 0 &&
+			waitingCounts[priority] >= limits.maxNodeQueueLength
+		) {
 			const message = `queue length reached maxNodeQueueLength ${limits.maxNodeQueueLength}`
 			throw new NodeError('rate_limited', message, BUSY_RETRY_MS)
 		}
 		waitingCounts[priority] += 1
 		return new Promise(resolve => {
-			const waiters = waitersByPriority[priority].get(clientId) ?? []
 			waiters.push(resolve)
 			waitersByPriority[priority].set(clientId, waiters)
 		})

@@ -211,6 +211,20 @@ describe('limits per node', () => {
 		})
 	})
 
+	it('admits the first request of another client to a full queue', async () => {
+		const { client, connectClient, first } = await startSingleNodeHarness({
+			maxNodeConcurrency: 1,
+			maxNodeQueueLength: 1
+		})
+		first.latenciesMs.transaction = 100
+		client.startQuery('transaction', { id: '1' })
+		client.startQuery('transaction', { id: '2' })
+
+		expect(
+			await connectClient().sendQuery('balance', undefined, 200)
+		).toMatchObject({ type: 'result' })
+	})
+
 	it('does not send a request that waited longer than requestTimeoutMs', async () => {
 		const { client, first } = await startSingleNodeHarness({
 			maxNodeConcurrency: 1

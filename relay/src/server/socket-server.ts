@@ -5,14 +5,34 @@ import {
 	CLOSE_CODES,
 	type CloseReason
 } from '../connections/close-reason.constant'
+import type { ClientTransport } from '../connections/connection.type'
 import type { Relay } from '../create-relay'
 
 import { createConnectionLimiter } from './connection-limiter'
 import { getClientKey } from './get-client-key'
 
+/** A refused socket holds no slot, so its closing handshake must not last long. */
+const CLOSE_TIMEOUT_MS = 5000
+
 export interface SocketServer {
 	/** Ends every socket without a closing handshake. */
 	terminate(): void
+}
+
+class SocketTransport implements ClientTransport {
+	constructor(private readonly socket: WebSocket) {}
+
+	send(text: string): void {
+		this.socket.send(text)
+	}
+
+	close(code: number, reason: string): void {
+		this.socket.close(code, reason)
+	}
+
+	getUnsentByteCount(): number {
+		return this.socket.bufferedAmount
+	}
 }
 
 /** `ws` closes the socket itself after an error, such as an oversized frame. */
@@ -26,11 +46,13 @@ export function attachSocketServer(
 ): SocketServer {
 	const { limits, intervals, metrics } = relay.context
 	const connectionLimiter = createConnectionLimiter(limits)
-	const socketServer = new WebSocketServer({
+	const serverOptions = {
 		noServer: true,
 		path: '/',
-		maxPayload: limits.maxFrameBytes
-	})
+		maxPayload: limits.maxFrameBytes,
+		closeTimeout: CLOSE_TIMEOUT_MS
+	}
+	const socketServer = new WebSocketServer(serverOptions)
 	const socketsAwaitingPong = new WeakSet<WebSocket>()
 
 	function closeSocket(socket: WebSocket, reason: CloseReason): void {
@@ -48,11 +70,7 @@ export function attachSocketServer(
 	}
 
 	function serveSocket(socket: WebSocket, releaseSlot: () => void): void {
-		const handler = relay.acceptConnection({
-			send: text => socket.send(text),
-			close: (code, reason) => socket.close(code, reason),
-			getUnsentByteCount: () => socket.bufferedAmount
-		})
+		const handler = relay.acceptConnection(new SocketTransport(socket))
 		socket.on('message', (data, isBinary) => {
 			if (socket.readyState !== WebSocket.OPEN) return
 			if (isBinary) closeSocket(socket, 'binary_frame')
