@@ -23,14 +23,18 @@ export interface AccountIdentity extends MessagingKeys {
 }
 
 /** The passphrase depends only on `name`, so it is public: never send real coins to such an account. */
+export function createTestPassphrase(name: string): string {
+	const entropy = sha256(utf8ToBytes(`sealpost/test-account/${name}`))
+	return generatePassphrase(
+		entropy.subarray(0, PASSPHRASE_ENTROPY_BYTE_COUNT)
+	)
+}
+
 export function createAccountIdentity(
 	name: string,
 	scheme: DerivationScheme = 'standard'
 ): AccountIdentity {
-	const entropy = sha256(utf8ToBytes(`sealpost/test-account/${name}`))
-	const passphrase = generatePassphrase(
-		entropy.subarray(0, PASSPHRASE_ENTROPY_BYTE_COUNT)
-	)
+	const passphrase = createTestPassphrase(name)
 	const seed = new Uint8Array(mnemonicToSeedSync(passphrase))
 	const coinKeys: Partial<Record<Network, CoinKey>> = {}
 	const getCoinKey = (coin: Coin): CoinKey =>

@@ -13,11 +13,9 @@ it('reads a funded balance through the relay', async () => {
 	const device = await createTestDevice(network, { account })
 
 	const balance = await network.awaitResult(
-		device
-			.getSession()
-			.relay.sendQuery('USDT', 'balance', {
-				address: account.getCoinAddress('USDT')
-			})
+		device.getSession().relay.sendQuery('USDT', 'balance', {
+			address: account.getCoinAddress('USDT')
+		})
 	)
 
 	expect(balance.confirmed).toBe('500000000')

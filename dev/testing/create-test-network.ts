@@ -7,6 +7,7 @@ import {
 } from '../accounts/fund-account'
 import type { ScriptedAccount } from '../accounts/scripted-account'
 import { type SeededMessage, seedMessages } from '../accounts/seed-messages'
+import { type Bots, fundBots, startBots } from '../bots/start-bots'
 import {
 	type StandInChains,
 	type StandInChainsOptions,
@@ -45,6 +46,8 @@ export interface TestNetwork extends TestTime {
 	createEmptyAccount(name: string, scheme?: DerivationScheme): ScriptedAccount
 	createFundedAccount(name: string, options?: FundingOptions): ScriptedAccount
 	seedMessages(messages: readonly SeededMessage[]): string[]
+	/** Funds and starts the assistant and the exchanger. */
+	startBots(): Bots
 	addCleanup(cleanup: () => void): void
 	/** Ends the devices, relays and chains. Call it after every test. */
 	stop(): void
@@ -83,6 +86,10 @@ export async function createTestNetwork(
 		createFundedAccount: (name, fundingOptions) =>
 			createFundedAccount(chains, name, fundingOptions),
 		seedMessages: messages => seedMessages(chains, messages),
+		startBots() {
+			fundBots(chains)
+			return startBots(chains)
+		},
 		addCleanup: cleanup => void cleanups.push(cleanup),
 		stop() {
 			for (const cleanup of cleanups.splice(0)) cleanup()

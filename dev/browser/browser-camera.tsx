@@ -1,0 +1,52 @@
+import { type FC, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import Button from '@/components/ui/Button'
+import TextField from '@/components/ui/TextField'
+
+import { useTheme } from '@/hooks/useTheme'
+
+import type { Camera, CameraPreviewProps } from '@/types/device.type'
+
+const Preview: FC<CameraPreviewProps> = ({ onScan }) => {
+	const { colors } = useTheme()
+	const [text, setText] = useState('')
+	return (
+		<View
+			style={[styles.panel, { backgroundColor: colors.screenBackground }]}
+		>
+			<TextField
+				label='QR code content'
+				value={text}
+				onChangeText={setText}
+				onSubmitEditing={() => onScan(text)}
+			/>
+			<Button label='Simulate scan' onPress={() => onScan(text)} />
+		</View>
+	)
+}
+
+/** Without `permission` (`granted` or `denied`), the first use asks, as a phone does. */
+export function createBrowserCamera(permission: string | null): Camera {
+	let isGranted = permission === null ? null : permission === 'granted'
+	const askPermission = (): boolean =>
+		confirm('Allow Sealpost to use the stand-in camera?')
+	return {
+		Preview,
+		requestPermission: async () => (isGranted ??= askPermission()),
+		async openSystemSettings() {
+			isGranted = askPermission()
+		}
+	}
+}
+
+const styles = StyleSheet.create({
+	panel: {
+		position: 'absolute',
+		right: 0,
+		bottom: 0,
+		left: 0,
+		gap: 12,
+		padding: 16
+	}
+})

@@ -1,0 +1,44 @@
+import { startRelayServer } from '@sealpost/relay'
+import nodeCrypto from 'node:crypto'
+
+import { createCryptoProvider } from '@/libs/device/crypto.adapter'
+
+import {
+	type StandInChains,
+	createStandInChains
+} from '../chains/create-stand-in-chains'
+import { getStandInRates } from '../chains/rate-table'
+import { createRelayOptions } from '../chains/relay-options'
+
+const LATENCY_STEP_MS = 8
+
+export interface StandInRelay {
+	port: number
+	stop(): Promise<void>
+}
+
+/** Each further node of a network answers more slowly, so the automatic choice is predictable. */
+export function createServerChains(): StandInChains {
+	const chains = createStandInChains({
+		crypto: createCryptoProvider(nodeCrypto)
+	})
+	for (const node of chains.listedNodes) {
+		const nodeIndex = chains.listedNodes
+			.filter(({ network }) => network === node.network)
+			.indexOf(node)
+		node.setLatency(LATENCY_STEP_MS * (1 + 3 * nodeIndex))
+	}
+	return chains
+}
+
+/** The production relay server in front of `chains`. Port 0 selects a free port. */
+export function startStandInRelay(
+	chains: StandInChains,
+	address: { host: string; port: number }
+): Promise<StandInRelay> {
+	return startRelayServer({
+		...createRelayOptions(chains),
+		...address,
+		getRates: getStandInRates
+	})
+}
