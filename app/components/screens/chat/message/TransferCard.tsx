@@ -1,0 +1,183 @@
+import type { FC } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useDescribeTransfer } from '@/components/screens/transfer-detail/useDescribeTransfer'
+import AppText from '@/components/ui/AppText'
+import CoinLogo from '@/components/ui/CoinLogo'
+import ConfirmationProgress from '@/components/ui/ConfirmationProgress'
+import Icon from '@/components/ui/Icon'
+import FiatText from '@/components/wallet/FiatText'
+import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
+import { useFiatValue } from '@/components/wallet/useFiatValue'
+
+import { useFormatters } from '@/hooks/useFormatters'
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+import { useTheme } from '@/hooks/useTheme'
+
+import type { Message } from '@/types/message.type'
+import type { Transfer } from '@/types/transfer.type'
+
+import { RADII, SPACING, TONES, type Tone } from '@/config/theme.config'
+
+import { useChatActions } from '../chat-actions.context'
+
+import MessageFrame from './MessageFrame'
+import TextBlocks from './TextBlocks'
+import { getMessageText } from './get-message-text'
+import { MESSAGE_PALETTES } from './message-palette.constant'
+import { useTextBlocks } from './useTextBlocks'
+
+interface TransferCardProps {
+	message: Message
+	transfer: Transfer
+	isGrouped: boolean
+}
+
+export const CARD_WIDTH = 264
+
+const CardNote: FC<{ tone: Tone; text: string }> = ({ tone, text }) => {
+	const { colors } = useTheme()
+	const { background, foreground } = TONES[tone]
+
+	return (
+		<View style={[styles.note, { backgroundColor: colors[background] }]}>
+			<AppText variant='detail' color={foreground}>
+				{text}
+			</AppText>
+		</View>
+	)
+}
+
+const TransferCard: FC<TransferCardProps> = ({
+	message,
+	transfer,
+	isGrouped
+}) => {
+	const { formatTime } = useFormatters()
+	const { formatCoins } = useCoinFormatters()
+	const { openLink, openTransfer } = useChatActions()
+	const isLargeFont = useIsLargeFont()
+	const comment = useTextBlocks(getMessageText(message.content), false)
+	const fiatValue = useFiatValue(
+		transfer.coin,
+		transfer.status === 'failed' ? null : transfer.amount
+	)
+	const {
+		title,
+		statusLabel,
+		tone,
+		icon,
+		explanation,
+		warning,
+		progress,
+		isMismatch
+	} = useDescribeTransfer()(transfer)
+
+	const amount = formatCoins(transfer.amount, transfer.coin)
+	const time = formatTime(message.timeMs)
+	const statusColor = TONES[tone].foreground
+	const palette = isMismatch
+		? MESSAGE_PALETTES.mismatch
+		: MESSAGE_PALETTES[
+				message.direction === 'out' ? 'outgoingTransfer' : 'in'
+			]
+	// The status precedes the comment, which the sender could word like one.
+	const label = [
+		`${title} ${amount}`,
+		statusLabel,
+		explanation,
+		warning,
+		comment.plainText,
+		time
+	]
+
+	return (
+		<MessageFrame
+			message={message}
+			isGrouped={isGrouped}
+			palette={palette}
+			label={label.filter(Boolean).join(', ')}
+			urls={comment.urls}
+			onPress={() => openTransfer(transfer.id)}
+			style={[styles.card, isLargeFont && styles.wideCard]}
+			testID='transfer-card'
+		>
+			<View style={styles.summary}>
+				<CoinLogo coin={transfer.coin} />
+				<View style={styles.fill}>
+					<View style={styles.line}>
+						<AppText variant='caption' color='textBody'>
+							{title}
+						</AppText>
+						<FiatText fiatValue={fiatValue} />
+					</View>
+					<AppText
+						variant='title'
+						color={
+							transfer.status === 'failed'
+								? 'textHint'
+								: 'textPrimary'
+						}
+						isTabular
+						style={isMismatch && styles.struck}
+					>
+						{amount}
+					</AppText>
+				</View>
+			</View>
+			{comment.blocks.length > 0 && (
+				<TextBlocks
+					blocks={comment.blocks}
+					variant='detail'
+					color='textPrimary'
+					onLinkPress={openLink}
+				/>
+			)}
+			{explanation && <CardNote tone={tone} text={explanation} />}
+			{warning && <CardNote tone='warning' text={warning} />}
+			{progress && <ConfirmationProgress {...progress} />}
+			<View style={styles.status}>
+				<Icon icon={icon} size='status' color={statusColor} />
+				<AppText
+					variant='caption'
+					color={statusColor}
+					isTabular
+					style={styles.statusLabel}
+				>
+					{statusLabel}
+				</AppText>
+				<AppText variant='caption' color='textHint' isTabular>
+					{time}
+				</AppText>
+			</View>
+		</MessageFrame>
+	)
+}
+
+const styles = StyleSheet.create({
+	card: {
+		width: CARD_WIDTH,
+		gap: SPACING.md,
+		paddingVertical: SPACING.lg - 1
+	},
+	wideCard: { width: '100%' },
+	summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+	fill: { flex: 1 },
+	line: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		justifyContent: 'space-between',
+		columnGap: SPACING.md
+	},
+	struck: { textDecorationLine: 'line-through' },
+	note: {
+		paddingVertical: SPACING.md,
+		paddingHorizontal: 10,
+		borderRadius: RADII.quote
+	},
+	status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+	statusLabel: { flex: 1, fontWeight: '600' }
+})
+
+export default TransferCard

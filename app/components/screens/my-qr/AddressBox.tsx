@@ -1,0 +1,25 @@
+import type { FC } from 'react'
+import { View } from 'react-native'
+
+import AppText from '@/components/ui/AppText'
+
+import { createThemedStyles } from '@/hooks/useTheme'
+
+/** A whole ADM address, inset in a card or a sheet. */
+const AddressBox: FC<{ address: string }> = ({ address }) => (
+	<View style={useStyles().box}>
+		<AppText variant='mono' align='center' selectable>
+			{address}
+		</AppText>
+	</View>
+)
+
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+	box: {
+		padding: spacing.lg,
+		borderRadius: radii.field,
+		backgroundColor: colors.screenBackground
+	}
+}))
+
+export default AddressBox
