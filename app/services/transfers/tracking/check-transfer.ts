@@ -24,7 +24,7 @@ import { verifyClaim } from './verify-claim'
 export interface CheckResult {
 	/** `null` when the record is gone. */
 	record: CoinRecord | null
-	/** The transaction entered or left a block, so balances have changed. */
+	/** A recent transaction entered or left a block, so balances have changed. */
 	hasMoved: boolean
 	/** The next block can change the outcome. */
 	awaitsBlocks: boolean
@@ -145,8 +145,9 @@ async function applyObservation(
 		return {
 			record,
 			hasMoved:
-				record?.height !== storedRecord.height ||
-				record.blockHash !== storedRecord.blockHash,
+				storedRecord.tracking !== 'backlog' &&
+				(record?.height !== storedRecord.height ||
+					record.blockHash !== storedRecord.blockHash),
 			awaitsBlocks: [...sightings, observation.conflict].some(
 				sighting =>
 					sighting !== null && sighting.transaction.height !== null

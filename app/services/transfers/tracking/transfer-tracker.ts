@@ -45,8 +45,7 @@ export function createTransferTracker(
 		const { record, hasMoved, awaitsBlocks, conflictingRecords } =
 			await checkTransfer(context, id)
 		conflictingRecords.forEach(requestCheck)
-		if (record && hasMoved && record.tracking !== null)
-			onBalanceChange(record.coin)
+		if (record && hasMoved) onBalanceChange(record.coin)
 		if (record?.tracking !== 'active') return 'never'
 		return awaitsBlocks ? 'after_block' : 'after_delay'
 	}
