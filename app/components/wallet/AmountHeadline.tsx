@@ -1,0 +1,63 @@
+import type { Coin } from '@sealpost/core'
+import type { FC } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '@/components/ui/AppText'
+import CoinLogo from '@/components/ui/CoinLogo'
+
+import { SPACING } from '@/config/theme.config'
+
+import FiatText from './FiatText'
+import { getHeadlineVariant } from './get-headline-variant'
+import { useCoinFormatters } from './useCoinFormatters'
+import { useFiatValue } from './useFiatValue'
+
+interface AmountHeadlineProps {
+	coin: Coin
+	/** Base units; shown with every decimal. */
+	amount: string
+	hasLogo?: boolean
+	isStruckThrough?: boolean
+}
+
+const AmountHeadline: FC<AmountHeadlineProps> = ({
+	coin,
+	amount,
+	hasLogo,
+	isStruckThrough
+}) => {
+	const text = useCoinFormatters().formatFullCoins(amount, coin)
+	const fiatValue = useFiatValue(coin, isStruckThrough ? null : amount)
+
+	return (
+		<View accessible style={styles.headline}>
+			<View style={styles.amountLine}>
+				{hasLogo && <CoinLogo coin={coin} size={36} />}
+				<AppText
+					variant={getHeadlineVariant(text)}
+					color={isStruckThrough ? 'textHint' : 'textPrimary'}
+					align='center'
+					isTabular
+					style={[styles.amount, isStruckThrough && styles.struck]}
+				>
+					{text}
+				</AppText>
+			</View>
+			<FiatText fiatValue={fiatValue} isStandalone />
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	headline: { alignItems: 'center', gap: SPACING.xxs },
+	amountLine: {
+		maxWidth: '100%',
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.md
+	},
+	amount: { flexShrink: 1 },
+	struck: { textDecorationLine: 'line-through' }
+})
+
+export default AmountHeadline

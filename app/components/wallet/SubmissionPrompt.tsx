@@ -1,0 +1,73 @@
+import { COINS, type Coin } from '@sealpost/core'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import type { FC } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import PinPrompt from '@/components/pin/PinPrompt'
+import Button from '@/components/ui/Button'
+import Notice from '@/components/ui/Notice'
+
+import { useAppSelector } from '@/hooks/useStore'
+
+import { selectIsNetworkReachable } from '@/store/connection/connection.selector'
+
+import FailureNotice from './FailureNotice'
+import type { Submission } from './useSubmission'
+
+interface SubmissionPromptProps {
+	coin: Coin
+	title: string
+	hint?: string
+	submission: Submission
+	onSubmit(pin: string): Promise<void>
+	/** Leaves the prompt after a failure. */
+	onBack(): void
+}
+
+/** The PIN pad that authorizes a `Submission`, or the reason why that failed. */
+const SubmissionPrompt: FC<SubmissionPromptProps> = ({
+	coin,
+	title,
+	hint,
+	submission: { isSending, failure },
+	onSubmit,
+	onBack
+}) => {
+	const { t } = useTranslation(['send', 'common'])
+	const isReachable = useAppSelector(state =>
+		selectIsNetworkReachable(state, COINS[coin].network)
+	)
+
+	if (failure) {
+		return (
+			<>
+				<FailureNotice failure={failure} />
+				<Button
+					label={t('common:actions.back')}
+					variant='secondary'
+					onPress={onBack}
+				/>
+			</>
+		)
+	}
+
+	return (
+		<>
+			{!isReachable && !isSending && (
+				<Notice
+					tone='warning'
+					icon={WifiOff}
+					title={t('review.offline')}
+				/>
+			)}
+			<PinPrompt
+				title={isSending ? t('review.sending') : title}
+				hint={hint}
+				isDisabled={!isReachable}
+				onSubmit={onSubmit}
+			/>
+		</>
+	)
+}
+
+export default SubmissionPrompt
