@@ -3,6 +3,7 @@ import '../../app/polyfills'
 import { registerRootComponent } from 'expo'
 
 import { type AppRuntime, createRuntime } from '@/store/create-runtime'
+import { setAppearance } from '@/store/settings/settings.slice'
 
 import { createApp } from '@/create-app'
 
@@ -17,7 +18,6 @@ async function logInTestAccount(
 	runtime: AppRuntime,
 	loginName: string
 ): Promise<void> {
-	await runtime.start()
 	if (runtime.store.getState().account.status !== 'absent') return
 	runtime.services.account.beginLogIn(createTestPassphrase(loginName))
 	await runtime.services.account.completeOnboarding(TEST_PIN)
@@ -27,6 +27,9 @@ async function startPreview(): Promise<void> {
 	const options = takePreviewOptions()
 	const dependencies = await createBrowserDependencies(options)
 	const runtime = createRuntime(dependencies)
+	if (options.loginName !== null || options.appearance) await runtime.start()
+	if (options.appearance)
+		runtime.store.dispatch(setAppearance(options.appearance))
 	if (options.loginName !== null)
 		await logInTestAccount(runtime, options.loginName)
 	registerRootComponent(createApp(dependencies, runtime))

@@ -1,10 +1,13 @@
 import { DEFAULT_STAND_IN_PORT } from '../development.config'
 
+const APPEARANCES = ['dark', 'light'] as const
+
 /** The query parameters of the preview's URL; docs/development.md describes them. */
 export interface PreviewOptions {
 	profile: string
 	loginName: string | null
 	relayUrls: string[]
+	appearance: 'dark' | 'light' | undefined
 	cameraPermission: string | null
 	hasBiometrics: boolean
 	initialLink: string | null
@@ -24,6 +27,9 @@ export function takePreviewOptions(): PreviewOptions {
 		relayUrls: parameters.has('relay')
 			? parameters.getAll('relay').filter(Boolean)
 			: [defaultRelayUrl],
+		appearance: APPEARANCES.find(
+			name => name === parameters.get('appearance')
+		),
 		cameraPermission: parameters.get('camera'),
 		hasBiometrics: parameters.has('biometrics'),
 		initialLink: parameters.get('link')

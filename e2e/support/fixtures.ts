@@ -29,6 +29,7 @@ export interface DeviceOptions extends Pick<
 	/** Arrives logged in, with `TEST_PIN`. Without it, the app is freshly installed. */
 	account?: { name: string }
 	relayUrls?: string[]
+	appearance?: 'dark' | 'light'
 	camera?: 'granted' | 'denied'
 	hasBiometrics?: boolean
 	/** The deep link that launches the app. */
@@ -46,6 +47,7 @@ interface Fixtures {
 function createPreviewUrl({
 	account,
 	relayUrls = [],
+	appearance,
 	camera = 'granted',
 	hasBiometrics,
 	link
@@ -56,6 +58,7 @@ function createPreviewUrl({
 	for (const relayUrl of relayUrls.length > 0 ? relayUrls : [''])
 		url.searchParams.append('relay', relayUrl)
 	if (account) url.searchParams.set('login', account.name)
+	if (appearance) url.searchParams.set('appearance', appearance)
 	if (hasBiometrics) url.searchParams.set('biometrics', '')
 	if (link) url.searchParams.set('link', link)
 	return url.href
@@ -90,6 +93,7 @@ export const test = baseTest.extend<Fixtures>({
 			const {
 				account,
 				relayUrls = [standIn.relay.url],
+				appearance,
 				camera,
 				hasBiometrics,
 				link,
@@ -105,6 +109,7 @@ export const test = baseTest.extend<Fixtures>({
 				createPreviewUrl({
 					account,
 					relayUrls,
+					appearance,
 					camera,
 					hasBiometrics,
 					link

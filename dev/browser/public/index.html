@@ -20,6 +20,10 @@
 			#root {
 				display: flex;
 			}
+			/* A multiline input on a phone grows with its text. */
+			textarea {
+				field-sizing: content;
+			}
 			/* A phone draws no focus outline around a text field. */
 			input:focus,
 			textarea:focus {
