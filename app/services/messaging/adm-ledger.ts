@@ -58,8 +58,8 @@ function convertToPayments(message: StoredMessage): PaymentMessage[] {
 }
 
 function convertToRecords(message: StoredMessage): OwnRecord[] {
-	const { content, direction } = message
-	if (content.kind !== 'record' || direction !== 'out') return []
+	const { content } = message
+	if (content.kind !== 'record') return []
 	return [
 		{
 			...createLedgerEntry(message),

@@ -18,6 +18,8 @@ export interface ChainState {
 	estimateHeight(): number
 	/** Rejects with `RelayError`. */
 	fetchTimeMs(): Promise<number>
+	/** The last result of `fetchTimeMs`, which a jump of the device clock cannot move ahead. */
+	getLastTimeMs(): number
 	/** Device time corrected by its last known error. For display, never for signing or a timeout. */
 	estimateTimeMs(): number
 }
@@ -26,6 +28,10 @@ export function createChainState({ clock, relay }: SessionContext): ChainState {
 	let reportedHeight: number | null = null
 	let storedHeight = 0
 	let clockOffsetMs: number | null = null
+	let lastTimeMs: number | null = null
+
+	const estimateTimeMs = (): number =>
+		Math.floor(clock.getWallTimeMs() + (clockOffsetMs ?? 0))
 
 	return {
 		async load(sql) {
@@ -41,11 +47,11 @@ export function createChainState({ clock, relay }: SessionContext): ChainState {
 		},
 		estimateHeight: () => reportedHeight ?? storedHeight,
 		async fetchTimeMs() {
-			const networkTimeMs = Math.floor(await relay.getNetworkTimeMs())
-			clockOffsetMs = networkTimeMs - clock.getWallTimeMs()
-			return networkTimeMs
+			lastTimeMs = await relay.getNetworkTimeMs()
+			clockOffsetMs = lastTimeMs - clock.getWallTimeMs()
+			return lastTimeMs
 		},
-		estimateTimeMs: () =>
-			Math.floor(clock.getWallTimeMs() + (clockOffsetMs ?? 0))
+		getLastTimeMs: () => lastTimeMs ?? estimateTimeMs(),
+		estimateTimeMs
 	}
 }

@@ -125,13 +125,11 @@ export function createContactBackup(
 	async function applyConfirmedList(
 		transaction: DatabaseTransaction
 	): Promise<void> {
-		const contactList = decryptNewestList(
-			await selectConfirmedRecords(transaction)
-		)
-		await mergeBackedUpNicknames(
-			transaction,
-			getNamesByAddress(contactList)
-		)
+		const records = await selectConfirmedRecords(transaction)
+		const names = getNamesByAddress(decryptNewestList(records))
+		await mergeBackedUpNicknames(transaction, names, {
+			isOwnList: Boolean(records[0]?.outbox)
+		})
 		const contacts = await selectAllContacts(transaction, configuration)
 		const status = getBackupStatus(await selectRecords(transaction))
 		transaction.addCommitListener(() => {

@@ -139,11 +139,13 @@ export async function saveContactField(
 
 /**
  * Takes the names of the list on the chain (`null` clears one), except where the
- * user has changed a nickname since the previous list.
+ * user has changed a nickname since the previous list. A list that this device
+ * wrote changes no nickname, since the user may have edited one while it was pending.
  */
 export async function mergeBackedUpNicknames(
 	sql: SqlExecutor,
-	names: Record<string, string | null>
+	names: Record<string, string | null>,
+	{ isOwnList }: { isOwnList: boolean }
 ): Promise<void> {
 	const parameters = [JSON.stringify(names)]
 	// Another device's write can omit an entry; the nickname then needs a new backup.
@@ -154,8 +156,8 @@ export async function mergeBackedUpNicknames(
 	await sql.runStatement(
 		`INSERT INTO contacts (address, nickname, backed_up_nickname) SELECT key, value, value FROM json_each(?) WHERE true
 		ON CONFLICT (address) DO UPDATE SET
-			nickname = CASE WHEN nickname IS backed_up_nickname THEN excluded.nickname ELSE nickname END,
+			nickname = CASE WHEN NOT ? AND nickname IS backed_up_nickname THEN excluded.nickname ELSE nickname END,
 			backed_up_nickname = excluded.backed_up_nickname`,
-		parameters
+		[...parameters, Number(isOwnList)]
 	)
 }

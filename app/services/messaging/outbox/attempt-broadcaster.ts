@@ -83,7 +83,7 @@ export function createAttemptBroadcaster({
 			return message
 		return resolveFailure(message, code, {
 			height: chain.estimateHeight(),
-			timeMs: chain.estimateTimeMs()
+			timeMs: chain.getLastTimeMs()
 		})
 	}
 

@@ -43,7 +43,7 @@ export function startOutboxSender(
 				if (attempt)
 					broadcaster.broadcastAttempt(
 						attempt,
-						context.chain.estimateTimeMs()
+						context.chain.getLastTimeMs()
 					)
 			}
 			return Math.min(nextRepeatTimeMs, nextDueTimeMs)

@@ -55,13 +55,16 @@ export function createTransactionDecoder(
 		transaction: ReportedAdmTransaction,
 		isWellFormed: boolean,
 		publicKey: string | undefined
-	): Pick<StoredMessage, 'content' | 'encryptedContent'> {
+	): Pick<StoredMessage, 'content' | 'encryptedContent'> | null {
 		const { chat, state } = transaction.asset
 		const amount = BigInt(transaction.amount).toString()
 		if (transaction.type === ADM_TRANSACTION_TYPE.transfer) {
 			return { content: { kind: 'adm_transfer', amount, comment: null } }
 		}
 		if (transaction.type === ADM_TRANSACTION_TYPE.record && state) {
+			// Another account could copy an old contact list into a record of its own.
+			if (transaction.senderId !== keys.address)
+				return { content: { kind: 'hidden' } }
 			return {
 				content: { kind: 'record', key: state.key, value: state.value }
 			}
@@ -70,7 +73,10 @@ export function createTransactionDecoder(
 			logger.logWarning('message_dropped', {
 				reason: 'malformed_ciphertext'
 			})
-			return { content: createContent(null, amount) }
+			// A relay can malform these fields without changing the id, and a row would block the intact copy.
+			return amount === '0'
+				? null
+				: { content: createContent(null, amount) }
 		}
 		const encryptedContent = {
 			ciphertext: chat.message,
@@ -122,15 +128,17 @@ export function createTransactionDecoder(
 			return null
 		}
 		const partnerAddress = getPartnerAddress(transaction, keys.address)
+		const decodedContent = decodeContent(
+			transaction,
+			verdict.encryptedMessage !== null,
+			publicKeys.get(partnerAddress)
+		)
+		if (!decodedContent) return null
 		const message: StoredMessage = {
 			id: verdict.deduplicationId,
 			partnerAddress,
 			direction: transaction.senderId === keys.address ? 'out' : 'in',
-			...decodeContent(
-				transaction,
-				verdict.encryptedMessage !== null,
-				publicKeys.get(partnerAddress)
-			),
+			...decodedContent,
 			fee: calculateAdmTransactionFee(transaction).toString(),
 			status: 'pending',
 			failure: null,

@@ -70,7 +70,7 @@ export function createTransactionImporter(
 			// The connection may have closed since the reports arrived.
 			const networkTimeMs = await chain
 				.fetchTimeMs()
-				.catch(chain.estimateTimeMs)
+				.catch(chain.getLastTimeMs)
 			await database.runTransaction(async transaction => {
 				const changes = await mergeReports(transaction, {
 					reports,
