@@ -31,6 +31,7 @@ const ForgetAccountSheet: FC<ForgetAccountSheetProps> = ({
 		setStatus('pending')
 		dispatch(forgetAccount()).catch(() => {
 			setStatus('failed')
+			// A failure after the first write unmounts this sheet; the next start completes the removal.
 			showToast({ status: 'error', message: t('forget.failed') })
 		})
 	}

@@ -2,7 +2,8 @@ import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js'
 import type { CryptoProvider } from '@sealpost/core'
 import nacl from 'tweetnacl'
 
-import { PIN_LENGTH } from './account.constant'
+import { PIN_LENGTH } from '@/config/pin.constant'
+
 import { AccountError } from './account.error'
 import type { Credentials, EncryptedText } from './credential-store'
 

@@ -4,10 +4,7 @@ import type { AccountService } from '@/services/account/account.type'
 
 import { type AppThunk, createSessionThunk } from '@/store/thunk'
 
-export {
-	MAX_PIN_ATTEMPT_COUNT,
-	PIN_LENGTH
-} from '@/services/account/account.constant'
+export type { PinChange } from '@/services/account/account.type'
 export {
 	AccountError,
 	type AccountErrorCode

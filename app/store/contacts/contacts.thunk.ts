@@ -5,6 +5,8 @@ import type { BotKind } from '@/types/chat.type'
 
 import { createSessionThunk } from '../thunk'
 
+export { MessagingError } from '@/services/messaging/messaging.error'
+
 export const setNickname = createSessionThunk(
 	({ session }, address: string, nickname: string) =>
 		session.messaging.setNickname(address, nickname)

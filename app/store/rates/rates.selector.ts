@@ -32,3 +32,13 @@ export function selectUnitPrice(
 ): FiatValue | null {
 	return selectFiatValue(state, coin, '1' + '0'.repeat(COINS[coin].decimals))
 }
+
+/** The currencies that have rates, with USD and the chosen one, in alphabetical order. */
+export const selectFiatOptions = createSelector(
+	[
+		(state: RootState) => state.rates.ratesByFiat,
+		(state: RootState) => state.settings.fiat
+	],
+	(ratesByFiat, chosenFiat) =>
+		[...new Set(['USD', chosenFiat, ...Object.keys(ratesByFiat)])].sort()
+)

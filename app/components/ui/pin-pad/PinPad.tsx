@@ -7,6 +7,7 @@ import { useHaptics } from '@/hooks/useHaptics'
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { useShake } from '@/hooks/useShake'
 
+import { PIN_LENGTH } from '@/config/pin.constant'
 import { SPACING } from '@/config/theme.config'
 
 import PinDots from './PinDots'
@@ -27,7 +28,6 @@ interface PinPadProps extends PinMessageProps {
 	onBiometricPress?(): void
 }
 
-const PIN_LENGTH = 6
 const MIN_ROUND_KEYS_WINDOW_HEIGHT = 720
 
 const PinPad: FC<PinPadProps> = ({
