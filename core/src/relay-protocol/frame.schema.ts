@@ -12,7 +12,7 @@ import {
 } from './primitive.schema'
 import { QUERY_METHODS } from './query.schema'
 
-const requestIdSchema = z.union([z.string().min(1).max(64), z.int()])
+export const requestIdSchema = z.union([z.string().min(1).max(64), z.int()])
 
 export const clientFrameSchema = z.discriminatedUnion('type', [
 	z.object({

@@ -2,7 +2,8 @@ import {
 	type ClientFrame,
 	FrameError,
 	calculateRawTransactionId,
-	parseClientFrame
+	parseClientFrame,
+	requestIdSchema
 } from '@sealpost/core'
 import { z } from 'zod'
 
@@ -22,9 +23,7 @@ export type DecodingResult =
 	| { frame: DecodedFrame; reference: ReplyReference }
 	| { frame: null; reference: ReplyReference; error: RequestError }
 
-const referenceSchema = z.object({
-	requestId: z.union([z.string().min(1).max(64), z.int()])
-})
+const referenceSchema = z.object({ requestId: requestIdSchema })
 
 /** A malformed request still gets an error that its sender can match. */
 function recoverReference(text: string): ReplyReference {
