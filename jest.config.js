@@ -20,6 +20,8 @@ const REACT_NATIVE_PACKAGES = [
 ]
 
 const commonOptions = {
+	// A global lookup through Jest's sandbox makes tweetnacl about 10 times slower.
+	sandboxInjectedGlobals: ['Math', 'BigInt', 'Uint8Array', 'Float64Array'],
 	moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/$1' },
 	roots: ['app', 'bench', 'core', 'dev', 'relay']
 }
