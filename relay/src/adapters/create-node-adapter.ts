@@ -1,5 +1,6 @@
 import type { Network } from '@sealpost/core'
 
+import { createAdamantAdapter } from './adamant/create-adamant-adapter'
 import type { AdapterContext } from './adapter-context.type'
 import { createDispatcher } from './create-dispatcher'
 import { createHttpClientFactory } from './http-client'
@@ -10,7 +11,7 @@ const MEBIBYTE = 2 ** 20
 
 const ADAPTER_CONSTRUCTORS: Partial<
 	Record<Network, (context: AdapterContext) => NodeAdapter>
-> = {}
+> = { ADM: createAdamantAdapter }
 
 interface NodeAdapterOptions {
 	admNethash: string

@@ -71,7 +71,7 @@ function buildUrl(baseUrl: URL, path: string): URL {
 	return url
 }
 
-function buildAuthorizationHeaders({
+export function buildAuthorizationHeaders({
 	username,
 	password
 }: URL): Record<string, string> {

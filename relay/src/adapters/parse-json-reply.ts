@@ -30,6 +30,14 @@ export function parseJsonReply<Value>(
 			`reply of length ${text.length} is not JSON`
 		)
 	}
+	return parseReplyValue(value, schema)
+}
+
+/** Throws `malformed_reply` unless the already decoded `value` matches `schema`. */
+export function parseReplyValue<Value>(
+	value: unknown,
+	schema: z.ZodType<Value>
+): Value {
 	const result = schema.safeParse(value)
 	if (result.success) return result.data
 	const fieldPath = result.error.issues[0]?.path.join('.')

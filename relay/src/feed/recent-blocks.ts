@@ -5,6 +5,7 @@ import {
 } from '@sealpost/core'
 
 import type { ChainBlock } from '../adapters/node-adapter.type'
+import { countWithinFrameBudget } from '../utils/count-within-frame-budget'
 
 /** A larger result needs paging, which the node adapter implements. */
 const MAX_HISTORY_TRANSACTION_COUNT = 200
@@ -57,7 +58,11 @@ export function createRecentBlocks(maxBlockCount: number): RecentBlocks {
 					senderId === address || recipientId === address
 			)
 			.reverse()
-		if (transactions.length > MAX_HISTORY_TRANSACTION_COUNT) return null
+		if (
+			transactions.length > MAX_HISTORY_TRANSACTION_COUNT ||
+			countWithinFrameBudget(transactions) < transactions.length
+		)
+			return null
 		return { transactions, fromHeight, toHeight, remainingCount: 0, height }
 	}
 

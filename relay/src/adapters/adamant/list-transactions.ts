@@ -1,0 +1,57 @@
+import { z } from 'zod'
+
+import { type NodeApi, assertReply } from './node-api'
+import {
+	type ConfirmedTransaction,
+	confirmedTransactionSchema
+} from './node-transaction.schema'
+
+/** The node's largest `limit`. It covers any block: a genesis block has about 200 transactions, others at most 25. */
+export const MAX_LIST_LIMIT = 1000
+
+const listSchema = z.object({
+	transactions: z.array(confirmedTransactionSchema),
+	// An older node sends the total as a decimal string.
+	count: z.union([
+		z.int().nonnegative(),
+		z
+			.string()
+			.regex(/^\d{1,15}$/)
+			.transform(Number)
+	])
+})
+
+interface ListRequest {
+	path: '/transactions' | '/states/get'
+	query: Record<string, string | number>
+	limit: number
+	/** Repeats the filter of `query`, because a node or a proxy may have ignored it. */
+	matchesFilter(transaction: ConfirmedTransaction): boolean
+}
+
+export interface TransactionPage {
+	transactions: ConfirmedTransaction[]
+	/** The count of all matching transactions, including those past `limit`. */
+	count: number
+}
+
+/** Reads the first `limit` confirmed transactions that match a filter. */
+export async function listTransactions(
+	api: NodeApi,
+	{ path, query, limit, matchesFilter }: ListRequest
+): Promise<TransactionPage> {
+	const { transactions, count } = await api.fetchValue({
+		path,
+		query: { ...query, limit },
+		schema: listSchema
+	})
+	assertReply(transactions.every(matchesFilter), 'match the requested filter')
+	const expectedCount = Math.min(count, limit)
+	const distinctCount = new Set(transactions.map(({ id }) => id)).size
+	assertReply(
+		transactions.length === expectedCount &&
+			distinctCount === expectedCount,
+		`hold ${expectedCount} distinct transactions`
+	)
+	return { transactions, count }
+}
