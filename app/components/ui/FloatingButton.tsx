@@ -1,6 +1,9 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import type { LucideIcon } from 'lucide-react-native'
-import type { FC } from 'react'
+import { type FC, useContext } from 'react'
 import { StyleSheet } from 'react-native'
+
+import { useToastClearance } from '@/hooks/useToastClearance'
 
 import {
 	FLOATING_SHADOW,
@@ -24,24 +27,30 @@ const HEIGHT = 56
 /** The bottom padding that keeps a list's last row clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = HEIGHT + 2 * SPACING.xl
 
-const FloatingButton: FC<FloatingButtonProps> = ({ icon, label, onPress }) => (
-	<PressableSurface
-		aria-label={label}
-		onPress={() => onPress()}
-		fill='primary'
-		pressedFill='primaryPressed'
-		style={styles.button}
-	>
-		<Icon icon={icon} size='tab' color='onPrimary' />
-		<AppText
-			variant='label'
-			color='onPrimary'
-			maxFontSizeMultiplier={FONT_SCALES.large}
+const FloatingButton: FC<FloatingButtonProps> = ({ icon, label, onPress }) => {
+	const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0
+	const reportLayout = useToastClearance(true, tabBarHeight + SPACING.xl)
+
+	return (
+		<PressableSurface
+			aria-label={label}
+			onPress={() => onPress()}
+			onLayout={reportLayout}
+			fill='primary'
+			pressedFill='primaryPressed'
+			style={styles.button}
 		>
-			{label}
-		</AppText>
-	</PressableSurface>
-)
+			<Icon icon={icon} size='tab' color='onPrimary' />
+			<AppText
+				variant='label'
+				color='onPrimary'
+				maxFontSizeMultiplier={FONT_SCALES.large}
+			>
+				{label}
+			</AppText>
+		</PressableSurface>
+	)
+}
 
 const styles = StyleSheet.create({
 	button: {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { FC } from 'react'
+import { StyleSheet } from 'react-native'
 
 import AppText from '@/components/ui/AppText'
 import IconTile from '@/components/ui/IconTile'
@@ -28,7 +29,10 @@ const ActionRow: FC<ActionRowProps> = ({
 		}
 		onPress={onPress}
 	>
-		<AppText color={isDestructive ? 'errorText' : 'textPrimary'}>
+		<AppText
+			color={isDestructive ? 'errorText' : 'textPrimary'}
+			style={styles.label}
+		>
 			{label}
 		</AppText>
 		{!!note && (
@@ -38,5 +42,7 @@ const ActionRow: FC<ActionRowProps> = ({
 		)}
 	</ListRow>
 )
+
+const styles = StyleSheet.create({ label: { fontWeight: '500' } })
 
 export default ActionRow

@@ -38,7 +38,8 @@ const ChatRow: FC<ChatRowProps> = ({ chat, onOpen, onLongPress }) => {
 	const isUnread = unreadCount > 0
 	const isPinned = chat.isPinned || isAssistant
 	const time = lastMessage && formatChatListTime(chat.lastActivityMs)
-	const visibleStatus = isOutgoing || status !== 'confirmed' ? status : null
+	const isUnsettledTransfer = title !== null && status !== 'confirmed'
+	const visibleStatus = isOutgoing || isUnsettledTransfer ? status : null
 
 	function getPreview(): RowPreview {
 		if (draftText)
@@ -96,7 +97,7 @@ const ChatRow: FC<ChatRowProps> = ({ chat, onOpen, onLongPress }) => {
 				<>
 					{!!preview.prefix && (
 						<AppText
-							variant='detail'
+							variant={draftText ? 'detailStrong' : 'detail'}
 							color={preview.prefixColor ?? 'primaryText'}
 						>
 							{`${preview.prefix} `}

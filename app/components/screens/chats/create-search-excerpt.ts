@@ -8,6 +8,20 @@ interface SearchExcerpt {
 
 const LEADING_CHARACTER_COUNT = 12
 
+/** Messages match by word prefixes, so the start of a word is preferred, and the first word of `query` suffices. */
+function findMatch(
+	text: string,
+	query: string
+): { offset: number; length: number } {
+	const [firstWord = ''] = query.split(' ')
+	const match = text.includes(query) ? query : firstWord
+	const wordOffset = ` ${text}`.indexOf(` ${match}`)
+	return {
+		offset: wordOffset === -1 ? text.indexOf(match) : wordOffset,
+		length: match.length
+	}
+}
+
 /** Splits `text` at the first match of `query`, and shortens a long beginning so that the match is visible. */
 export function createSearchExcerpt(
 	text: string,
@@ -21,12 +35,14 @@ export function createSearchExcerpt(
 	const sourceIndexes = foldedCharacters.flatMap((folded, index) =>
 		new Array<number>(folded.length).fill(index)
 	)
-	const foldedQuery = normalizeSearchText(query)
-	const offset = foldedCharacters.join('').indexOf(foldedQuery)
+	const { offset, length } = findMatch(
+		foldedCharacters.join(''),
+		normalizeSearchText(query)
+	)
 	const start = sourceIndexes[offset]
 	if (start === undefined) return { before: text, match: '', after: '' }
 
-	const end = sourceIndexes[offset + foldedQuery.length] ?? characters.length
+	const end = sourceIndexes[offset + length] ?? characters.length
 	const isShortened = start > 2 * LEADING_CHARACTER_COUNT
 	const before = characters
 		.slice(isShortened ? start - LEADING_CHARACTER_COUNT : 0, start)

@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_CODE_POINT_COUNT, countCodePoints } from '@sealpost/core'
+import { countCodePoints } from '@sealpost/core'
 import Plus from 'lucide-react-native/icons/plus'
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
 import type { FC } from 'react'
@@ -22,6 +22,7 @@ import ComposerInput from './ComposerInput'
 import ReplyPreview from './ReplyPreview'
 import { isCommand } from './commands'
 import { type SendListeners, useDraft } from './useDraft'
+import { useExpectedRefusal } from './useExpectedRefusal'
 
 interface ComposerProps extends SendListeners {
 	address: string
@@ -45,8 +46,9 @@ const Composer: FC<ComposerProps> = ({
 	const { text, replyTo, fee, changeText, cancelReply, sendMessage } =
 		useDraft(address, listeners)
 	const codePointCount = countCodePoints(text.trim())
-	const canSend =
-		codePointCount > 0 && codePointCount <= MAX_MESSAGE_CODE_POINT_COUNT
+	const expectedRefusal = useExpectedRefusal(address)
+	// The known balance can be out of date, so only the service refuses a send for it.
+	const canSend = codePointCount > 0 && expectedRefusal !== 'message_too_long'
 
 	return (
 		<>
@@ -80,7 +82,9 @@ const Composer: FC<ComposerProps> = ({
 				<IconButton
 					icon={SendHorizontal}
 					label={t('composer.send')}
-					variant={canSend ? 'primary' : 'secondary'}
+					variant={
+						canSend && !expectedRefusal ? 'primary' : 'secondary'
+					}
 					isDisabled={!canSend}
 					onPress={sendMessage}
 				/>

@@ -1,4 +1,3 @@
-import { MAX_MESSAGE_CODE_POINT_COUNT, countCodePoints } from '@sealpost/core'
 import Coins from 'lucide-react-native/icons/coins'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import type { FC } from 'react'
@@ -12,11 +11,10 @@ import Notice from '@/components/ui/Notice'
 
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useFormatters } from '@/hooks/useFormatters'
-import { useAppSelector } from '@/hooks/useStore'
 
 import { SPACING } from '@/config/theme.config'
 
-import { selectDraft, selectDraftFee } from '@/store/messages/messages.selector'
+import { useExpectedRefusal } from './useExpectedRefusal'
 
 interface ComposerNoticeProps {
 	address: string
@@ -29,16 +27,7 @@ const ComposerNotice: FC<ComposerNoticeProps> = ({ address, refusal }) => {
 	const navigation = useAppNavigation()
 	const { formatAmount } = useFormatters()
 	const balance = useAdmBalance()
-	const expectedRefusal = useAppSelector(state => {
-		const text = selectDraft(state, address).text.trim()
-		if (countCodePoints(text) > MAX_MESSAGE_CODE_POINT_COUNT)
-			return 'message_too_long'
-		const isUnaffordable =
-			text !== '' &&
-			balance !== null &&
-			balance < selectDraftFee(state, address)
-		return isUnaffordable ? 'insufficient_balance' : null
-	})
+	const expectedRefusal = useExpectedRefusal(address)
 	const code = refusal ?? expectedRefusal
 	if (!code) return null
 

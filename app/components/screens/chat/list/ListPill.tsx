@@ -22,7 +22,7 @@ const useStyles = createThemedStyles(
 	({ colorScheme, colors, spacing, radii }) => ({
 		pill: {
 			alignSelf: 'center',
-			marginTop: spacing.md,
+			marginTop: spacing.lg,
 			marginHorizontal: spacing.section,
 			paddingVertical: spacing.xs,
 			paddingHorizontal: spacing.lg,

@@ -75,7 +75,9 @@ const MessageList: FC<MessageListProps> = ({
 		items,
 		scrollRequest ?? unreadRequest
 	)
-	const highlightedId = useHighlightedMessage(scrollRequest)
+	const highlightedId = useHighlightedMessage(
+		isSettled ? scrollRequest : null
+	)
 	const isAtLatest = !newerCursor && !isScrolledUp
 	const unreadCount = useMarkAsRead(address, isAtLatest)
 

@@ -56,10 +56,7 @@ const MessageRow: FC<MessageRowProps> = ({
 					]}
 				>
 					{isTransferContent(content) ? (
-						<TransferMessage
-							message={message}
-							isGrouped={isGrouped}
-						/>
+						<TransferMessage message={message} />
 					) : (
 						<MessageBubble
 							message={message}

@@ -16,6 +16,8 @@ const GROUP_INTERVAL_MS = 5 * 60_000
 function isContinuation(message: Message, previous: Message): boolean {
 	return (
 		previous.direction === message.direction &&
+		previous.content.kind === 'text' &&
+		message.content.kind === 'text' &&
 		previous.status !== 'failed' &&
 		message.status !== 'failed' &&
 		previous.reactions.length === 0 &&

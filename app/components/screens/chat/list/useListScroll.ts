@@ -15,7 +15,7 @@ export type ScrollRequest =
 
 interface ListScroll {
 	isScrolledUp: boolean
-	/** The latest request has been carried out. */
+	/** The request has been carried out or abandoned. */
 	isSettled: boolean
 	listProps: Pick<
 		FlatListProps<MessageListItem>,
@@ -26,7 +26,8 @@ interface ListScroll {
 const SCROLLED_UP_OFFSET = 240
 const SCROLL_EVENT_INTERVAL_MS = 100
 /** Long enough for the list to render and measure one more batch of rows. */
-const RETRY_DELAY_MS = 60
+const ATTEMPT_INTERVAL_MS = 60
+const MAX_ATTEMPT_COUNT = 50
 /** In the inverted list, 1 is the top of the viewport. */
 const VIEW_POSITIONS = { message: 0.5, unread: 0.9 }
 
@@ -35,32 +36,43 @@ export function useListScroll(
 	request: ScrollRequest | null
 ): ListScroll {
 	const listRef = useRef<FlatList<MessageListItem>>(null)
+	const hasAttemptFailedRef = useRef(false)
 	const [isScrolledUp, setIsScrolledUp] = useState(false)
 	const [settledRequest, setSettledRequest] = useState<ScrollRequest | null>(
 		null
 	)
-	const [failureCount, setFailureCount] = useState(0)
 
-	const scrollToRequest = useEffectEvent(() => {
-		if (!request) return
-		setSettledRequest(request)
-		if (request.kind === 'latest')
-			return listRef.current?.scrollToOffset({ offset: 0 })
-		const index = items.findIndex(
-			({ message }) => message.id === request.messageId
-		)
-		if (index === -1) return
-		listRef.current?.scrollToIndex({
-			index,
-			viewPosition: VIEW_POSITIONS[request.kind],
-			animated: request.kind === 'message'
-		})
+	/** Returns `false` while the row has not been measured. */
+	const attemptScroll = useEffectEvent((target: ScrollRequest): boolean => {
+		hasAttemptFailedRef.current = false
+		if (target.kind === 'latest')
+			listRef.current?.scrollToOffset({ offset: 0 })
+		else {
+			const index = items.findIndex(
+				({ message }) => message.id === target.messageId
+			)
+			if (index !== -1)
+				listRef.current?.scrollToIndex({
+					index,
+					viewPosition: VIEW_POSITIONS[target.kind],
+					animated: false
+				})
+		}
+		return !hasAttemptFailedRef.current
 	})
 
 	useEffect(() => {
-		const timer = setTimeout(scrollToRequest, RETRY_DELAY_MS)
-		return () => clearTimeout(timer)
-	}, [request, failureCount])
+		if (!request) return
+		let attemptCount = 0
+		const timer = setInterval(() => {
+			attemptCount++
+			if (!attemptScroll(request) && attemptCount < MAX_ATTEMPT_COUNT)
+				return
+			clearInterval(timer)
+			setSettledRequest(request)
+		}, ATTEMPT_INTERVAL_MS)
+		return () => clearInterval(timer)
+	}, [request])
 
 	return {
 		isScrolledUp,
@@ -74,12 +86,11 @@ export function useListScroll(
 				),
 			// Rows differ in height, so one that was never rendered has no known offset.
 			onScrollToIndexFailed: ({ index, averageItemLength }) => {
+				hasAttemptFailedRef.current = true
 				listRef.current?.scrollToOffset({
 					offset: index * averageItemLength,
 					animated: false
 				})
-				setSettledRequest(null)
-				setFailureCount(count => count + 1)
 			}
 		}
 	}

@@ -65,7 +65,7 @@ const MessageBubble: FC<MessageBubbleProps> = ({ message, isGrouped }) => {
 		hasPlaceholder(content.kind) && t(PLACEHOLDER_NOTES[content.kind])
 	const time = formatTime(message.timeMs)
 	const caption = status === 'queued' ? t('status.queued') : time
-	const hasStatus = isOutgoing || status !== 'confirmed'
+	const hasStatus = isOutgoing || status === 'failed'
 	const label = [
 		`${useSenderName(message)}: ${plainText}`,
 		note,
@@ -102,7 +102,7 @@ const MessageBubble: FC<MessageBubbleProps> = ({ message, isGrouped }) => {
 					{`${content.amountText} ${content.ticker}`}
 				</AppText>
 			)}
-			{blocks.length > 0 && (
+			{(!note || plainText !== '') && (
 				<TextBlocks
 					blocks={blocks}
 					color={palette.text}

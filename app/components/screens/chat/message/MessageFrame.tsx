@@ -21,7 +21,7 @@ import type { MessagePalette } from './message-palette.constant'
 
 interface MessageFrameProps extends PropsWithChildren {
 	message: Message
-	isGrouped: boolean
+	isGrouped?: boolean
 	palette: MessagePalette
 	/** A screen reader reads the frame as one element. */
 	label: string

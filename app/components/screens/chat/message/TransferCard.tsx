@@ -30,7 +30,6 @@ import { useTextBlocks } from './useTextBlocks'
 interface TransferCardProps {
 	message: Message
 	transfer: Transfer
-	isGrouped: boolean
 }
 
 export const CARD_WIDTH = 264
@@ -48,11 +47,7 @@ const CardNote: FC<{ tone: Tone; text: string }> = ({ tone, text }) => {
 	)
 }
 
-const TransferCard: FC<TransferCardProps> = ({
-	message,
-	transfer,
-	isGrouped
-}) => {
+const TransferCard: FC<TransferCardProps> = ({ message, transfer }) => {
 	const { formatTime } = useFormatters()
 	const { formatCoins } = useCoinFormatters()
 	const { openLink, openTransfer } = useChatActions()
@@ -94,7 +89,7 @@ const TransferCard: FC<TransferCardProps> = ({
 	return (
 		<MessageFrame
 			message={message}
-			isGrouped={isGrouped}
+
 			palette={palette}
 			label={label.filter(Boolean).join(', ')}
 			urls={comment.urls}
@@ -125,7 +120,7 @@ const TransferCard: FC<TransferCardProps> = ({
 					</AppText>
 				</View>
 			</View>
-			{comment.blocks.length > 0 && (
+			{comment.plainText !== '' && (
 				<TextBlocks
 					blocks={comment.blocks}
 					variant='detail'

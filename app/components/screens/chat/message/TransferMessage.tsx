@@ -16,10 +16,7 @@ import TransferCard, { CARD_WIDTH } from './TransferCard'
 const SKELETON_HEIGHT = 96
 
 /** A payment has one card; a later message that replaces its transaction is a note. */
-const TransferMessage: FC<{ message: Message; isGrouped: boolean }> = ({
-	message,
-	isGrouped
-}) => {
+const TransferMessage: FC<{ message: Message }> = ({ message }) => {
 	const { t } = useTranslation('chat')
 	const { formatCoins } = useCoinFormatters()
 	const transfer = useMessageTransfer(message)
@@ -33,13 +30,7 @@ const TransferMessage: FC<{ message: Message; isGrouped: boolean }> = ({
 			/>
 		)
 	if (transfer.messageIds[0] === message.id)
-		return (
-			<TransferCard
-				message={message}
-				transfer={transfer}
-				isGrouped={isGrouped}
-			/>
-		)
+		return <TransferCard message={message} transfer={transfer} />
 
 	// The transfer records the kind of its newest replacement only.
 	const kind =
