@@ -14,8 +14,10 @@ import { useFiatValue } from './useFiatValue'
 
 interface AmountHeadlineProps {
 	coin: Coin
-	/** Base units; shown with every decimal. */
+	/** Base units. */
 	amount: string
+	/** At most 8 decimals, as in lists. */
+	isShortened?: boolean
 	hasLogo?: boolean
 	isStruckThrough?: boolean
 }
@@ -23,10 +25,12 @@ interface AmountHeadlineProps {
 const AmountHeadline: FC<AmountHeadlineProps> = ({
 	coin,
 	amount,
+	isShortened,
 	hasLogo,
 	isStruckThrough
 }) => {
-	const text = useCoinFormatters().formatFullCoins(amount, coin)
+	const { formatCoins, formatFullCoins } = useCoinFormatters()
+	const text = (isShortened ? formatCoins : formatFullCoins)(amount, coin)
 	const fiatValue = useFiatValue(coin, isStruckThrough ? null : amount)
 
 	return (
@@ -34,7 +38,7 @@ const AmountHeadline: FC<AmountHeadlineProps> = ({
 			<View style={styles.amountLine}>
 				{hasLogo && <CoinLogo coin={coin} size={36} />}
 				<AppText
-					variant={getHeadlineVariant(text)}
+					variant={getHeadlineVariant(text.length)}
 					color={isStruckThrough ? 'textHint' : 'textPrimary'}
 					align='center'
 					isTabular
@@ -49,7 +53,7 @@ const AmountHeadline: FC<AmountHeadlineProps> = ({
 }
 
 const styles = StyleSheet.create({
-	headline: { alignItems: 'center', gap: SPACING.xxs },
+	headline: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xxs },
 	amountLine: {
 		maxWidth: '100%',
 		flexDirection: 'row',

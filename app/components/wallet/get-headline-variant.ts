@@ -1,10 +1,10 @@
 const MAX_DISPLAY_LENGTH = 13
-const MAX_HEADING_LENGTH = 18
+const MAX_HEADING_LENGTH = 17
 
 /** An amount never ends in an ellipsis, so a long one takes a smaller style and then wraps. */
 export function getHeadlineVariant(
-	text: string
+	characterCount: number
 ): 'display' | 'heading' | 'title' {
-	if (text.length <= MAX_DISPLAY_LENGTH) return 'display'
-	return text.length <= MAX_HEADING_LENGTH ? 'heading' : 'title'
+	if (characterCount <= MAX_DISPLAY_LENGTH) return 'display'
+	return characterCount <= MAX_HEADING_LENGTH ? 'heading' : 'title'
 }

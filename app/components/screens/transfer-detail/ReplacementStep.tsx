@@ -71,7 +71,7 @@ const ReplacementStep: FC<ReplacementStepProps> = ({
 		submission.runSubmission(
 			() => dispatch(submitTransfer(quote.id, pin)),
 			() => {
-				showToast({ message: t(`replacement.${kind}.done`) })
+				showToast({ message: t(`replacement.${quote.kind}.done`) })
 				onFinish()
 			}
 		)
@@ -79,7 +79,7 @@ const ReplacementStep: FC<ReplacementStepProps> = ({
 	return (
 		<>
 			<AppText variant='detail' color='textBody'>
-				{t(`replacement.${kind}.message`)}
+				{t(`replacement.${quote.kind}.message`)}
 			</AppText>
 			<Card>
 				<AmountRow

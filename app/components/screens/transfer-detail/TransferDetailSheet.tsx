@@ -1,12 +1,7 @@
-import type { ReplacementKind } from '@sealpost/core'
-import Ban from 'lucide-react-native/icons/ban'
-import Zap from 'lucide-react-native/icons/zap'
 import { type FC, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import BottomSheet from '@/components/ui/BottomSheet'
-import Button from '@/components/ui/Button'
-import ButtonRow from '@/components/ui/ButtonRow'
 import { useSubmission } from '@/components/wallet/useSubmission'
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore'
@@ -16,6 +11,8 @@ import { recheckTransfer } from '@/store/transfers/transfers.thunk'
 
 import RecheckButton from './RecheckButton'
 import ReplacementStep from './ReplacementStep'
+import SendAgainStep from './SendAgainStep'
+import TransferActions, { type TransferAction } from './TransferActions'
 import TransferFacts from './TransferFacts'
 import TransferOverview from './TransferOverview'
 import { useDescribeTransfer } from './useDescribeTransfer'
@@ -26,7 +23,7 @@ interface TransferDetailSheetProps {
 	onClose(): void
 }
 
-type Step = 'details' | ReplacementKind
+type Step = 'details' | TransferAction
 
 const TransferDetailSheet: FC<TransferDetailSheetProps> = ({
 	transferId,
@@ -65,46 +62,44 @@ const TransferDetailSheet: FC<TransferDetailSheetProps> = ({
 		onClose()
 	}
 
+	const titles: Record<Step, string> = {
+		details: describeTransfer(transfer).title,
+		speed_up: t('replacement.speed_up.title'),
+		cancel: t('replacement.cancel.title'),
+		send_again: t('sendAgain.action')
+	}
+
 	return (
 		<BottomSheet
 			isOpen={transferId !== null}
 			onClose={closeSheet}
 			isDismissible={!submission.isSending}
-			title={
-				step === 'details'
-					? describeTransfer(transfer).title
-					: t(`replacement.${step}.title`)
-			}
+			title={titles[step]}
 		>
-			{step === 'details' ? (
+			{step === 'details' && (
 				<>
 					<TransferOverview transfer={transfer} />
-					{transfer.isReplaceable && (
-						<ButtonRow>
-							<Button
-								label={t('replacement.speed_up.action')}
-								icon={Zap}
-								onPress={() => setStep('speed_up')}
-							/>
-							<Button
-								label={t('replacement.cancel.action')}
-								icon={Ban}
-								variant='danger'
-								onPress={() => setStep('cancel')}
-							/>
-						</ButtonRow>
-					)}
+					<TransferActions transfer={transfer} onSelect={setStep} />
 					<TransferFacts transfer={transfer} />
 					{transfer.status !== 'confirmed' && (
 						<RecheckButton transferId={transfer.id} />
 					)}
 				</>
-			) : (
+			)}
+			{(step === 'speed_up' || step === 'cancel') && (
 				<ReplacementStep
 					transferId={transfer.id}
 					kind={step}
 					submission={submission}
 					onFinish={showDetails}
+				/>
+			)}
+			{step === 'send_again' && (
+				<SendAgainStep
+					transfer={transfer}
+					submission={submission}
+					onSent={closeSheet}
+					onBack={showDetails}
 				/>
 			)}
 		</BottomSheet>

@@ -1,0 +1,136 @@
+import type { Coin } from '@sealpost/core'
+import { type FC, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '@/components/ui/AppText'
+import AppTextInput from '@/components/ui/AppTextInput'
+import Chip from '@/components/ui/Chip'
+import Field from '@/components/ui/Field'
+import FiatText from '@/components/wallet/FiatText'
+import { getHeadlineVariant } from '@/components/wallet/get-headline-variant'
+import { useFiatValue } from '@/components/wallet/useFiatValue'
+import { useFieldErrorTexts } from '@/components/wallet/useFieldErrorTexts'
+
+import { useFormatters } from '@/hooks/useFormatters'
+
+import type { TransferQuote } from '@/types/transfer.type'
+
+import {
+	FONT_SCALES,
+	MIN_TOUCH_SIZE,
+	SPACING,
+	TYPOGRAPHY
+} from '@/config/theme.config'
+
+interface AmountFieldProps {
+	coin: Coin
+	text: string
+	quote: TransferQuote | null
+	onChangeText(text: string): void
+}
+
+const PLACEHOLDER = '0'
+/** The width of the ticker and the Max button, in characters of the amount. */
+const RESERVED_LENGTH = 7
+
+const AmountField: FC<AmountFieldProps> = ({
+	coin,
+	text,
+	quote,
+	onChangeText
+}) => {
+	const { t } = useTranslation('send')
+	const { formatInputAmount } = useFormatters()
+	const fiatValue = useFiatValue(coin, quote?.amount ?? null)
+	const maxAmount = quote?.maxAmount
+	const errorTexts = useFieldErrorTexts({
+		text,
+		coin,
+		maxAmount,
+		error: quote?.fieldErrors.amount
+	})
+	const [isFocused, setIsFocused] = useState(false)
+	const variant = getHeadlineVariant(text.length + RESERVED_LENGTH)
+
+	return (
+		<Field
+			label={t('amount.label')}
+			{...errorTexts}
+			isFocused={isFocused}
+			frameStyle={styles.frame}
+		>
+			<View style={styles.column}>
+				<View style={styles.amountLine}>
+					{/* An invisible copy of the text places the ticker; the input covers the whole line. */}
+					<AppText
+						aria-hidden
+						variant={variant}
+						maxFontSizeMultiplier={FONT_SCALES.large}
+						isTabular
+						style={styles.measuredText}
+					>
+						{text || PLACEHOLDER}
+					</AppText>
+					<AppText
+						variant='title'
+						color='textHint'
+						maxFontSizeMultiplier={FONT_SCALES.large}
+					>
+						{coin}
+					</AppText>
+					<AppTextInput
+						aria-label={t('amount.label')}
+						accessibilityHint={errorTexts.error}
+						value={text}
+						onChangeText={onChangeText}
+						onFocus={() => setIsFocused(true)}
+						onBlur={() => setIsFocused(false)}
+						placeholder={PLACEHOLDER}
+						inputMode='decimal'
+						multiline
+						scrollEnabled={false}
+						submitBehavior='blurAndSubmit'
+						maxFontSizeMultiplier={FONT_SCALES.large}
+						style={[TYPOGRAPHY[variant], styles.input]}
+					/>
+				</View>
+				<View style={styles.fiatLine}>
+					<FiatText fiatValue={fiatValue} isStandalone />
+				</View>
+			</View>
+			<Chip
+				label={t('amount.max')}
+				variant='tonal'
+				isDisabled={!maxAmount || maxAmount === '0'}
+				onPress={() =>
+					maxAmount &&
+					onChangeText(formatInputAmount(maxAmount, coin))
+				}
+			/>
+		</Field>
+	)
+}
+
+const styles = StyleSheet.create({
+	frame: { minHeight: 104, paddingVertical: SPACING.lg },
+	column: { flex: 1 },
+	amountLine: {
+		minHeight: MIN_TOUCH_SIZE,
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'baseline',
+		columnGap: SPACING.md
+	},
+	measuredText: { maxWidth: '100%', opacity: 0 },
+	input: {
+		position: 'absolute',
+		inset: 0,
+		paddingTop: 0,
+		textAlignVertical: 'top',
+		fontVariant: ['tabular-nums']
+	},
+	fiatLine: { minHeight: TYPOGRAPHY.detail.lineHeight }
+})
+
+export default AmountField

@@ -1,0 +1,122 @@
+import type { FC } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import Button from '@/components/ui/Button'
+import TextField from '@/components/ui/TextField'
+import AddressRecordNotice from '@/components/wallet/AddressRecordNotice'
+import CoinField from '@/components/wallet/CoinField'
+import WarningNotice from '@/components/wallet/WarningNotice'
+import { useFieldErrorTexts } from '@/components/wallet/useFieldErrorTexts'
+
+import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation'
+import { useAppSelector } from '@/hooks/useStore'
+import { useToast } from '@/hooks/useToast'
+
+import { selectVisibleCoins } from '@/store/wallets/wallets.selector'
+
+import AmountField from './AmountField'
+import BlockerNotice from './BlockerNotice'
+import FeeSummary from './FeeSummary'
+import HiddenCoinNotice from './HiddenCoinNotice'
+import PartnerCard from './PartnerCard'
+import RecipientField from './RecipientField'
+import ReviewSheet from './ReviewSheet'
+import TransferScreen from './TransferScreen'
+import { useQuotedTransfer } from './useQuotedTransfer'
+import { useSendForm } from './useSendForm'
+
+const SendTransfer: FC = () => {
+	const { t } = useTranslation(['send', 'common', 'wallets'])
+	const { showToast } = useToast()
+	const navigation = useAppNavigation()
+	const partnerAddress = useRouteParams<'SendTransfer'>()?.partnerAddress
+	const form = useSendForm()
+	const transfer = useQuotedTransfer(form.draft)
+	const { coin, recipient, amount, comment } = form.values
+	const { quote } = transfer
+	const isCoinVisible = useAppSelector(selectVisibleCoins).includes(coin)
+	const commentErrorTexts = useFieldErrorTexts({
+		text: comment,
+		coin,
+		error: quote?.fieldErrors.comment
+	})
+	const isCommentLocal = quote ? !quote.isCommentSent : !partnerAddress
+	const needsOwnRecord =
+		quote?.blocker === 'own_address_unpublished' ||
+		quote?.blocker === 'own_address_confirming'
+
+	function showPendingTransfer(): void {
+		if (partnerAddress) return navigation.goBack()
+		showToast({ message: t('review.sent') })
+		navigation.popTo('WalletDetail', { coin })
+	}
+
+	return (
+		<TransferScreen
+			title={t('title')}
+			coin={coin}
+			summary={<FeeSummary coin={coin} quote={quote} />}
+			action={
+				<Button
+					label={t('confirm')}
+					isDisabled={
+						!quote?.id || !isCoinVisible || !transfer.isReachable
+					}
+					isLoading={transfer.reviewStatus === 'preparing'}
+					onPress={transfer.openReview}
+				/>
+			}
+		>
+			<CoinField
+				label={t('wallets:picker.coin')}
+				coin={coin}
+				availableAmount={quote?.availableAmount}
+				onChange={form.setCoin}
+			/>
+			{!isCoinVisible && <HiddenCoinNotice coin={coin} />}
+			{partnerAddress ? (
+				<PartnerCard
+					address={partnerAddress}
+					coin={coin}
+					quote={quote}
+				/>
+			) : (
+				<RecipientField
+					coin={coin}
+					text={recipient}
+					quote={quote}
+					onChangeText={form.setRecipient}
+				/>
+			)}
+			{needsOwnRecord && <AddressRecordNotice coins={[coin]} />}
+			<BlockerNotice transfer={transfer} />
+			<AmountField
+				coin={coin}
+				text={amount}
+				quote={quote}
+				onChangeText={form.setAmount}
+			/>
+			{quote?.warnings.map(warning => (
+				<WarningNotice key={warning} warning={warning} />
+			))}
+			<TextField
+				label={t('comment.label')}
+				labelNote={t('common:optional')}
+				placeholder={t('comment.placeholder')}
+				hint={isCommentLocal ? t('comment.localHint') : undefined}
+				{...commentErrorTexts}
+				returnKeyType='done'
+				value={comment}
+				onChangeText={form.setComment}
+			/>
+			<ReviewSheet
+				transfer={transfer}
+				title={t('review.title')}
+				commentLabel={t('comment.label')}
+				onSent={showPendingTransfer}
+			/>
+		</TransferScreen>
+	)
+}
+
+export default SendTransfer

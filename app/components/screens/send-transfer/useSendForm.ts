@@ -1,0 +1,112 @@
+import { COINS, type Coin, type PaymentUri } from '@sealpost/core'
+import { useMemo, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { useDefaultCoin } from '@/components/wallet/useDefaultCoin'
+
+import { useRouteParams } from '@/hooks/useAppNavigation'
+import { useFormDraft } from '@/hooks/useFormDraft'
+import { useFormatters } from '@/hooks/useFormatters'
+import { useToast } from '@/hooks/useToast'
+
+import type { TransferDraft } from '@/types/transfer.type'
+
+import { readRecipientInput } from './read-recipient-input'
+
+type SendFormValues = {
+	coin: Coin
+	recipient: string
+	amount: string
+	comment: string
+}
+
+interface SendForm {
+	values: SendFormValues
+	draft: TransferDraft
+	setCoin(coin: Coin): void
+	/** A payment URI also sets the coin, the amount and the comment. */
+	setRecipient(text: string): void
+	setAmount(text: string): void
+	setComment(text: string): void
+}
+
+export function useSendForm(): SendForm {
+	const { t } = useTranslation('send')
+	const { locale, formatInputAmount } = useFormatters()
+	const { showToast } = useToast()
+	const defaultCoin = useDefaultCoin()
+	const {
+		coin: initialCoin = defaultCoin,
+		partnerAddress,
+		uri = ''
+	} = useRouteParams<'SendTransfer'>() ?? {}
+	const [link] = useState(() => readRecipientInput(uri, initialCoin))
+	const linkedPayment = link.kind === 'payment' ? link.payment : undefined
+
+	function applyPayment(
+		values: SendFormValues,
+		{ coin, address, amount, message }: PaymentUri
+	): SendFormValues {
+		// An amount that was typed for another coin would be another sum of money.
+		const typedAmount = coin === values.coin ? values.amount : ''
+		return {
+			coin,
+			recipient: address,
+			amount: amount ? formatInputAmount(amount, coin) : typedAmount,
+			comment: message ?? values.comment
+		}
+	}
+
+	const blankValues = {
+		coin: initialCoin,
+		recipient: uri,
+		amount: '',
+		comment: ''
+	}
+	const form = useForm<SendFormValues>({
+		defaultValues: linkedPayment
+			? applyPayment(blankValues, linkedPayment)
+			: blankValues
+	})
+	useFormDraft(form)
+	const values = form.watch()
+	const { coin, recipient, amount, comment } = values
+	const publicKey = linkedPayment?.publicKey
+
+	const draft = useMemo(
+		(): TransferDraft => ({
+			coin,
+			recipient: partnerAddress
+				? { kind: 'partner', address: partnerAddress, publicKey }
+				: { kind: 'address', text: recipient },
+			amountText: amount,
+			locale,
+			comment
+		}),
+		[amount, coin, comment, locale, partnerAddress, publicKey, recipient]
+	)
+
+	function setRecipient(text: string): void {
+		const input = readRecipientInput(text, coin)
+		if (input.kind !== 'payment') return form.setValue('recipient', text)
+		const nextValues = applyPayment(values, input.payment)
+		form.setValue('coin', nextValues.coin)
+		form.setValue('recipient', nextValues.recipient)
+		form.setValue('amount', nextValues.amount)
+		form.setValue('comment', nextValues.comment)
+		if (nextValues.coin !== coin) {
+			const { name } = COINS[nextValues.coin]
+			showToast({ status: 'info', message: t('coinChanged', { name }) })
+		}
+	}
+
+	return {
+		values,
+		draft,
+		setCoin: nextCoin => form.setValue('coin', nextCoin),
+		setRecipient,
+		setAmount: text => form.setValue('amount', text),
+		setComment: text => form.setValue('comment', text)
+	}
+}

@@ -1,0 +1,125 @@
+import { calculateMessageFee } from '@sealpost/core'
+import type { FC } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import AmountField from '@/components/screens/send-transfer/AmountField'
+import BlockerNotice from '@/components/screens/send-transfer/BlockerNotice'
+import FeeSummary from '@/components/screens/send-transfer/FeeSummary'
+import ReviewSheet from '@/components/screens/send-transfer/ReviewSheet'
+import TransferScreen from '@/components/screens/send-transfer/TransferScreen'
+import { useQuotedTransfer } from '@/components/screens/send-transfer/useQuotedTransfer'
+import Button from '@/components/ui/Button'
+import Notice from '@/components/ui/Notice'
+import AddressRecordNotice, {
+	selectCombinedRecordStatus
+} from '@/components/wallet/AddressRecordNotice'
+import AmountRow from '@/components/wallet/AmountRow'
+import CoinField from '@/components/wallet/CoinField'
+
+import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation'
+import { usePartner } from '@/hooks/usePartner'
+import { useAppSelector } from '@/hooks/useStore'
+
+import QuoteReplyCard from './QuoteReplyCard'
+import QuoteRequestButton from './QuoteRequestButton'
+import { formatQuoteCommand } from './format-quote-command'
+import { useQuoteReply } from './useQuoteReply'
+import { useSwapForm } from './useSwapForm'
+
+const Swap: FC = () => {
+	const { t } = useTranslation('swap')
+	const navigation = useAppNavigation()
+	const { exchangerAddress } = useRouteParams<'Swap'>()
+	const exchanger = usePartner(exchangerAddress)
+	const form = useSwapForm(exchangerAddress)
+	const { depositCoin, payoutCoin, amount, requestMessageId } = form.values
+	const transfer = useQuotedTransfer(form.deposit)
+	const { quote, isReachable } = transfer
+	const command = quote?.amount
+		? formatQuoteCommand({ amount: quote.amount, depositCoin, payoutCoin })
+		: null
+	const reply = useQuoteReply(exchangerAddress, requestMessageId, command)
+	// The exchanger identifies the deposit by one record and pays out to the other.
+	const recordCoins = [depositCoin, payoutCoin]
+	const recordStatus = useAppSelector(state =>
+		selectCombinedRecordStatus(state, recordCoins)
+	)
+	const isAnswered = reply.status === 'answered'
+	const isAmountValid = !quote?.fieldErrors.amount
+
+	const summary = isAnswered ? (
+		<FeeSummary coin={depositCoin} quote={quote} />
+	) : (
+		<AmountRow
+			label={t('requestFee')}
+			coin='ADM'
+			amount={String(calculateMessageFee(command ?? '/test'))}
+		/>
+	)
+	const action = isAnswered ? (
+		<Button
+			label={t('reviewDeposit')}
+			isDisabled={
+				!quote?.id || !isReachable || recordStatus !== 'published'
+			}
+			isLoading={transfer.reviewStatus === 'preparing'}
+			onPress={transfer.openReview}
+		/>
+	) : (
+		<QuoteRequestButton
+			exchangerAddress={exchangerAddress}
+			command={isReachable && isAmountValid ? command : null}
+			isWaiting={reply.status === 'waiting'}
+			onSent={form.setRequestMessageId}
+		/>
+	)
+
+	return (
+		<TransferScreen
+			title={t('title')}
+			subtitle={exchanger.name}
+			coin={depositCoin}
+			summary={summary}
+			action={action}
+		>
+			<CoinField
+				label={t('depositCoin')}
+				isLabelShown
+				coin={depositCoin}
+				availableAmount={quote?.availableAmount}
+				onChange={form.setDepositCoin}
+			/>
+			<AmountField
+				coin={depositCoin}
+				text={amount}
+				quote={quote}
+				onChangeText={form.setAmount}
+			/>
+			<CoinField
+				label={t('payoutCoin')}
+				isLabelShown
+				coin={payoutCoin}
+				excludedCoin={depositCoin}
+				onChange={form.setPayoutCoin}
+			/>
+			<QuoteReplyCard reply={reply} />
+			<AddressRecordNotice coins={recordCoins} />
+			{quote?.blocker === 'partner_address_missing' ? (
+				<Notice
+					tone='warning'
+					title={t('unsupportedCoin', { coin: depositCoin })}
+				/>
+			) : (
+				<BlockerNotice transfer={transfer} />
+			)}
+			<ReviewSheet
+				transfer={transfer}
+				title={t('reviewDeposit')}
+				commentLabel={t('payoutCoin')}
+				onSent={navigation.goBack}
+			/>
+		</TransferScreen>
+	)
+}
+
+export default Swap

@@ -1,0 +1,125 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left'
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
+import X from 'lucide-react-native/icons/x'
+import { type FC, memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useDescribeTransfer } from '@/components/screens/transfer-detail/useDescribeTransfer'
+import AppText from '@/components/ui/AppText'
+import ConfirmationProgress from '@/components/ui/ConfirmationProgress'
+import IconTile from '@/components/ui/IconTile'
+import ListRow from '@/components/ui/ListRow'
+import FiatText from '@/components/wallet/FiatText'
+import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
+import { useFiatValue } from '@/components/wallet/useFiatValue'
+import { useIsNarrowLayout } from '@/components/wallet/useIsNarrowLayout'
+
+import { useFormatters } from '@/hooks/useFormatters'
+import { usePartner } from '@/hooks/usePartner'
+
+import type { Transfer } from '@/types/transfer.type'
+
+import { type ColorToken, SPACING, TONES } from '@/config/theme.config'
+
+interface TransferRowProps {
+	transfer: Transfer
+	hasDivider: boolean
+	onOpen(transferId: string): void
+}
+
+function getAmountColor({ direction, status }: Transfer): ColorToken {
+	if (status === 'failed') return 'textHint'
+	return direction === 'in' && status === 'confirmed'
+		? 'successText'
+		: 'textPrimary'
+}
+
+/** `null` for a payment with several senders or none, such as a mining reward. */
+const getCounterpartyAddress = (transfer: Transfer): string | null =>
+	transfer.partnerAddress ??
+	(transfer.direction === 'in' ? transfer.fromAddress : transfer.toAddress)
+
+const TransferRow: FC<TransferRowProps> = ({
+	transfer,
+	hasDivider,
+	onOpen
+}) => {
+	const { t } = useTranslation('wallets')
+	const { formatChatListTime } = useFormatters()
+	const { formatCoins } = useCoinFormatters()
+	const isNarrow = useIsNarrowLayout()
+	const { amount, coin, status } = transfer
+	const fiatValue = useFiatValue(coin, amount)
+	const counterpartyAddress = getCounterpartyAddress(transfer)
+	const { name } = usePartner(counterpartyAddress ?? '')
+	const { title, statusLabel, tone, progress } =
+		useDescribeTransfer()(transfer)
+
+	const isIncoming = transfer.direction === 'in'
+	const directionIcon = isIncoming ? ArrowDownLeft : ArrowUpRight
+	const sign = isIncoming ? '+' : '−'
+	const isConfirmed = status === 'confirmed'
+
+	return (
+		<ListRow
+			leading={
+				<IconTile
+					variant='round'
+					icon={status === 'failed' ? X : directionIcon}
+					tone={isConfirmed && !isIncoming ? 'neutral' : tone}
+				/>
+			}
+			hasDivider={hasDivider}
+			onPress={() => onOpen(transfer.id)}
+			testID='transfer-row'
+		>
+			<View style={!isNarrow && styles.line}>
+				<AppText variant='label' numberOfLines={1} style={styles.start}>
+					{counterpartyAddress === null
+						? title
+						: t(isIncoming ? 'detail.from' : 'detail.to', { name })}
+				</AppText>
+				<AppText
+					variant='label'
+					color={getAmountColor(transfer)}
+					isTabular
+				>
+					{status === 'failed' ? '' : sign}
+					{formatCoins(amount, coin)}
+				</AppText>
+			</View>
+			<View style={[styles.line, styles.wrappingLine]}>
+				<AppText
+					variant='detail'
+					color={isConfirmed ? 'textBody' : TONES[tone].foreground}
+					isTabular
+					style={styles.start}
+				>
+					{status === 'pending'
+						? statusLabel
+						: `${statusLabel} · ${formatChatListTime(transfer.timeMs)}`}
+				</AppText>
+				<FiatText fiatValue={fiatValue} />
+			</View>
+			{progress && (
+				<View style={styles.progress}>
+					<ConfirmationProgress {...progress} />
+				</View>
+			)}
+		</ListRow>
+	)
+}
+
+const styles = StyleSheet.create({
+	line: {
+		flexDirection: 'row',
+		justifyContent: 'space-between',
+		columnGap: SPACING.lg
+	},
+	wrappingLine: { flexWrap: 'wrap' },
+	start: { flexShrink: 1 },
+	progress: { marginTop: SPACING.md, marginBottom: SPACING.xs }
+})
+
+export default memo(TransferRow)

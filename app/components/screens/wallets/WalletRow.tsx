@@ -1,0 +1,76 @@
+import type { Coin } from '@sealpost/core'
+import type { FC } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '@/components/ui/AppText'
+import CoinLogo from '@/components/ui/CoinLogo'
+import ListRow from '@/components/ui/ListRow'
+import BalanceText from '@/components/wallet/BalanceText'
+import CoinName from '@/components/wallet/CoinName'
+import FiatText from '@/components/wallet/FiatText'
+
+import { useFormatters } from '@/hooks/useFormatters'
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+import { useAppSelector } from '@/hooks/useStore'
+
+import { selectUnitPrice } from '@/store/rates/rates.selector'
+import { selectWallet } from '@/store/wallets/wallets.selector'
+
+interface WalletRowProps {
+	coin: Coin
+	hasDivider: boolean
+	onPress(): void
+}
+
+const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
+	const { t } = useTranslation('wallets')
+	const { formatUnitPrice } = useFormatters()
+	const isLargeFont = useIsLargeFont()
+	const wallet = useAppSelector(state => selectWallet(state, coin))
+	const price = useAppSelector(state => selectUnitPrice(state, coin))
+
+	const amounts = (
+		<View style={!isLargeFont && styles.trailingAmounts}>
+			<BalanceText
+				wallet={wallet}
+				variant='label'
+				align={isLargeFont ? 'left' : 'right'}
+			/>
+			<FiatText fiatValue={wallet.fiatValue} />
+		</View>
+	)
+
+	return (
+		<ListRow
+			leading={<CoinLogo coin={coin} />}
+			trailing={!isLargeFont && amounts}
+			hasDivider={hasDivider}
+			onPress={onPress}
+			testID={`wallet-${coin}`}
+		>
+			<CoinName coin={coin} />
+			{wallet.isOutdated && (
+				<AppText variant='detail' color='warningText'>
+					{t('balance.outdated')}
+				</AppText>
+			)}
+			{!wallet.isOutdated && !isLargeFont && price && (
+				<AppText
+					variant='detail'
+					color={price.isStale ? 'textStale' : 'textHint'}
+					isTabular
+				>
+					{formatUnitPrice(price.value, price.currency)}
+				</AppText>
+			)}
+			{isLargeFont && amounts}
+		</ListRow>
+	)
+}
+
+const styles = StyleSheet.create({
+	trailingAmounts: { maxWidth: '65%', alignItems: 'flex-end' }
+})
+
+export default WalletRow

@@ -1,0 +1,45 @@
+import type { FC } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import AppText, { type AppTextProps } from '@/components/ui/AppText'
+import Skeleton from '@/components/ui/Skeleton'
+
+import { useAppSelector } from '@/hooks/useStore'
+
+import type { Wallet } from '@/types/wallet.type'
+
+import { useCoinFormatters } from './useCoinFormatters'
+
+interface BalanceTextProps extends AppTextProps {
+	wallet: Wallet
+}
+
+/** A balance that has not been read is a skeleton or a dash, never 0. */
+const BalanceText: FC<BalanceTextProps> = ({ wallet, ...textProps }) => {
+	const { t } = useTranslation('wallets')
+	const { formatCoins } = useCoinFormatters()
+	const isDisconnected = useAppSelector(({ connection }) =>
+		['offline', 'no_relay'].includes(connection.status)
+	)
+	const { balance, coin, isOutdated } = wallet
+
+	if (balance) {
+		return (
+			<AppText isTabular {...textProps}>
+				{formatCoins(balance.amount, coin)}
+			</AppText>
+		)
+	}
+	if (!isOutdated && !isDisconnected) return <Skeleton width={88} />
+	return (
+		<AppText
+			{...textProps}
+			aria-label={t('balance.unknown')}
+			color='textHint'
+		>
+			{`– ${coin}`}
+		</AppText>
+	)
+}
+
+export default BalanceText

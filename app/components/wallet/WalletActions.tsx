@@ -1,0 +1,44 @@
+import { COINS, type Coin } from '@sealpost/core'
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left'
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
+import type { FC } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import Button from '@/components/ui/Button'
+import ButtonRow from '@/components/ui/ButtonRow'
+
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useAppSelector } from '@/hooks/useStore'
+
+import { selectIsNetworkReachable } from '@/store/connection/connection.selector'
+import { selectVisibleCoins } from '@/store/wallets/wallets.selector'
+
+/** Send and Receive, for `coin` or for any visible coin. */
+const WalletActions: FC<{ coin?: Coin }> = ({ coin }) => {
+	const { t } = useTranslation('wallets')
+	const navigation = useAppNavigation()
+	const canSend = useAppSelector(state =>
+		(coin ? [coin] : selectVisibleCoins(state)).some(candidate =>
+			selectIsNetworkReachable(state, COINS[candidate].network)
+		)
+	)
+
+	return (
+		<ButtonRow>
+			<Button
+				label={t('send')}
+				icon={ArrowUpRight}
+				isDisabled={!canSend}
+				onPress={() => navigation.navigate('SendTransfer', { coin })}
+			/>
+			<Button
+				label={t('receive')}
+				icon={ArrowDownLeft}
+				variant='tonal'
+				onPress={() => navigation.navigate('Receive', { coin })}
+			/>
+		</ButtonRow>
+	)
+}
+
+export default WalletActions
