@@ -55,7 +55,7 @@ export interface ClaimedAttempt extends Attempt {
 }
 
 /**
- * `active`: polled. `recent`: settled, and checked on a resync for a
+ * `active`: unsettled. `recent`: settled, but still checked for a
  * reorganization. `backlog`: an old claim, verified slowly in the background.
  */
 export type Tracking = 'active' | 'recent' | 'backlog'

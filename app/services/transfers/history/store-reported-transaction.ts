@@ -105,7 +105,7 @@ export async function storeReportedTransaction(
 			record =>
 				record.tracking !== 'backlog' && isNewsTo(record, reported)
 		),
-		...(newRecord?.tracking === 'active' ? [newRecord] : []),
+		...(newRecord?.tracking ? [newRecord] : []),
 		...(await markConflicts(writer, transaction, network, reported))
 	]
 }

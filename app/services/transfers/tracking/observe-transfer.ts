@@ -66,7 +66,7 @@ export async function observeTransfer(
 			hash === record.hash &&
 			!isMined &&
 			record.height !== null &&
-			tipHeight < record.height - 1
+			tipHeight < record.height
 		) {
 			throw new TransferError(
 				'invalid_relay_data',

@@ -46,8 +46,11 @@ export function createTransferTracker(
 			await checkTransfer(context, id)
 		conflictingRecords.forEach(requestCheck)
 		if (record && hasMoved) onBalanceChange(record.coin)
-		if (record?.tracking !== 'active') return 'never'
-		return awaitsBlocks ? 'after_block' : 'after_delay'
+		if (!record?.tracking) return 'never'
+		// Ethereum has five blocks a minute, too many for a transfer that is already confirmed.
+		const followsBlocks =
+			record.tracking === 'active' || record.network !== 'ETH'
+		return awaitsBlocks && followsBlocks ? 'after_block' : 'after_delay'
 	}
 
 	return {

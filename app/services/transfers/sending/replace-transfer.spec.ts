@@ -1,0 +1,175 @@
+import { quoteReplacement } from '@/store/transfers/transfers.thunk'
+
+import {
+	isConfirmed,
+	isSettled,
+	logInUser,
+	toBaseUnits,
+	toPartner,
+	useTestNetwork
+} from '../test-support/wallet-user'
+
+const network = useTestNetwork()
+
+async function setUpStalledTransfer(coin) {
+	const alice = await logInUser(
+		network,
+		network.createFundedAccount('alice', {
+			balances: { ADM: '1', ETH: '10', [coin]: '10' }
+		})
+	)
+	const bob = network.createFundedAccount('bob', { balances: {} })
+	const chain = network.chains[coin] ?? network.chains.ETH
+	const draft = { coin, recipient: toPartner(bob), amountText: '2' }
+	chain.setBroadcastBehavior('stall', 1)
+	const { transferId, getTransfer } = await alice.send(draft)
+	const quote = kind =>
+		alice.device.runThunk(quoteReplacement(transferId, kind))
+	return {
+		alice,
+		bob,
+		chain,
+		draft,
+		getTransfer,
+		quote,
+		replace: async kind => alice.submit((await quote(kind)).id)
+	}
+}
+
+describe.each(['BTC', 'ETH', 'USDT'])('a pending transfer of %s', coin => {
+	it('is sped up, and counts once on both sides', async () => {
+		const { alice, bob, getTransfer, replace } =
+			await setUpStalledTransfer(coin)
+		const recipient = await logInUser(network, bob)
+		await recipient.waitForCard(
+			alice.account,
+			card => card.walletAddress !== null
+		)
+
+		await replace('speed_up')
+		await alice.waitForCard(bob, isConfirmed)
+		const card = await recipient.waitForCard(alice.account, isConfirmed)
+
+		expect(card).toMatchObject({
+			hash: getTransfer().hash,
+			replacement: 'speed_up'
+		})
+		expect(await recipient.readCards(alice.account)).toEqual([card])
+		expect(await recipient.readHistory(coin)).toEqual([card])
+		expect(
+			(await alice.readHistory(coin)).filter(
+				({ direction }) => direction === 'out'
+			)
+		).toEqual([getTransfer()])
+		expect(bob.getBalance(coin)).toBe(toBaseUnits('2', coin))
+	})
+
+	it('is cancelled on both sides', async () => {
+		const { alice, bob, replace } = await setUpStalledTransfer(coin)
+		const recipient = await logInUser(network, bob)
+
+		await replace('cancel')
+
+		expect((await alice.waitForCard(bob, isSettled)).failure).toEqual({
+			code: 'cancelled'
+		})
+		expect(
+			(
+				await recipient.waitForCard(
+					alice.account,
+					card => card.failure?.code === 'cancelled'
+				)
+			).walletAddress
+		).toBeNull()
+		expect(bob.getBalance(coin)).toBe(0n)
+	})
+})
+
+it('confirms the card with the original when the cancellation comes too late', async () => {
+	const { chain, getTransfer, replace } = await setUpStalledTransfer('BTC')
+	const originalHash = getTransfer().hash
+	chain.setBroadcastBehavior('drop')
+
+	await replace('cancel')
+	chain.releaseTransactions()
+	await network.waitUntil(() => isSettled(getTransfer()))
+
+	expect(getTransfer()).toMatchObject({
+		status: 'confirmed',
+		hash: originalHash,
+		replacement: null
+	})
+})
+
+it('keeps the original pending when its replacement is rejected', async () => {
+	const { chain, getTransfer, replace } = await setUpStalledTransfer('ETH')
+	const { hash, fee } = getTransfer()
+	chain.setBroadcastBehavior('reject')
+
+	const { isRejected } = await replace('speed_up')
+
+	expect(isRejected).toBe(true)
+	expect(getTransfer()).toMatchObject({
+		status: 'pending',
+		hash,
+		fee,
+		isReplaceable: true
+	})
+})
+
+it('does not restore the payment when a cancellation is sped up', async () => {
+	const { chain, quote, replace } = await setUpStalledTransfer('ETH')
+	chain.setBroadcastBehavior('stall')
+
+	await replace('cancel')
+
+	expect((await quote('speed_up')).kind).toBe('cancel')
+})
+
+it('refuses a transfer whose change a later one spends', async () => {
+	const { alice, draft, quote } = await setUpStalledTransfer('BTC')
+
+	await alice.send(draft)
+
+	await expect(quote('speed_up')).rejects.toMatchObject({
+		code: 'has_descendants'
+	})
+})
+
+it('refuses a transfer whose change another device spends', async () => {
+	const { alice, bob, quote } = await setUpStalledTransfer('BTC')
+
+	alice.account.sendCoins({
+		coin: 'BTC',
+		recipient: bob.getCoinAddress('BTC'),
+		amount: 10_000n
+	})
+
+	await expect(quote('cancel')).rejects.toMatchObject({
+		code: 'has_descendants'
+	})
+})
+
+it('refuses a transfer that was mined during the review', async () => {
+	const { alice, chain, quote } = await setUpStalledTransfer('BTC')
+	const { id } = await quote('cancel')
+
+	chain.releaseTransactions()
+	chain.mineBlocks()
+
+	await expect(alice.submit(id)).rejects.toMatchObject({
+		code: 'not_replaceable'
+	})
+})
+
+it('refuses a transfer to a partner who is marked as an exchanger later', async () => {
+	const { alice, bob, quote } = await setUpStalledTransfer('BTC')
+
+	await network.awaitResult(
+		alice.device.getSession().messaging.setBotKind(bob.address, 'exchanger')
+	)
+
+	await expect(quote('speed_up')).rejects.toMatchObject({
+		code: 'not_replaceable'
+	})
+})
