@@ -58,7 +58,10 @@ export function startExpiryTimer(
 		const remainingMs = getDurationMs() - elapsedMs
 		if (remainingMs > 0) {
 			cancelTimeout?.()
-			cancelTimeout = clock.scheduleTimeout(checkExpiry, remainingMs)
+			cancelTimeout = clock.scheduleTimeout(
+				checkExpiry,
+				Math.ceil(remainingMs)
+			)
 		} else {
 			cancelTimer()
 			onExpire()

@@ -36,7 +36,7 @@ export function createPinAttemptLimiter(
 		if (lockoutEndMs === null) return 0
 		const remainingMs = Math.max(
 			0,
-			lockoutEndMs - clock.getMonotonicTimeMs()
+			Math.ceil(lockoutEndMs - clock.getMonotonicTimeMs())
 		)
 		const remainingSeconds = Math.ceil(remainingMs / SECOND_MS)
 		if (remainingMs > 0) {

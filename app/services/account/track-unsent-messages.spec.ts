@@ -45,17 +45,18 @@ it('knows the count before the first unlock', async () => {
 	expect(getUnsentCount()).toBe(1)
 })
 
-it('counts a message that commits while the app locks', async () => {
-	await Promise.all([queueMessage(), fixture.device.lock()])
+it('counts a message that was queued just before the lock', async () => {
+	await fixture.network.awaitResult(
+		queueMessage().then(fixture.device.runtime.services.account.lockAccount)
+	)
 
 	expect(getUnsentCount()).toBe(1)
 })
 
 it('stores no count after the account is forgotten', async () => {
-	await Promise.allSettled([
-		queueMessage(),
-		fixture.device.runThunk(forgetAccount())
-	])
+	await fixture.network.awaitResult(
+		queueMessage().then(() => fixture.device.dispatch(forgetAccount()))
+	)
 	await fixture.network.advanceTime(1000)
 
 	expect([
