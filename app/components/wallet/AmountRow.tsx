@@ -19,6 +19,9 @@ interface AmountRowProps {
 	valueColor?: ColorToken
 }
 
+/** A smaller fee would read as free. */
+const MIN_SHOWN_FIAT_VALUE = 0.005
+
 /** A `SummaryRow` for a coin amount and its fiat value. */
 const AmountRow: FC<AmountRowProps> = ({
 	coin,
@@ -35,7 +38,9 @@ const AmountRow: FC<AmountRowProps> = ({
 			{...rowProps}
 			value={amount === null ? '–' : formatValue(amount, coin)}
 		>
-			<FiatText fiatValue={fiatValue} />
+			{fiatValue && fiatValue.value >= MIN_SHOWN_FIAT_VALUE && (
+				<FiatText fiatValue={fiatValue} />
+			)}
 		</SummaryRow>
 	)
 }

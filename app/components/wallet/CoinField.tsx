@@ -51,9 +51,13 @@ const CoinField: FC<CoinFieldProps> = ({
 	const visibleCoins = useAppSelector(selectVisibleCoins)
 	const wallet = useAppSelector(state => selectWallet(state, coin))
 	const [isPickerOpen, setIsPickerOpen] = useState(false)
-	const available =
-		availableAmount &&
-		t('picker.available', { amount: formatCoins(availableAmount, coin) })
+	// A bare amount beside the coin could be taken for the amount of the transfer.
+	const balanceText = availableAmount
+		? t('picker.available', { amount: formatCoins(availableAmount, coin) })
+		: wallet.balance &&
+			t('picker.balance', {
+				amount: formatCoins(wallet.balance.amount, coin)
+			})
 
 	return (
 		<View style={styles.field}>
@@ -64,7 +68,7 @@ const CoinField: FC<CoinFieldProps> = ({
 			)}
 			<PressableSurface
 				aria-label={`${label}: ${COINS[coin].name}`}
-				accessibilityHint={available ?? undefined}
+				accessibilityHint={balanceText ?? undefined}
 				fill='surface'
 				pressedFill='surfaceElevated'
 				onPress={() => setIsPickerOpen(true)}
@@ -73,9 +77,9 @@ const CoinField: FC<CoinFieldProps> = ({
 				<CoinLogo coin={coin} />
 				<View style={styles.text}>
 					<CoinName coin={coin} />
-					{available ? (
+					{balanceText ? (
 						<AppText variant='detail' color='textBody' isTabular>
-							{available}
+							{balanceText}
 						</AppText>
 					) : (
 						<BalanceText

@@ -91,7 +91,7 @@ const EditWalletRow: FC<EditWalletRowProps> = ({
 			hasDivider={hasDivider}
 			leading={handle}
 			trailing={
-				<Animated.View style={shakeStyle}>
+				<Animated.View style={[styles.toggle, shakeStyle]}>
 					<Switch
 						label={t('edit.show', { name })}
 						isOn={isVisible}
@@ -119,7 +119,7 @@ const EditWalletRow: FC<EditWalletRowProps> = ({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
-	row: { paddingLeft: 0 },
+	row: { marginHorizontal: spacing.md, paddingLeft: 0 },
 	draggedRow: {
 		borderRadius: radii.card,
 		backgroundColor: colors.surfacePressed,
@@ -131,8 +131,9 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: spacing.lg,
-		paddingLeft: spacing.xl
+		paddingLeft: spacing.md
 	},
+	toggle: { marginRight: -spacing.md },
 	hiddenLogo: { opacity: DISABLED_OPACITY },
 	nameLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
 	name: { flexShrink: 1 }

@@ -33,6 +33,8 @@ interface AmountFieldProps {
 const PLACEHOLDER = '0'
 /** The width of the ticker and the Max button, in characters of the amount. */
 const RESERVED_LENGTH = 7
+/** A longer amount takes the whole width, and Max moves below it. */
+const MAX_LENGTH_BESIDE_BUTTON = 12
 
 const AmountField: FC<AmountFieldProps> = ({
 	coin,
@@ -42,7 +44,10 @@ const AmountField: FC<AmountFieldProps> = ({
 }) => {
 	const { t } = useTranslation('send')
 	const { formatInputAmount } = useFormatters()
-	const fiatValue = useFiatValue(coin, quote?.amount ?? null)
+	const fiatValue = useFiatValue(
+		coin,
+		text === '' ? '0' : (quote?.amount ?? null)
+	)
 	const maxAmount = quote?.maxAmount
 	const errorTexts = useFieldErrorTexts({
 		text,
@@ -52,6 +57,7 @@ const AmountField: FC<AmountFieldProps> = ({
 	})
 	const [isFocused, setIsFocused] = useState(false)
 	const variant = getHeadlineVariant(text.length + RESERVED_LENGTH)
+	const isLong = text.length > MAX_LENGTH_BESIDE_BUTTON
 
 	return (
 		<Field
@@ -95,19 +101,21 @@ const AmountField: FC<AmountFieldProps> = ({
 						style={[TYPOGRAPHY[variant], styles.input]}
 					/>
 				</View>
-				<View style={styles.fiatLine}>
+				<View style={[styles.fiatLine, isLong && styles.buttonLine]}>
 					<FiatText fiatValue={fiatValue} isStandalone />
 				</View>
 			</View>
-			<Chip
-				label={t('amount.max')}
-				variant='tonal'
-				isDisabled={!maxAmount || maxAmount === '0'}
-				onPress={() =>
-					maxAmount &&
-					onChangeText(formatInputAmount(maxAmount, coin))
-				}
-			/>
+			<View style={isLong && styles.cornerButton}>
+				<Chip
+					label={t('amount.max')}
+					variant='tonal'
+					isDisabled={!maxAmount || maxAmount === '0'}
+					onPress={() =>
+						maxAmount &&
+						onChangeText(formatInputAmount(maxAmount, coin))
+					}
+				/>
+			</View>
 		</Field>
 	)
 }
@@ -130,7 +138,13 @@ const styles = StyleSheet.create({
 		textAlignVertical: 'top',
 		fontVariant: ['tabular-nums']
 	},
-	fiatLine: { minHeight: TYPOGRAPHY.detail.lineHeight }
+	fiatLine: { minHeight: TYPOGRAPHY.detail.lineHeight },
+	buttonLine: { minHeight: 36, justifyContent: 'center', width: '65%' },
+	cornerButton: {
+		position: 'absolute',
+		right: SPACING.xl,
+		bottom: SPACING.lg
+	}
 })
 
 export default AmountField

@@ -6,6 +6,7 @@ import {
 } from '@sealpost/core'
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import ScanLine from 'lucide-react-native/icons/scan-line'
+import X from 'lucide-react-native/icons/x'
 import { type FC, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, type TextInput, View } from 'react-native'
@@ -96,13 +97,20 @@ const RecipientField: FC<RecipientFieldProps> = ({
 
 	const buttons = (
 		<View style={styles.buttons}>
-			{text === '' && (
+			{text === '' ? (
 				<IconButton
 					icon={ClipboardPaste}
 					label={t('common:actions.paste')}
 					variant='plain'
 					color='primaryText'
 					onPress={pasteText}
+				/>
+			) : (
+				<IconButton
+					icon={X}
+					label={t('common:actions.clear')}
+					variant='plain'
+					onPress={() => onChangeText('')}
 				/>
 			)}
 			<IconButton
