@@ -1,6 +1,6 @@
 import {
-	logInUser,
-	useTestNetwork
+	createNetworkPerTest,
+	logInUser
 } from '@/services/transfers/test-support/wallet-user'
 
 import { setFiat } from '@/store/settings/settings.slice'
@@ -17,7 +17,7 @@ it.each([
 })
 
 describe('with a relay', () => {
-	const network = useTestNetwork()
+	const network = createNetworkPerTest()
 	const logIn = () =>
 		logInUser(
 			network,

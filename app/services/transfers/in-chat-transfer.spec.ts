@@ -11,15 +11,15 @@ import {
 } from '@/store/wallets/wallets.thunk'
 
 import {
+	createNetworkPerTest,
 	isConfirmed,
 	logInUser,
 	toAddress,
 	toBaseUnits,
-	toPartner,
-	useTestNetwork
+	toPartner
 } from './test-support/wallet-user'
 
-const network = useTestNetwork()
+const network = createNetworkPerTest()
 const balances = { ADM: '10', BTC: '1', ETH: '1' }
 
 async function setUpChat(options = {}) {

@@ -5,6 +5,7 @@ import type { WalletService } from '@/services/wallets/wallets.type'
 
 import { createHistoryPager } from './history/history-pager'
 import { createHistorySync } from './history/history-sync'
+import { rethrowAsTransferError } from './sending/convert-to-transfer-error'
 import { createSendService } from './sending/send.service'
 import { convertToTransfer } from './storage/convert-to-transfer'
 import {
@@ -12,9 +13,11 @@ import {
 	findReferencedRecords,
 	isCoinRecord
 } from './storage/transfer-queries'
-import { storePaymentMessage } from './store-payment-message'
+import { storeAdmPayment } from './store-adm-payment'
+import { storeClaim } from './store-claim'
 import { createTransferTracker } from './tracking/transfer-tracker'
 import type { TransferContext } from './transfer-context.type'
+import type { CoinRecord } from './transfer-record.type'
 
 type TransferMethodName =
 	| 'loadHistory'
@@ -32,6 +35,17 @@ export interface TransferService extends Pick<
 > {
 	start(): void
 	handleBalanceRead(reading: BalanceReading): void
+}
+
+/** Nodes drop old transactions from their index, so a lookup could undo a final outcome. */
+function canChange({ tracking, failure }: CoinRecord): boolean {
+	// The partner's address records can have been incomplete.
+	const dependsOnRecords =
+		failure?.code === 'mismatch' &&
+		(failure.mismatch === 'sender' || failure.mismatch === 'recipient')
+	return (
+		tracking !== null || failure?.code === 'not_found' || dependsOnRecords
+	)
 }
 
 /** `onBalanceChange` reports that a transaction has changed a coin's balance. */
@@ -54,8 +68,16 @@ export function createTransferService(
 	}
 
 	messaging.addLedgerObserver(async (transaction, { payments }) => {
-		for (const payment of payments)
-			await storePaymentMessage(context, tracker, transaction, payment)
+		for (const payment of payments) {
+			const { content } = payment
+			if (content.kind === 'adm_transfer')
+				await storeAdmPayment(context, transaction, payment, content)
+			else
+				await storeClaim(context, tracker, transaction, {
+					...payment,
+					content
+				})
+		}
 	})
 
 	return {
@@ -104,7 +126,8 @@ export function createTransferService(
 			const record = await database.runRead(sql =>
 				findRecord(sql, transferId)
 			)
-			if (isCoinRecord(record)) await tracker.runCheck(record)
+			if (isCoinRecord(record) && canChange(record))
+				await tracker.runCheck(record).catch(rethrowAsTransferError)
 		}
 	}
 }

@@ -5,9 +5,9 @@ import {
 } from '@sealpost/core'
 
 import {
+	createNetworkPerTest,
 	logInUser,
-	toAddress,
-	useTestNetwork
+	toAddress
 } from '@/services/transfers/test-support/wallet-user'
 
 import {
@@ -30,7 +30,7 @@ jest.mock('@sealpost/core', () => {
 	return { ...core, deriveCoinKey: jest.fn(core.deriveCoinKey) }
 })
 
-const network = useTestNetwork()
+const network = createNetworkPerTest()
 const logInEmpty = () => logInUser(network, network.createEmptyAccount('alice'))
 
 describe('addresses', () => {

@@ -77,7 +77,7 @@ export interface WalletService {
 	loadHistory(coin: Coin): Promise<void>
 	loadOlderHistory(coin: Coin, before: HistoryPosition): Promise<void>
 	loadMessageTransfers(messageIds: readonly string[]): Promise<void>
-	/** Looks the transfer up on its chain again. */
+	/** Looks the transfer up on its chain again, unless its outcome is final. */
 	recheckTransfer(transferId: string): Promise<void>
 
 	/** Reports invalid input and an unreachable network in the quote instead of rejecting. */

@@ -131,7 +131,13 @@ export const walletsSlice = createSlice({
 			.addMatcher(
 				matchEvent('wallets/addressRecordRead'),
 				(state, { payload }) => {
-					state.addressRecords[payload.network] = payload.record
+					// Every quote reports the record; equal values must not cause a write to storage.
+					Object.assign(
+						(state.addressRecords[payload.network] ??= {
+							...payload.record
+						}),
+						payload.record
+					)
 				}
 			)
 })

@@ -7,12 +7,12 @@ import { watchWallet } from '@/store/wallets/wallets.thunk'
 
 import { signCoinTransfer } from '../../../../dev/accounts/sign-coin-transfer'
 import {
+	createNetworkPerTest,
 	isConfirmed,
-	logInUser,
-	useTestNetwork
+	logInUser
 } from '../test-support/wallet-user'
 
-const network = useTestNetwork()
+const network = createNetworkPerTest()
 
 /** Mines payments of 1,001, 1,002, ... base units, one a minute, the last one `ageMinutes` ago. */
 function mineDeposits(account, { firstIndex = 1, count, ageMinutes }) {

@@ -9,7 +9,7 @@ import {
 	isReplaceable
 } from '../signed-record'
 import { findRecord } from '../storage/transfer-queries'
-import { formatAdmTransferId } from '../store-payment-message'
+import { formatAdmTransferId } from '../store-adm-payment'
 import { discardHeldClaims } from '../tracking/held-claims'
 import { resolveUnminedRecord } from '../tracking/resolve-signed-record'
 import {

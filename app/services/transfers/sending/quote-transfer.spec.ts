@@ -1,12 +1,19 @@
-import { formatAmount, toChecksumAddress } from '@sealpost/core'
+import { bytesToHex } from '@noble/hashes/utils.js'
+import { RawOldTx } from '@scure/btc-signer/script.js'
+import {
+	calculateRawTransactionId,
+	decodeUtxoAddress,
+	formatAmount,
+	toChecksumAddress
+} from '@sealpost/core'
 
 import {
+	createNetworkPerTest,
 	logInUser,
-	toAddress,
-	useTestNetwork
+	toAddress
 } from '../test-support/wallet-user'
 
-const network = useTestNetwork()
+const network = createNetworkPerTest()
 const GWEI = 1_000_000_000n
 
 async function setUpForm(coin, balances = { [coin]: '1' }) {
@@ -112,6 +119,65 @@ it('subtracts a pending token transfer from what is available', async () => {
 	expect(await quote({ amountText: '0.4' })).toMatchObject({
 		availableAmount: '300000',
 		fieldErrors: { amount: { code: 'insufficient_balance' } }
+	})
+})
+
+it('does not spend an immature coinbase output', async () => {
+	const { alice, quote } = await setUpForm('BTC')
+	const { script } = decodeUtxoAddress(
+		'BTC',
+		alice.account.getCoinAddress('BTC')
+	)
+	const input = {
+		txid: new Uint8Array(32),
+		index: 0xffffffff,
+		finalScriptSig: new Uint8Array(4),
+		sequence: 0
+	}
+	const rawTx = bytesToHex(
+		RawOldTx.encode({
+			version: 1,
+			lockTime: 0,
+			inputs: [input],
+			outputs: [{ script, amount: 300_000_000n }]
+		})
+	)
+	const transactionId = calculateRawTransactionId({ coin: 'BTC', rawTx })
+	alice.forgeResults({
+		unspent_outputs: ({ height }) => ({
+			height,
+			outputs: [
+				{ transactionId, outputIndex: 0, amount: '300000000', height }
+			]
+		}),
+		raw_transaction: () => ({ rawTx })
+	})
+
+	expect(await quote()).toMatchObject({
+		id: null,
+		fieldErrors: { amount: { code: 'insufficient_balance' } }
+	})
+})
+
+it('cannot be sent when the node refuses the gas estimate', async () => {
+	const { alice, quote } = await setUpForm('ETH')
+	alice.device.link.interceptFrames(({ text }, deliver) => {
+		const { requestId, value } = JSON.parse(text)
+		deliver(
+			value?.gasEstimate
+				? JSON.stringify({
+						type: 'error',
+						requestId,
+						code: 'node_refused',
+						message: 'execution reverted'
+					})
+				: text
+		)
+	})
+
+	expect(await quote()).toMatchObject({
+		id: null,
+		blocker: 'estimate_failed'
 	})
 })
 

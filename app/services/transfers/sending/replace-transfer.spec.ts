@@ -1,15 +1,15 @@
 import { quoteReplacement } from '@/store/transfers/transfers.thunk'
 
 import {
+	createNetworkPerTest,
 	isConfirmed,
 	isSettled,
 	logInUser,
 	toBaseUnits,
-	toPartner,
-	useTestNetwork
+	toPartner
 } from '../test-support/wallet-user'
 
-const network = useTestNetwork()
+const network = createNetworkPerTest()
 
 async function setUpStalledTransfer(coin) {
 	const alice = await logInUser(

@@ -7,7 +7,7 @@ import type { SubmittedTransfer } from '@/types/transfer.type'
 import type { WalletService } from '@/services/wallets/wallets.type'
 
 import { findRecord } from '../storage/transfer-queries'
-import { formatAdmTransferId } from '../store-payment-message'
+import { formatAdmTransferId } from '../store-adm-payment'
 import { broadcastAttempt } from '../tracking/broadcast-attempt'
 import type { TransferTracker } from '../tracking/transfer-tracker'
 import type { TransferContext } from '../transfer-context.type'

@@ -4,22 +4,23 @@ import {
 } from '@sealpost/core'
 
 import {
+	recheckTransfer,
 	sendTransferAgain,
 	submitTransfer
 } from '@/store/transfers/transfers.thunk'
 
 import { TEST_PIN } from '../../../../dev/development.config'
 import {
+	createNetworkPerTest,
 	isConfirmed,
 	isSettled,
 	logInUser,
 	toAddress,
 	toBaseUnits,
-	toPartner,
-	useTestNetwork
+	toPartner
 } from '../test-support/wallet-user'
 
-const network = useTestNetwork()
+const network = createNetworkPerTest()
 
 async function setUpSender(coin, balances = { ADM: '10', [coin]: '10' }) {
 	const alice = await logInUser(
@@ -349,6 +350,32 @@ it('keeps a transfer confirmed when a lagging node lacks it', async () => {
 
 	expect(getTransfer().status).toBe('confirmed')
 	expect(chain.receivedBroadcasts).toHaveLength(1)
+})
+
+it('keeps a final transfer confirmed when the node no longer indexes it', async () => {
+	const { alice, draft } = await setUpSender('BTC')
+	const { getTransfer, transferId } = await alice.send(draft)
+	await network.advanceTime(15_000)
+	alice.forgeResults({
+		transaction: result => ({ ...result, transaction: null })
+	})
+
+	await alice.device.runThunk(recheckTransfer(transferId))
+
+	expect(getTransfer().status).toBe('confirmed')
+})
+
+it('expires a quote whose gas limit no longer covers the estimate', async () => {
+	const { alice, draft } = await setUpSender('ETH')
+	const { id } = await alice.quote(draft)
+
+	alice.forgeResults({
+		gas_fee: result => ({ ...result, gasEstimate: '204600' })
+	})
+
+	await expect(alice.submit(id)).rejects.toMatchObject({
+		code: 'quote_expired'
+	})
 })
 
 it('confirms a transfer although every push is lost', async () => {

@@ -33,7 +33,9 @@ import {
 export type WalletUser = Awaited<ReturnType<typeof logInUser>>
 
 /** Gives each test of the calling file a network of its own. */
-export function useTestNetwork(options?: TestNetworkOptions): TestNetwork {
+export function createNetworkPerTest(
+	options?: TestNetworkOptions
+): TestNetwork {
 	const network = {} as TestNetwork
 	beforeEach(
 		async () =>

@@ -5,13 +5,13 @@ import { recheckTransfer } from '@/store/transfers/transfers.thunk'
 import { signCoinTransfer } from '../../../../dev/accounts/sign-coin-transfer'
 import { createAdmEntry } from '../../../../dev/chains/adm/adm-entry'
 import {
+	createNetworkPerTest,
 	isConfirmed,
 	isSettled,
-	logInUser,
-	useTestNetwork
+	logInUser
 } from '../test-support/wallet-user'
 
-const network = useTestNetwork()
+const network = createNetworkPerTest()
 const balances = { ADM: '10', BTC: '1', ETH: '1', USDT: '10', USDC: '10' }
 const AMOUNT = 1_000_000n
 

@@ -1,14 +1,10 @@
 import type { TransferClaimPayload } from '@sealpost/core'
 
-import type { AdmTransferContent } from '@/types/message.type'
-import type { TransferFailure } from '@/types/transfer.type'
-
 import type { DatabaseTransaction } from '@/services/database/database.service'
 import type { PaymentMessage } from '@/services/messaging/adm-ledger.type'
 import { getCoinNetwork } from '@/services/wallets/get-coin-network'
 
 import {
-	findRecord,
 	findRecordsByHash,
 	findReferencedRecords
 } from './storage/transfer-queries'
@@ -18,61 +14,12 @@ import { createRecordDefaults } from './transfer-defaults'
 import type {
 	ClaimRecord,
 	ClaimedAttempt,
-	SignedRecord
+	SignedRecord,
+	TransferRecord
 } from './transfer-record.type'
 import { UNSEEN_TIMEOUT_MS } from './transfer.constant'
 
 type ClaimMessage = PaymentMessage & { content: TransferClaimPayload }
-
-export function formatAdmTransferId(messageId: string): string {
-	return `adm:${messageId}`
-}
-
-function getAdmFailure({
-	status,
-	failureCode
-}: PaymentMessage): TransferFailure | null {
-	if (status !== 'failed') return null
-	return { code: failureCode === 'timeout' ? 'timeout' : 'rejected' }
-}
-
-async function storeAdmPayment(
-	context: TransferContext,
-	transaction: DatabaseTransaction,
-	message: PaymentMessage,
-	content: AdmTransferContent
-): Promise<void> {
-	const { messageId, direction, partnerAddress, status } = message
-	const id = formatAdmTransferId(messageId)
-	const ownAddress = context.keys.address
-	await context.writer.saveRecord(transaction, {
-		...createRecordDefaults(),
-		origin: 'adm',
-		id,
-		coin: 'ADM',
-		network: 'ADM',
-		direction,
-		amount: content.amount,
-		fee: message.fee,
-		fromAddress: direction === 'out' ? ownAddress : partnerAddress,
-		toAddress: direction === 'out' ? partnerAddress : ownAddress,
-		hash: message.transactionId,
-		// The comment of a direct transfer is a note that only this device has.
-		comment:
-			content.comment ??
-			(await findRecord(transaction, id))?.comment ??
-			'',
-		status,
-		failure: getAdmFailure(message),
-		confirmationCount: status === 'confirmed' ? 1 : 0,
-		height: message.height,
-		timeMs: message.timeMs,
-		partnerAddress,
-		messageIds: [messageId],
-		walletAddress: ownAddress,
-		canSendAgain: message.canSendAgain
-	})
-}
 
 function mergeMessageIds(
 	{ cardMessageId, messageId }: PaymentMessage,
@@ -171,7 +118,28 @@ function mergeClaim(
 	}
 }
 
-async function storeClaim(
+/** A record lists its card's id before that message is reported, so the id alone proves nothing. */
+function includesClaim(
+	record: TransferRecord,
+	{ cardMessageId, messageId, content }: ClaimMessage
+): boolean {
+	if (
+		record.origin === 'adm' ||
+		record.messageIds[0] !== cardMessageId ||
+		!record.messageIds.includes(messageId)
+	)
+		return false
+	const hasAttempt = record.attempts.some(({ hash }) => hash === content.hash)
+	return (
+		hasAttempt &&
+		(messageId !== cardMessageId ||
+			(record.amount === content.amount &&
+				record.comment === content.comment))
+	)
+}
+
+/** Creates or extends the transfer that a claim announces, in the transaction that stores the message. */
+export async function storeClaim(
 	context: TransferContext,
 	tracker: TransferTracker,
 	transaction: DatabaseTransaction,
@@ -182,18 +150,12 @@ async function storeClaim(
 		message.cardMessageId,
 		message.messageId
 	])
-	const [firstRecord] = records
-	const isKnown =
+	// The ledger reports a claim again whenever its message's status changes.
+	if (
 		records.length === 1 &&
-		firstRecord?.messageIds[0] === message.cardMessageId &&
-		firstRecord.messageIds.includes(message.messageId)
-	const isCardAmountKnown =
-		message.messageId !== message.cardMessageId ||
-		firstRecord?.amount === message.content.amount
-	const hasAttempt =
-		firstRecord?.origin !== 'adm' &&
-		firstRecord?.attempts.some(({ hash }) => hash === message.content.hash)
-	if (isKnown && isCardAmountKnown && hasAttempt) return
+		records.every(record => includesClaim(record, message))
+	)
+		return
 
 	const signedRecord = await findSignedRecord(transaction, message)
 	if (signedRecord)
@@ -216,17 +178,4 @@ async function storeClaim(
 			? tracker.resumeBacklog(record.network)
 			: tracker.requestCheck(record)
 	)
-}
-
-/** Creates or updates the transfer of a chat message, in the transaction that stores the message. */
-export function storePaymentMessage(
-	context: TransferContext,
-	tracker: TransferTracker,
-	transaction: DatabaseTransaction,
-	message: PaymentMessage
-): Promise<void> {
-	const { content } = message
-	return content.kind === 'adm_transfer'
-		? storeAdmPayment(context, transaction, message, content)
-		: storeClaim(context, tracker, transaction, { ...message, content })
 }
