@@ -20,7 +20,6 @@ export function setUpNetwork(onStart) {
 		onStart(network)
 	})
 	afterEach(async () => {
-		screen.unmount?.()
 		await network.advanceTime(0)
 		network.stop()
 		jest.useRealTimers()
@@ -36,8 +35,11 @@ export async function renderApp(network, options) {
 	return device
 }
 
-export const pressButton = async name =>
+/** Presses the button and lets the work that needs no time finish. */
+export async function pressButton(name) {
 	fireEvent.press(await screen.findByRole('button', { name }))
+	await act(() => jest.advanceTimersByTimeAsync(0))
+}
 
 /** Types `pin` on the visible pad and lets its check finish. */
 export async function enterPin(pin = TEST_PIN) {
