@@ -14,7 +14,7 @@ import { startControlServer } from './server/start-control-server'
 import { createServerChains, startStandInRelay } from './server/start-stand-in'
 
 const LOOPBACK_ADDRESS = '127.0.0.1'
-const CHAIN_FILE_PATH = path.join(__dirname, '.state', 'chains.json')
+const CHAIN_FILE_PATH = path.join(__dirname, '.state', 'chains.snapshot')
 
 /** Metro listens on `localhost`, which can resolve to another address than the stand-in's. */
 async function assertPortIsFree(

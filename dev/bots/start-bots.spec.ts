@@ -115,6 +115,17 @@ describe('exchanger', () => {
 		expect(getAdmPayments(await waitForReplies())).toEqual([950_000_000n])
 	})
 
+	it('refunds when the published payout address is invalid', async () => {
+		user.writeRecord('dash:address', 'not an address')
+		user.sendChatTransfer(bots.exchanger, {
+			coin: 'ADM',
+			amount: 10n * ADM,
+			comment: 'DASH'
+		})
+
+		expect(getAdmPayments(await waitForReplies())).toEqual([950_000_000n])
+	})
+
 	it('reads any text as the missing payout coin', async () => {
 		user.sendChatTransfer(bots.exchanger, {
 			coin: 'ADM',

@@ -78,10 +78,7 @@ export interface StandInChains {
 	resumeMining(): void
 }
 
-export function getNodeUrl(
-	network: Network,
-	nodeName: number | 'custom'
-): string {
+function getNodeUrl(network: Network, nodeName: number | 'custom'): string {
 	return `https://${network.toLowerCase()}-${nodeName}.stand-in.test`
 }
 

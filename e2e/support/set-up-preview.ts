@@ -21,6 +21,7 @@ export default async function setUpPreview(): Promise<
 			'--platform',
 			'web',
 			'--dev',
+			'--no-minify',
 			'--output-dir',
 			OUTPUT_DIRECTORY
 		]),

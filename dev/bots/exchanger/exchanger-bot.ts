@@ -2,7 +2,8 @@ import {
 	COINS,
 	type Coin,
 	SUPPORTED_COINS,
-	type TransferClaimPayload
+	type TransferClaimPayload,
+	normalizeAddress
 } from '@sealpost/core'
 
 import {
@@ -39,11 +40,13 @@ export function startExchangerBot(
 	// The claim of a payment follows the payment's confirmation.
 	const unsentClaims = new Map<TransferClaimPayload, Partner>()
 
-	function findPayoutAddress(user: Partner, coin: Coin): string | undefined {
+	function findPayoutAddress(user: Partner, coin: Coin): string | null {
 		const { network } = COINS[coin]
-		return network === 'ADM'
-			? user.address
-			: findAddressRecord(chains, user.address, network)
+		if (network === 'ADM') return user.address
+		return normalizeAddress(
+			network,
+			findAddressRecord(chains, user.address, network) ?? ''
+		)
 	}
 
 	function payUser(
