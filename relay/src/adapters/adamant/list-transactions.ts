@@ -1,3 +1,4 @@
+import { calculateTransactionId } from '@sealpost/core'
 import { z } from 'zod'
 
 import { type NodeApi, assertReply } from './node-api'
@@ -35,6 +36,20 @@ export interface TransactionPage {
 	count: number
 }
 
+/**
+ * `/transactions` omits the `signSignature` of a sender with a second passphrase,
+ * although the node's id covers it, and a client drops a transaction whose id it
+ * cannot recompute. The id of the listed bytes is the client's `deduplicationId`.
+ */
+function recomputeId(transaction: ConfirmedTransaction): ConfirmedTransaction {
+	try {
+		return { ...transaction, id: calculateTransactionId(transaction) }
+	} catch {
+		// The type is unsupported or a field is irregular, so no client can verify it.
+		return transaction
+	}
+}
+
 /** Reads the first `limit` confirmed transactions that match a filter. */
 export async function listTransactions(
 	api: NodeApi,
@@ -53,5 +68,5 @@ export async function listTransactions(
 			distinctCount === expectedCount,
 		`hold ${expectedCount} distinct transactions`
 	)
-	return { transactions, count }
+	return { transactions: transactions.map(recomputeId), count }
 }

@@ -45,6 +45,14 @@ it('keeps every signed field', async () => {
 	)
 })
 
+it('replaces an id that covers an omitted second signature', async () => {
+	const [row] = list.transactions
+	const deduplicationId = row.id
+	row.id = calculateTransactionId({ ...row, signSignature: 'ab'.repeat(64) })
+
+	expect((await getBlock()).transactions[0].id).toBe(deduplicationId)
+})
+
 it('reads an empty block in one request', async () => {
 	header.numberOfTransactions = 0
 

@@ -24,7 +24,7 @@ const readRange = params =>
 		fromHeight: 0,
 		...params
 	})
-const listIds = rows => rows.map(({ id }) => id).sort()
+const listTimestamps = rows => rows.map(({ timestamp }) => timestamp).sort()
 
 beforeEach(() => {
 	node.routes['/blocks/getHeight'] = createSuccess({ height: TIP_HEIGHT })
@@ -49,12 +49,13 @@ function serveRows(rows) {
 	}
 }
 
-/** `blockSizes[0]` is the row count at height 1. */
+/** `blockSizes[0]` is the row count at height 1. Each row has a distinct timestamp. */
 function createRows(blockSizes, message = 'ab') {
 	return blockSizes.flatMap((rowCount, blockIndex) =>
 		Array.from({ length: rowCount }, (_, rowIndex) => ({
 			...getBody('transaction_by_id_with_asset').transaction,
 			id: String((blockIndex + 1) * 1000 + rowIndex),
+			timestamp: blockIndex * 1000 + rowIndex,
 			height: blockIndex + 1,
 			asset: { chat: { message, own_message: 'cd', type: 1 } }
 		}))
@@ -157,7 +158,7 @@ it('yields every transaction once when a client pages to the start', async () =>
 				transactions.push(...page.transactions)
 			}
 
-			expect(listIds(transactions)).toEqual(listIds(rows))
+			expect(listTimestamps(transactions)).toEqual(listTimestamps(rows))
 		}
 	)
 
