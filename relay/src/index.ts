@@ -17,3 +17,4 @@ export {
 	startRelayServer
 } from './server/start-relay-server'
 export { createNodeAdapterFactory } from './adapters/create-node-adapter'
+export { ADM_MAINNET_NETHASH } from './config/built-in-nodes.constant'
