@@ -32,13 +32,11 @@ describe('an ADM transfer', () => {
 	function enqueueTransfer(comment: string | null, amount = ONE_ADM) {
 		const { bob, device } = fixture
 		return device.runTransaction(transaction =>
-			device
-				.getMessaging()
-				.enqueueAdmTransfer(transaction, {
-					recipientAddress: bob.address,
-					amount,
-					comment
-				})
+			device.getMessaging().enqueueAdmTransfer(transaction, {
+				recipientAddress: bob.address,
+				amount,
+				comment
+			})
 		)
 	}
 
@@ -219,12 +217,10 @@ describe('an own claim', () => {
 	function enqueueClaim() {
 		const { bob, device } = fixture
 		return device.runTransaction(transaction =>
-			device
-				.getMessaging()
-				.enqueueClaim(transaction, {
-					partnerAddress: bob.address,
-					claim: CLAIM
-				})
+			device.getMessaging().enqueueClaim(transaction, {
+				partnerAddress: bob.address,
+				claim: CLAIM
+			})
 		)
 	}
 
@@ -360,12 +356,10 @@ describe('incoming claims', () => {
 describe('records', () => {
 	const readRecords = () =>
 		fixture.network.awaitResult(
-			fixture.device
-				.getMessaging()
-				.readRecords({
-					address: fixture.bob.address,
-					key: 'btc:address'
-				})
+			fixture.device.getMessaging().readRecords({
+				address: fixture.bob.address,
+				key: 'btc:address'
+			})
 		)
 
 	it('reports an own record up to its confirmation', async () => {

@@ -22,6 +22,8 @@ export interface MessagesState {
 
 const initialState: MessagesState = { openChats: {}, drafts: {} }
 
+const FULL_SCREEN_MESSAGE_COUNT = 40
+
 export const EMPTY_DRAFT: Draft = { text: '', replyTo: null }
 
 /** Reading a draft's array would create a proxy for every message. */
@@ -30,6 +32,29 @@ function getPreviousChat(
 	partnerAddress: string
 ): OpenChat | undefined {
 	return original(state)?.openChats[partnerAddress]
+}
+
+/**
+ * A restore adds history below a chat that was loaded completely. Once the chat
+ * fills the screen, that history is left to paging.
+ */
+function getOlderCursor(
+	chat: OpenChat,
+	messages: readonly Message[]
+): string | null {
+	const oldestMessage = chat.messages[chat.messages.length - 1]
+	if (
+		chat.olderCursor !== null ||
+		!oldestMessage ||
+		chat.messages.length < FULL_SCREEN_MESSAGE_COUNT
+	)
+		return chat.olderCursor
+	const hasOlderMessage = messages.some(
+		({ id, sortKey }) =>
+			sortKey < oldestMessage.sortKey &&
+			!chat.messages.some(message => message.id === id)
+	)
+	return hasOlderMessage ? oldestMessage.sortKey : null
 }
 
 /** A message outside the cursors would leave a gap; it arrives with its page instead. */
@@ -129,9 +154,15 @@ export const messagesSlice = createSlice({
 						payload
 					const chat = getPreviousChat(state, partnerAddress)
 					if (!chat) return
+					const olderCursor = getOlderCursor(chat, messages)
 					state.openChats[partnerAddress] = {
 						...chat,
-						messages: applyChanges(chat, messages, removedIds),
+						olderCursor,
+						messages: applyChanges(
+							{ ...chat, olderCursor },
+							messages,
+							removedIds
+						),
 						commands: keepIfEqual(
 							chat.commands,
 							commands ?? chat.commands

@@ -133,10 +133,15 @@ describe('the chat list', () => {
 
 	it('loads after a failed read', async () => {
 		const { device, network } = fixture
-		await receiveText()
-		device.standIns.databaseStorage.failOperations('read', 1)
+		await device.lock()
+		const unsubscribe = device.runtime.store.subscribe(() => {
+			if (!device.runtime.services.sessions.hasSession()) return
+			unsubscribe()
+			device.standIns.databaseStorage.failOperations('read', 1)
+		})
 
-		device.getMessaging().reloadChats()
+		await device.unlock()
+		expect(device.getState().chats.loadStatus).toBe('failed')
 		await network.advanceTime(2000)
 
 		expect(device.getState().chats.loadStatus).toBe('loaded')

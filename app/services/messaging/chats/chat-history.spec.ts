@@ -134,6 +134,23 @@ it('keeps loaded messages referentially equal when another arrives', async () =>
 	expect(fixture.device.getMessages()[0]).toBe(message)
 })
 
+it('leaves most of a long history to paging when it arrives in an open chat', async () => {
+	const { device } = fixture
+	const texts = Array.from(
+		{ length: 450 },
+		(_value, index) => `message ${index}`
+	)
+	device.setOnline(false)
+	await receiveTexts(texts)
+
+	device.setOnline(true)
+	await fixture.waitForBlock()
+	expect(device.getTexts()).toEqual(texts.slice(-200))
+	await device.loadAllMessages()
+
+	expect(device.getTexts()).toEqual(texts)
+})
+
 it('keeps a chat live until its last screen closes', async () => {
 	const { bob, device } = fixture
 	await device.runThunk(openChat(bob.address))
@@ -262,6 +279,16 @@ describe('a reaction', () => {
 		await receivePayload({ kind: 'reaction', targetId, emoji: '👍' })
 
 		expect(fixture.device.getChat()).toBe(chat)
+	})
+
+	it('is paid for once after two taps', async () => {
+		const [messageId] = await receiveTexts(['hello'])
+
+		await fixture.device.runThunk(sendReaction({ messageId, emoji: '👍' }))
+		await fixture.device.runThunk(sendReaction({ messageId, emoji: '👍' }))
+		await fixture.waitForBlock()
+
+		expect(fixture.countSignedTransactions()).toBe(1)
 	})
 
 	it('shows its failure', async () => {

@@ -5,6 +5,7 @@ import type { SqlExecutor } from '@/types/storage.type'
 import type { DatabaseTransaction } from '@/services/database/database.service'
 
 import { saveChatFields } from '../chats/chat-table'
+import { createMessageViews } from '../chats/message-views'
 import type { PublicKeyDirectory } from '../contacts/public-key-directory'
 import type { MessagingContext } from '../messaging-context.type'
 import { MessagingError } from '../messaging.error'
@@ -58,6 +59,20 @@ async function requireTargetId(
 	if (!signed)
 		throw new Error('message in a pool or a block has no transaction')
 	return signed.transactionId
+}
+
+/** `null` when the latest own reaction has failed; empty without one. */
+async function selectOwnEmoji(
+	sql: SqlExecutor,
+	messageId: string
+): Promise<string | null> {
+	const [view] = await createMessageViews(sql, [
+		await requireMessage(sql, messageId, canReply)
+	])
+	const reaction = view?.reactions.find(
+		({ direction }) => direction === 'out'
+	)
+	return reaction?.status === 'failed' ? null : (reaction?.emoji ?? '')
 }
 
 export function createOutboxActions(
@@ -166,6 +181,9 @@ export function createOutboxActions(
 					messageId,
 					partnerAddress
 				)
+				// A second tap must not pay for the same reaction again.
+				if ((await selectOwnEmoji(transaction, messageId)) === emoji)
+					return
 				await queue.enqueueMessage(transaction, partnerAddress, {
 					kind: 'reaction',
 					targetId,

@@ -94,13 +94,11 @@ it('keeps a payment pending while a pool has it', async () => {
 	const { bob, chain, device, network } = fixture
 	chain.setBroadcastBehavior('stall')
 	await device.runTransaction(transaction =>
-		device
-			.getMessaging()
-			.enqueueAdmTransfer(transaction, {
-				recipientAddress: bob.address,
-				amount: ONE_ADM,
-				comment: null
-			})
+		device.getMessaging().enqueueAdmTransfer(transaction, {
+			recipientAddress: bob.address,
+			amount: ONE_ADM,
+			comment: null
+		})
 	)
 
 	await network.advanceTime(TIMEOUT_MS + 60_000)

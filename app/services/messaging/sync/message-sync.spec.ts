@@ -261,7 +261,7 @@ describe('a reorganization', () => {
 		await receiveConfirmedText('hello')
 		device.setOnline(false)
 		chain.reorganizeBlocks(5, { isDiscarding: true })
-		chain.mineBlocks(100)
+		await fixture.network.advanceTime(100_000)
 
 		device.setOnline(true)
 		await fixture.waitForBlock()
