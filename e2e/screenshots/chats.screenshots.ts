@@ -1,16 +1,18 @@
 import { CHAT_TYPE } from '@sealpost/core'
 
-import { scanQrCode } from '../support/actions'
+import { enterPin, scanQrCode } from '../support/actions'
 import {
 	createContactUri,
 	getChatRow,
 	getMessage,
 	pressAndHold
 } from '../support/chat-actions'
+import { createWalletActions } from '../support/wallet-actions'
 
 import { captureScreen, expect, test } from './fixtures'
 
 const ONE_ADM = 100_000_000n
+const FOUR_HOURS_MS = 4 * 3_600_000
 
 const pressButton = (page, name) =>
 	page.getByRole('button', { name }).last().click()
@@ -271,6 +273,36 @@ test('transfer cards', async ({ openDevice, standIn, t }) => {
 	await captureScreen(page, 'chat-transfers')
 })
 
+test('failed and replaced transfers', async ({ openDevice, standIn, t }) => {
+	const { page, alice, maya } = await openChatWithMaya(
+		{ openDevice, standIn },
+		['Sending the rent now']
+	)
+	const { chains } = standIn
+	const wallet = createWalletActions(page, t)
+	chains.ETH.revertTransactions()
+	maya.sendChatTransfer(alice, { coin: 'USDT', amount: 120_000_000n })
+	await expect(
+		getMessage(page, t('wallets:transfer.failures.reverted'))
+	).toBeVisible()
+
+	chains.ETH.setBroadcastBehavior('stall')
+	await pressButton(page, t('chat:composer.sendTransfer'))
+	await wallet.chooseCoin('ETH')
+	await wallet.fillTransfer({ amount: '1' })
+	await wallet.confirmTransfer()
+	await getMessage(page, '1 ETH').click()
+	await wallet.getButton('wallets:replacement.speed_up.action').click()
+	await enterPin(page)
+	await expect(
+		page.getByText(
+			t('chat:message.replacement.speed_up', { amount: '1 ETH' })
+		)
+	).toBeVisible()
+	await closeSheet(page, t)
+	await captureScreen(page, 'chat-transfers-failed-replaced')
+})
+
 test('formatting and placeholders', async ({ openDevice, standIn }) => {
 	const { page, alice, maya } = await openChatWithMaya(
 		{ openDevice, standIn },
@@ -328,6 +360,50 @@ test('search result in a long chat', async ({ openDevice, standIn, t }) => {
 	await getChatRow(page, '4711').click()
 	await expect(getMessage(page, '4711')).toBeInViewport()
 	await captureScreen(page, 'chat-search-result')
+})
+
+test('restore', async ({ openDevice, standIn, t }) => {
+	const alice = standIn.createFundedAccount('alice')
+	const maya = standIn.createFundedAccount('maya')
+	standIn.seedMessages(
+		Array.from({ length: 2000 }, (_, index) => ({
+			sender: maya,
+			recipient: alice,
+			text: `Message number ${index}`
+		}))
+	)
+	const page = await openDevice({ account: alice })
+	await expect(page.getByText(t('chats:restore.title'))).toBeVisible()
+	await captureScreen(page, 'chats-restoring')
+})
+
+test('bot without an answer', async ({ openDevice, standIn, t }) => {
+	const alice = standIn.createFundedAccount('alice')
+	const silentBot = standIn.createFundedAccount('silent')
+	const { chains } = standIn
+	chains.runAtTime(chains.getTimeMs() - FOUR_HOURS_MS, () => {
+		silentBot.sendPayload(alice, {
+			kind: 'transfer_claim',
+			coin: 'BTC',
+			amount: '500000',
+			hash: 'ab'.repeat(32),
+			comment: ''
+		})
+		chains.ADM.mineBlocks()
+		alice.sendText(silentBot, 'Where is my payout?')
+		chains.ADM.mineBlocks()
+	})
+	const page = await openDevice({ account: alice })
+	await getChatRow(page, 'payout').click()
+	await pressButton(page, t('chats:actions.options'))
+	await pressButton(page, t('chats:options.kind'))
+	await page
+		.getByRole('radio', { name: t('chats:options.kinds.other') })
+		.click()
+	await expect(page.getByRole('dialog')).toBeHidden()
+	await pressButton(page, t('actions.back'))
+	await expect(page.getByText(t('chat:list.noAnswer'))).toBeVisible()
+	await captureScreen(page, 'chat-bot-no-answer')
 })
 
 test('bots', async ({ openDevice, standIn, t }) => {

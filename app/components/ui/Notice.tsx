@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
 		gap: SPACING.xs,
 		marginVertical: -SPACING.lg,
 		marginHorizontal: -SPACING.md,
+		paddingVertical: SPACING.lg,
 		paddingHorizontal: SPACING.md,
 		borderRadius: RADII.field
 	},

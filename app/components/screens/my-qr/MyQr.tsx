@@ -2,12 +2,11 @@ import Copy from 'lucide-react-native/icons/copy'
 import Link from 'lucide-react-native/icons/link'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import Screen from '@/components/layout/Screen'
 import StackHeader from '@/components/layout/StackHeader'
 import AppText from '@/components/ui/AppText'
-import Avatar from '@/components/ui/Avatar'
 import Button from '@/components/ui/Button'
 import ButtonRow from '@/components/ui/ButtonRow'
 import Card from '@/components/ui/Card'
@@ -57,9 +56,6 @@ const MyQr: FC = () => {
 			contentStyle={styles.content}
 		>
 			<Card style={styles.card}>
-				<View style={styles.avatar}>
-					<Avatar address={address} />
-				</View>
 				<QrCode value={uri} />
 				<AddressBox address={address} />
 			</Card>
@@ -72,8 +68,7 @@ const MyQr: FC = () => {
 
 const styles = StyleSheet.create({
 	content: { justifyContent: 'center' },
-	card: { gap: SPACING.xl },
-	avatar: { alignSelf: 'center' }
+	card: { gap: SPACING.xl, paddingTop: SPACING.xxxl }
 })
 
 export default MyQr

@@ -76,6 +76,8 @@ const Composer: FC<ComposerProps> = ({
 				/>
 				<ComposerInput
 					text={text}
+					// Text typed before the chat has loaded would replace the stored draft.
+					isEditable={history !== undefined}
 					focusRequestCount={focusRequestCount}
 					onChangeText={changeText}
 				/>

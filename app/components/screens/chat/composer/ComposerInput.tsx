@@ -12,6 +12,7 @@ import { isCommand } from './commands'
 
 interface ComposerInputProps {
 	text: string
+	isEditable: boolean
 	focusRequestCount: number
 	onChangeText(text: string): void
 }
@@ -19,6 +20,7 @@ interface ComposerInputProps {
 /** It has no `maxLength`: that would cut off pasted text, and it counts code units. */
 const ComposerInput: FC<ComposerInputProps> = ({
 	text,
+	isEditable,
 	focusRequestCount,
 	onChangeText
 }) => {
@@ -38,6 +40,7 @@ const ComposerInput: FC<ComposerInputProps> = ({
 				placeholder={t('composer.label')}
 				value={text}
 				onChangeText={onChangeText}
+				editable={isEditable}
 				multiline
 				autoCorrect={!isCommand(text)}
 				style={styles.input}

@@ -28,7 +28,7 @@ const ComposerNotice: FC<ComposerNoticeProps> = ({ address, refusal }) => {
 	const { formatAmount } = useFormatters()
 	const balance = useAdmBalance()
 	const expectedRefusal = useExpectedRefusal(address)
-	const code = refusal ?? expectedRefusal
+	const code = expectedRefusal ?? refusal
 	if (!code) return null
 
 	const title = t(`chats:errors.${code}`)

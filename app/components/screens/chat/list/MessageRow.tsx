@@ -1,10 +1,11 @@
-import { type FC, memo, useState } from 'react'
+import { type FC, memo, useEffect, useState } from 'react'
 import { View } from 'react-native'
 
 import { isTransferContent } from '@/components/screens/chats/useMessageTransfer'
 import FadeInView from '@/components/ui/FadeInView'
 
 import { useFormatters } from '@/hooks/useFormatters'
+import { useHaptics } from '@/hooks/useHaptics'
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import { SPACING } from '@/config/theme.config'
@@ -32,12 +33,18 @@ const MessageRow: FC<MessageRowProps> = ({
 	isHighlighted
 }) => {
 	const styles = useStyles()
+	const haptics = useHaptics()
 	const { formatDayLabel } = useFormatters()
 	const { replyToMessage } = useChatActions()
 	// A message that mounts as pending has just been sent or received.
 	const [isNew] = useState(message.status === 'pending')
 	const Container = isNew ? FadeInView : View
 	const { content } = message
+	const hasJustFailed = isNew && message.status === 'failed'
+
+	useEffect(() => {
+		if (hasJustFailed) haptics.playHaptic('error')
+	}, [haptics, hasJustFailed])
 
 	return (
 		<Container {...(isNew && { offset: SPACING.md })}>
