@@ -15,12 +15,15 @@ import { copySecret } from '@/store/account/account.thunk'
 
 interface SecretActionsProps {
 	secret: string
+	/** Added to the accessible names on a screen with several secrets. */
+	name?: string
 	isMasked: boolean
 	onToggleMask(): void
 }
 
 const SecretActions: FC<SecretActionsProps> = ({
 	secret,
+	name,
 	isMasked,
 	onToggleMask
 }) => {
@@ -29,6 +32,10 @@ const SecretActions: FC<SecretActionsProps> = ({
 	const haptics = useHaptics()
 	const { showToast } = useToast()
 
+	const getLabels = (label: string) => ({
+		label,
+		'aria-label': name ? `${label}: ${name}` : label
+	})
 	const reportOutcome = (status: 'success' | 'error', message: string) => {
 		haptics.playHaptic(status)
 		showToast({ status, message })
@@ -43,14 +50,14 @@ const SecretActions: FC<SecretActionsProps> = ({
 	return (
 		<ButtonRow>
 			<Button
-				label={t(isMasked ? 'secret.show' : 'secret.hide')}
+				{...getLabels(t(isMasked ? 'secret.show' : 'secret.hide'))}
 				icon={isMasked ? Eye : EyeOff}
 				variant='secondary'
 				size='small'
 				onPress={onToggleMask}
 			/>
 			<Button
-				label={t('common:actions.copy')}
+				{...getLabels(t('common:actions.copy'))}
 				icon={Copy}
 				variant='secondary'
 				size='small'

@@ -65,6 +65,7 @@ const KeyCard: FC<{ exportedKey: ExportedKey }> = ({
 			</View>
 			<SecretActions
 				secret={privateKey}
+				name={name}
 				isMasked={isMasked}
 				onToggleMask={toggleMask}
 			/>

@@ -23,6 +23,12 @@ const KeyList: FC<{ keys: readonly ExportedKey[] }> = ({ keys }) => {
 	const { t } = useTranslation(['settings', 'wallets'])
 	const activeScheme = useAppSelector(selectScheme)
 	const [scheme, setScheme] = useState(activeScheme)
+	// The ADM key is the same in both schemes and is always in use.
+	const shownKeys = keys.filter(
+		key =>
+			key.scheme === scheme &&
+			(key.network !== 'ADM' || scheme === activeScheme)
+	)
 
 	return (
 		<>
@@ -63,14 +69,9 @@ const KeyList: FC<{ keys: readonly ExportedKey[] }> = ({ keys }) => {
 					message={t('keys.sharedKeyMessage')}
 				/>
 			)}
-			{keys
-				.filter(key => key.scheme === scheme)
-				.map(key => (
-					<KeyCard
-						key={`${scheme}-${key.network}`}
-						exportedKey={key}
-					/>
-				))}
+			{shownKeys.map(key => (
+				<KeyCard key={`${scheme}-${key.network}`} exportedKey={key} />
+			))}
 		</>
 	)
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 
 import OnboardingScreen from '@/components/account/OnboardingScreen'
 import ScreenIntro from '@/components/account/ScreenIntro'
+import { useIsCompactLayout } from '@/components/account/useIsCompactLayout'
 import AppText from '@/components/ui/AppText'
 import Button from '@/components/ui/Button'
 import FieldError from '@/components/ui/FieldError'
@@ -23,32 +24,11 @@ const LogIn: FC = () => {
 	const entry = usePassphraseEntry()
 	const { cells, failure, knownWordCount } = entry
 	const [unknownWordIndex] = entry.unknownWordIndexes
+	// Below a two-column grid, the Paste button and an error would be outside the window.
+	const isGridTall = useIsCompactLayout()
 
-	return (
-		<OnboardingScreen footer={<LogInFooter entry={entry} />}>
-			<ScreenIntro
-				title={t('logIn.title')}
-				message={t('logIn.message')}
-			/>
-			{failure !== null && (
-				<Notice
-					tone='error'
-					title={t(
-						failure === 'emptyClipboard'
-							? 'logIn.nothingToPaste'
-							: 'logIn.invalid'
-					)}
-					message={t(`logIn.failures.${failure}`)}
-				/>
-			)}
-			<WordCellGrid entry={entry} />
-			{unknownWordIndex !== undefined && (
-				<FieldError
-					message={t('logIn.unknownWord', {
-						number: unknownWordIndex + 1
-					})}
-				/>
-			)}
+	const status = (
+		<>
 			<View style={styles.statusLine}>
 				<AppText variant='detail' color='textHint' isTabular>
 					{t('logIn.wordCount', {
@@ -56,7 +36,7 @@ const LogIn: FC = () => {
 						total: PASSPHRASE_WORD_COUNT
 					})}
 				</AppText>
-				{cells.includes('') ? (
+				{cells.includes('') && unknownWordIndex === undefined ? (
 					<Button
 						label={t('common:actions.paste')}
 						icon={ClipboardPaste}
@@ -74,6 +54,36 @@ const LogIn: FC = () => {
 					/>
 				)}
 			</View>
+			{failure !== null && (
+				<Notice
+					tone='error'
+					title={t(
+						failure === 'emptyClipboard'
+							? 'logIn.nothingToPaste'
+							: 'logIn.invalid'
+					)}
+					message={t(`logIn.failures.${failure}`)}
+				/>
+			)}
+			{unknownWordIndex !== undefined && (
+				<FieldError
+					message={t('logIn.unknownWord', {
+						number: unknownWordIndex + 1
+					})}
+				/>
+			)}
+		</>
+	)
+
+	return (
+		<OnboardingScreen footer={<LogInFooter entry={entry} />}>
+			<ScreenIntro
+				title={t('logIn.title')}
+				message={t('logIn.message')}
+			/>
+			{isGridTall && status}
+			<WordCellGrid entry={entry} />
+			{!isGridTall && status}
 		</OnboardingScreen>
 	)
 }

@@ -1,21 +1,17 @@
 import { PASSPHRASE_WORD_COUNT } from '@sealpost/core'
 import type { FC } from 'react'
-import { View, useWindowDimensions } from 'react-native'
+import { View } from 'react-native'
 
-import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+import { useIsCompactLayout } from '@/components/account/useIsCompactLayout'
+
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import WordCell from './WordCell'
 import type { PassphraseEntry } from './usePassphraseEntry'
 
-const MIN_THREE_COLUMN_WINDOW_WIDTH = 360
-
 const WordCellGrid: FC<{ entry: PassphraseEntry }> = ({ entry }) => {
 	const styles = useStyles()
-	const isLargeFont = useIsLargeFont()
-	const { width } = useWindowDimensions()
-	const columnCount =
-		isLargeFont || width < MIN_THREE_COLUMN_WINDOW_WIDTH ? 2 : 3
+	const columnCount = useIsCompactLayout() ? 2 : 3
 	const hasError =
 		entry.failure !== null || entry.unknownWordIndexes.length > 0
 

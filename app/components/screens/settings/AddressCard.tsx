@@ -3,6 +3,7 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useIsCompactLayout } from '@/components/account/useIsCompactLayout'
 import AppText from '@/components/ui/AppText'
 import Avatar from '@/components/ui/Avatar'
 import Card from '@/components/ui/Card'
@@ -18,6 +19,7 @@ const AddressCard: FC<{ address: string }> = ({ address }) => {
 	const { t } = useTranslation(['settings', 'common', 'chats'])
 	const navigation = useAppNavigation()
 	const copyToClipboard = useCopyToClipboard()
+	const isCompact = useIsCompactLayout()
 
 	return (
 		<Card style={styles.card}>
@@ -31,7 +33,7 @@ const AddressCard: FC<{ address: string }> = ({ address }) => {
 				}
 				style={styles.address}
 			>
-				<Avatar address={address} size={48} />
+				{!isCompact && <Avatar address={address} size={48} />}
 				<View style={styles.text}>
 					<AppText variant='label'>{t('address.title')}</AppText>
 					<AppText

@@ -40,14 +40,12 @@ const NotificationsRow: FC = () => {
 	function openSystemSettings(): void {
 		setIsDenialShown(false)
 		// The app has one page in the system settings, with all of its permissions.
-		camera
-			.openSystemSettings()
-			.catch(() =>
-				showToast({
-					status: 'error',
-					message: t('common:scanner.settingsFailed')
-				})
-			)
+		camera.openSystemSettings().catch(() =>
+			showToast({
+				status: 'error',
+				message: t('common:scanner.settingsFailed')
+			})
+		)
 	}
 
 	return (

@@ -90,7 +90,7 @@ const Welcome: FC = () => {
 				>
 					{t('welcome.title')}
 				</AppText>
-				<AppText color='textBody' align='center'>
+				<AppText color='textBody' align='center' style={styles.message}>
 					{t('welcome.message')}
 				</AppText>
 			</View>
@@ -101,6 +101,7 @@ const Welcome: FC = () => {
 const styles = StyleSheet.create({
 	content: { alignItems: 'center', justifyContent: 'space-evenly' },
 	text: { alignSelf: 'stretch', gap: SPACING.lg },
+	message: { alignSelf: 'center', maxWidth: 300 },
 	appName: { fontSize: 14, lineHeight: 20, letterSpacing: 3 }
 })
 
