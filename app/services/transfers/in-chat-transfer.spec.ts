@@ -298,15 +298,18 @@ describe('own address records', () => {
 })
 
 describe('the claim', () => {
-	it('waits while no node has the coin transaction', async () => {
-		const { alice, bob, draft } = await setUpChat()
-		network.chains.BTC.setBroadcastBehavior('reject')
+	it.each(['reject', 'drop'])(
+		'waits while the nodes %s the coin transaction',
+		async behavior => {
+			const { alice, bob, draft } = await setUpChat()
+			network.chains.BTC.setBroadcastBehavior(behavior)
 
-		await alice.send(draft)
-		await network.advanceTime(20_000)
+			await alice.send(draft)
+			await network.advanceTime(20_000)
 
-		expect(bob.readMessages()).toEqual([])
-	})
+			expect(bob.readMessages()).toEqual([])
+		}
+	)
 
 	it('is sent once when a rejected transfer is repeated', async () => {
 		const { alice, bob, draft } = await setUpChat()

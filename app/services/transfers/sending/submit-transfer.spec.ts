@@ -316,6 +316,21 @@ it('spends the change of a pending transfer', async () => {
 	).toMatchObject([{ transactionId: getTransfer().hash, outputIndex: 1 }])
 })
 
+it('rebroadcasts a lost transaction before the one that spends its change', async () => {
+	const { alice, bob, chain, draft, amount } = await setUpSender('DASH')
+	chain.pauseMining()
+	await alice.send(draft)
+	await network.advanceTime(1000)
+	await alice.send(draft)
+
+	chain.discardPool()
+	await alice.device.restart()
+	chain.resumeMining()
+	await network.advanceTime(10_000)
+
+	expect(bob.getBalance('DASH')).toBe(2n * amount)
+})
+
 it('ignores a relay that answers a lookup with another transaction', async () => {
 	const { alice, draft } = await setUpSender('BTC')
 	alice.forgeResults({

@@ -30,8 +30,6 @@ import {
 	createTestNetwork
 } from '../../../../dev/testing/create-test-network'
 
-export type WalletUser = Awaited<ReturnType<typeof logInUser>>
-
 /** Gives each test of the calling file a network of its own. */
 export function createNetworkPerTest(
 	options?: TestNetworkOptions

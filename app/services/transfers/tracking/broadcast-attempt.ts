@@ -1,8 +1,8 @@
-import { findRecord } from '../storage/transfer-queries'
+import { holdsSpendKeys } from '../signed-record'
+import { findRecord, findReferencedRecords } from '../storage/transfer-queries'
 import type { TransferContext } from '../transfer-context.type'
 import type { SignedAttempt, SignedRecord } from '../transfer-record.type'
 
-import { releaseClaims } from './held-claims'
 import { lookUpTransaction } from './observation'
 import { resolveUnminedRecord } from './resolve-signed-record'
 
@@ -18,32 +18,57 @@ function markAsRejected(record: SignedRecord, hash: string): SignedRecord {
 	})
 }
 
-/** Broadcasts committed bytes and stores the answer. Resolves to whether a node refused them. */
+/**
+ * Broadcasts committed bytes, and resolves to whether a node refused them. An
+ * acknowledgement changes nothing: the claim waits until a lookup finds them.
+ */
 export async function broadcastAttempt(
 	context: TransferContext,
 	{ id, coin }: SignedRecord,
 	{ hash, rawTx }: SignedAttempt
 ): Promise<boolean> {
-	const { database, messaging, relay, writer } = context
+	const { database, relay, writer } = context
 	const { status } = await relay.broadcastTransaction({
 		coin,
 		id: hash,
 		rawTx
 	})
-	if (status === 'unknown' || status === 'not_sent') return false
+	if (status !== 'rejected') return false
 	// A node also refuses a transaction that it has already mined.
-	const isRefused =
-		status === 'rejected' &&
-		(await lookUpTransaction(relay, coin, hash)).transaction === null
+	if ((await lookUpTransaction(relay, coin, hash)).transaction) return false
 	await database.runTransaction(async transaction => {
 		const record = await findRecord(transaction, id)
-		if (record?.origin !== 'signed') return
-		await writer.saveRecord(
-			transaction,
-			isRefused
-				? markAsRejected(record, hash)
-				: await releaseClaims(messaging, transaction, record, hash)
-		)
+		if (record?.origin === 'signed')
+			await writer.saveRecord(transaction, markAsRejected(record, hash))
 	})
-	return isRefused
+	return true
+}
+
+/** A node that lost a transaction has usually lost the one whose change it spends, and needs that first. */
+export async function rebroadcastAttempt(
+	context: TransferContext,
+	record: SignedRecord,
+	attempt: SignedAttempt
+): Promise<void> {
+	const parentHashes =
+		attempt.plan.family === 'utxo'
+			? attempt.plan.inputs.map(input => input.transactionId)
+			: []
+	const parents = await context.database.runRead(sql =>
+		findReferencedRecords(sql, 'hash', parentHashes)
+	)
+	for (const parent of parents) {
+		if (
+			parent.origin !== 'signed' ||
+			!holdsSpendKeys(parent) ||
+			parent.tracking === null
+		)
+			continue
+		const parentAttempt = parent.attempts.find(
+			({ hash }) => hash === parent.hash && parentHashes.includes(hash)
+		)
+		if (parentAttempt)
+			await rebroadcastAttempt(context, parent, parentAttempt)
+	}
+	await broadcastAttempt(context, record, attempt)
 }

@@ -10,7 +10,7 @@ import type {
 	SignedRecord
 } from '../transfer-record.type'
 
-import { broadcastAttempt } from './broadcast-attempt'
+import { rebroadcastAttempt } from './broadcast-attempt'
 import { discardHeldClaims, releaseClaims } from './held-claims'
 import { markConflicts } from './mark-conflicts'
 import type { Observation } from './observation'
@@ -182,6 +182,6 @@ export async function checkTransfer(
 		!observation.sightings.has(attempt.hash) &&
 		!observation.conflict
 	)
-		await broadcastAttempt(context, record, attempt)
+		await rebroadcastAttempt(context, record, attempt)
 	return result
 }
