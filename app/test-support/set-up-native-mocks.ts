@@ -12,6 +12,10 @@ jest.mock(
 	'react-native-safe-area-context',
 	() => jest.requireActual('react-native-safe-area-context/jest/mock').default
 )
+// Metro takes the `react-native` entry. The worklets plugin cannot transform the compiled `main` entry.
+jest.mock('react-native-draggable-flatlist', () =>
+	jest.requireActual('react-native-draggable-flatlist/src')
+)
 jest.mock(
 	'@gorhom/bottom-sheet',
 	() => jest.requireActual('./bottom-sheet.mock').bottomSheetMock

@@ -31,14 +31,17 @@ const AmountHeadline: FC<AmountHeadlineProps> = ({
 }) => {
 	const { formatCoins, formatFullCoins } = useCoinFormatters()
 	const text = (isShortened ? formatCoins : formatFullCoins)(amount, coin)
+	const variant = getHeadlineVariant(text.length)
 	const fiatValue = useFiatValue(coin, isStruckThrough ? null : amount)
 
 	return (
 		<View accessible style={styles.headline}>
 			<View style={styles.amountLine}>
-				{hasLogo && <CoinLogo coin={coin} size={36} />}
+				{hasLogo && variant !== 'title' && (
+					<CoinLogo coin={coin} size={36} />
+				)}
 				<AppText
-					variant={getHeadlineVariant(text.length)}
+					variant={variant}
 					color={isStruckThrough ? 'textHint' : 'textPrimary'}
 					align='center'
 					isTabular
@@ -60,7 +63,7 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		gap: SPACING.md
 	},
-	amount: { flexShrink: 1 },
+	amount: { flexShrink: 1, minWidth: 0 },
 	struck: { textDecorationLine: 'line-through' }
 })
 

@@ -8,6 +8,7 @@ import { useAppSelector } from '@/hooks/useStore'
 
 import type { Wallet } from '@/types/wallet.type'
 
+import { selectIsBalanceLoading } from './balance-state.selector'
 import { useCoinFormatters } from './useCoinFormatters'
 
 interface BalanceTextProps extends AppTextProps {
@@ -18,10 +19,10 @@ interface BalanceTextProps extends AppTextProps {
 const BalanceText: FC<BalanceTextProps> = ({ wallet, ...textProps }) => {
 	const { t } = useTranslation('wallets')
 	const { formatCoins } = useCoinFormatters()
-	const isDisconnected = useAppSelector(({ connection }) =>
-		['offline', 'no_relay'].includes(connection.status)
+	const { balance, coin } = wallet
+	const isLoading = useAppSelector(state =>
+		selectIsBalanceLoading(state, coin)
 	)
-	const { balance, coin, isOutdated } = wallet
 
 	if (balance) {
 		return (
@@ -30,7 +31,7 @@ const BalanceText: FC<BalanceTextProps> = ({ wallet, ...textProps }) => {
 			</AppText>
 		)
 	}
-	if (!isOutdated && !isDisconnected) return <Skeleton width={88} />
+	if (isLoading) return <Skeleton width={88} />
 	return (
 		<AppText
 			{...textProps}

@@ -13,6 +13,8 @@ interface SummaryRowProps extends PropsWithChildren {
 	value?: string
 	valueColor?: ColorToken
 	isTotal?: boolean
+	/** The value wraps beside the label. Otherwise one that does not fit moves below it, unbroken. */
+	isMultiline?: boolean
 }
 
 /** A label with its value at the end of the line, or below it at a large font. */
@@ -21,6 +23,7 @@ const SummaryRow: FC<SummaryRowProps> = ({
 	value,
 	valueColor,
 	isTotal,
+	isMultiline,
 	children
 }) => {
 	const isLargeFont = useIsLargeFont()
@@ -33,7 +36,13 @@ const SummaryRow: FC<SummaryRowProps> = ({
 			>
 				{label}
 			</AppText>
-			<View style={[styles.values, !isLargeFont && styles.endValues]}>
+			<View
+				style={[
+					styles.values,
+					!isLargeFont && styles.endValues,
+					!isLargeFont && isMultiline && styles.multilineValues
+				]}
+			>
 				{children}
 				{value !== undefined && (
 					<AppText
@@ -52,14 +61,15 @@ const SummaryRow: FC<SummaryRowProps> = ({
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: 'row', gap: SPACING.lg },
+	row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
 	values: {
 		flexDirection: 'row',
 		flexWrap: 'wrap',
 		alignItems: 'center',
 		columnGap: SPACING.md
 	},
-	endValues: { flex: 1, justifyContent: 'flex-end' },
+	endValues: { flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-end' },
+	multilineValues: { flexBasis: 0, minWidth: 0 },
 	value: { maxWidth: '100%' }
 })
 

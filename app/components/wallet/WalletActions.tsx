@@ -13,10 +13,14 @@ import { useAppSelector } from '@/hooks/useStore'
 import { selectIsNetworkReachable } from '@/store/connection/connection.selector'
 import { selectVisibleCoins } from '@/store/wallets/wallets.selector'
 
+import { useIsNarrowLayout } from './useIsNarrowLayout'
+
 /** Send and Receive, for `coin` or for any visible coin. */
 const WalletActions: FC<{ coin?: Coin }> = ({ coin }) => {
 	const { t } = useTranslation('wallets')
 	const navigation = useAppNavigation()
+	// Without the icons, both buttons fit on one line of a narrow window.
+	const hasIcons = !useIsNarrowLayout()
 	const canSend = useAppSelector(state =>
 		(coin ? [coin] : selectVisibleCoins(state)).some(candidate =>
 			selectIsNetworkReachable(state, COINS[candidate].network)
@@ -27,13 +31,13 @@ const WalletActions: FC<{ coin?: Coin }> = ({ coin }) => {
 		<ButtonRow>
 			<Button
 				label={t('send')}
-				icon={ArrowUpRight}
+				icon={hasIcons ? ArrowUpRight : undefined}
 				isDisabled={!canSend}
 				onPress={() => navigation.navigate('SendTransfer', { coin })}
 			/>
 			<Button
 				label={t('receive')}
-				icon={ArrowDownLeft}
+				icon={hasIcons ? ArrowDownLeft : undefined}
 				variant='tonal'
 				onPress={() => navigation.navigate('Receive', { coin })}
 			/>

@@ -27,6 +27,8 @@ interface AmountFieldProps {
 	coin: Coin
 	text: string
 	quote: TransferQuote | null
+	/** Base units that Max leaves for fees that the quote does not include. */
+	reservedAmount?: bigint
 	onChangeText(text: string): void
 }
 
@@ -40,6 +42,7 @@ const AmountField: FC<AmountFieldProps> = ({
 	coin,
 	text,
 	quote,
+	reservedAmount = 0n,
 	onChangeText
 }) => {
 	const { t } = useTranslation('send')
@@ -48,11 +51,11 @@ const AmountField: FC<AmountFieldProps> = ({
 		coin,
 		text === '' ? '0' : (quote?.amount ?? null)
 	)
-	const maxAmount = quote?.maxAmount
+	const maxAmount = BigInt(quote?.maxAmount ?? 0) - reservedAmount
 	const errorTexts = useFieldErrorTexts({
 		text,
 		coin,
-		maxAmount,
+		maxAmount: quote?.maxAmount,
 		error: quote?.fieldErrors.amount
 	})
 	const [isFocused, setIsFocused] = useState(false)
@@ -109,9 +112,8 @@ const AmountField: FC<AmountFieldProps> = ({
 				<Chip
 					label={t('amount.max')}
 					variant='tonal'
-					isDisabled={!maxAmount || maxAmount === '0'}
+					isDisabled={maxAmount <= 0n}
 					onPress={() =>
-						maxAmount &&
 						onChangeText(formatInputAmount(maxAmount, coin))
 					}
 				/>

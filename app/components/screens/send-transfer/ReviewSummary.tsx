@@ -44,7 +44,7 @@ const ReviewSummary: FC<ReviewSummaryProps> = ({
 					/>
 				)}
 				{toAddress !== null && (
-					<SummaryRow label={t('summary.address')}>
+					<SummaryRow label={t('summary.address')} isMultiline>
 						<FullAddress
 							coin={coin}
 							address={toAddress}
@@ -58,7 +58,11 @@ const ReviewSummary: FC<ReviewSummaryProps> = ({
 					value={COINS[COINS[coin].network].name}
 				/>
 				{comment !== '' && (
-					<SummaryRow label={commentLabel} value={comment} />
+					<SummaryRow
+						label={commentLabel}
+						value={comment}
+						isMultiline
+					/>
 				)}
 				<FeeSummary coin={coin} quote={quote} isReview />
 			</Card>

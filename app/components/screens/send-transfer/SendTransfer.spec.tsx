@@ -1,8 +1,14 @@
+import { formatPaymentUri, parseAmount } from '@sealpost/core'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { setCoinVisibility } from '@/store/wallets/wallets.thunk'
 
-import { pressButton, renderApp, setUpNetwork } from '@/test-support/render-app'
+import {
+	enterPin,
+	pressButton,
+	renderApp,
+	setUpNetwork
+} from '@/test-support/render-app'
 
 import { TEST_PIN } from '../../../../dev/development.config'
 
@@ -27,18 +33,23 @@ async function startApp({
 	return { alice, bob, device }
 }
 
+/** Opens the form by a link that pays Bob 0.25 of `coin`. */
 async function openForm(coin) {
 	const app = await startApp()
-	fireEvent.press(await screen.findByRole('tab', { name: 'Wallets' }))
-	fireEvent.press(screen.getByTestId(`wallet-${coin}`))
-	await pressEnabledButton('Send')
-	await screen.findByLabelText('To')
+	const uri = formatPaymentUri({
+		coin,
+		address: app.bob.getCoinAddress(coin),
+		amount: parseAmount({ text: '0.25', coin, locale: 'en' })
+	})
+	act(() => app.device.standIns.links.receiveUrl(uri))
+	await screen.findByText(/available$/)
 	return app
 }
 
 async function openChat(account, partner) {
 	partner.sendText(account, 'Hi Alice')
 	fireEvent.press(await screen.findByText('Hi Alice'))
+	await network.advanceTime(0)
 }
 
 async function openChatForm(options) {
@@ -48,29 +59,28 @@ async function openChatForm(options) {
 	return app
 }
 
-const fillField = (label, text) =>
+async function fillField(label, text) {
 	fireEvent.changeText(screen.getByLabelText(label), text)
+	await network.advanceTime(0)
+}
 
 const getConfirmButton = () => screen.getByRole('button', { name: 'Confirm' })
 
-const pressEnabledButton = async name =>
+async function pressEnabledButton(name) {
 	fireEvent.press(
 		await screen.findByRole('button', { name, disabled: false })
 	)
+	await network.advanceTime(0)
+}
 
 async function chooseCoin(name, fieldLabel = 'Coin') {
 	await pressButton(new RegExp(`^${fieldLabel}:`))
 	fireEvent.press(await screen.findByRole('radio', { name }))
+	await network.advanceTime(0)
 }
 
-async function enterPin(pin = TEST_PIN) {
-	for (const digit of pin) await pressEnabledButton(digit)
-}
-
-async function openReview(coin = 'BTC') {
-	const app = await openForm(coin)
-	fillField('To', app.bob.getCoinAddress(coin))
-	fillField('Amount', '0.25')
+async function openReview() {
+	const app = await openForm('BTC')
 	await pressEnabledButton('Confirm')
 	await screen.findByText('Enter your PIN to send')
 	return app
@@ -78,8 +88,7 @@ async function openReview(coin = 'BTC') {
 
 describe('fields', () => {
 	it('gives each invalid amount its own message and keeps the text', async () => {
-		const { bob } = await openForm('BTC')
-		fillField('To', bob.getCoinAddress('BTC'))
+		await openForm('BTC')
 
 		for (const [text, message] of [
 			['0', 'Enter an amount above 0'],
@@ -89,7 +98,7 @@ describe('fields', () => {
 			['0.000001', 'The smallest amount is 0.00000546 BTC'],
 			['1', 'Insufficient balance']
 		]) {
-			fillField('Amount', text)
+			await fillField('Amount', text)
 
 			expect(await screen.findByText(message)).toBeOnTheScreen()
 			expect(screen.getByLabelText('Amount')).toHaveDisplayValue(text)
@@ -100,7 +109,7 @@ describe('fields', () => {
 	it('names the network of an address that belongs to another coin', async () => {
 		const { bob } = await openForm('BTC')
 
-		fillField('To', bob.getCoinAddress('ETH'))
+		await fillField('To', bob.getCoinAddress('ETH'))
 
 		expect(
 			await screen.findByText('This is not a Bitcoin address')
@@ -111,10 +120,7 @@ describe('fields', () => {
 	})
 
 	it('requires ETH for the fee of a token', async () => {
-		const { bob } = await openForm('USDT')
-
-		fillField('To', bob.getCoinAddress('ETH'))
-		fillField('Amount', '5')
+		await openForm('USDT')
 
 		expect(
 			await screen.findByText('You need ETH for the fee')
@@ -124,7 +130,7 @@ describe('fields', () => {
 	it('refuses the passphrase as a comment', async () => {
 		const { alice } = await openForm('ADM')
 
-		fillField('Comment', alice.passphrase)
+		await fillField('Comment', alice.passphrase)
 
 		expect(
 			await screen.findByText('Never send your passphrase')
@@ -142,8 +148,7 @@ describe('fields', () => {
 	it('warns about the own address without disabling Confirm', async () => {
 		const { alice } = await openForm('ADM')
 
-		fillField('To', alice.address)
-		fillField('Amount', '1')
+		await fillField('To', alice.address)
 
 		expect(
 			await screen.findByText('This is your own address')
@@ -153,8 +158,7 @@ describe('fields', () => {
 
 	it('keeps its values across a lock', async () => {
 		const { bob, device } = await openForm('ADM')
-		fillField('To', bob.address)
-		fillField('Amount', '2.5')
+		await fillField('Amount', '2.5')
 		await network.advanceTime(1000)
 
 		await device.lock()
@@ -170,6 +174,7 @@ describe('payment URIs', () => {
 		const { bob, device } = await openForm('ADM')
 		device.standIns.clipboard.text = `bitcoin:${bob.getCoinAddress('BTC')}?amount=0.02`
 
+		await pressButton('Clear')
 		await pressButton('Paste')
 
 		expect(
@@ -183,9 +188,8 @@ describe('payment URIs', () => {
 
 	it('clears an amount that was typed for another coin', async () => {
 		const { bob } = await openForm('ADM')
-		fillField('Amount', '0.5')
 
-		fillField('To', `bitcoin:${bob.getCoinAddress('BTC')}`)
+		await fillField('To', `bitcoin:${bob.getCoinAddress('BTC')}`)
 
 		expect(screen.getByLabelText('Amount')).toHaveDisplayValue('')
 	})
@@ -193,11 +197,12 @@ describe('payment URIs', () => {
 	it('keeps scanning after a code that is not an address', async () => {
 		const { bob, device } = await openForm('BTC')
 		const { camera } = device.standIns
+		await pressButton('Clear')
 		await pressButton('Scan QR')
 		await screen.findByText('Point at a QR code')
 
 		act(() => camera.scanCode('lunch menu'))
-		act(() => camera.scanCode(bob.getCoinAddress('BTC')))
+		await act(async () => camera.scanCode(bob.getCoinAddress('BTC')))
 
 		expect(
 			await screen.findByDisplayValue(bob.getCoinAddress('BTC'))
@@ -309,7 +314,7 @@ describe('in a chat', () => {
 	it('enables Confirm only when the own addresses are published and 2 blocks deep', async () => {
 		await openChatForm({ hasPartnerRecords: true })
 		await chooseCoin(/Bitcoin/)
-		fillField('Amount', '0.25')
+		await fillField('Amount', '0.25')
 
 		await pressButton('Publish addresses')
 		await pressButton('Publish for 0.004 ADM')
@@ -339,7 +344,7 @@ describe('transfer details', () => {
 	it('warns before it sends a failed ADM transfer again', async () => {
 		const { bob } = await openChatForm({})
 		network.chains.ADM.setBroadcastBehavior('reject', 1)
-		fillField('Amount', '2')
+		await fillField('Amount', '2')
 		await pressEnabledButton('Confirm')
 		await enterPin()
 		fireEvent.press(await screen.findByText('Failed'))
@@ -361,7 +366,7 @@ describe('swap', () => {
 		await openChat(app.alice, exchanger)
 		await pressButton(/Exchange coins/)
 		await chooseCoin(/Bitcoin/, 'You send')
-		fillField('Amount', '0,005')
+		await fillField('Amount', '0,005')
 		await pressEnabledButton('Get a quote')
 		await screen.findByTestId('swap-reply')
 		return { ...app, exchanger }
@@ -370,7 +375,7 @@ describe('swap', () => {
 	it('requires a new quote after the amount changes', async () => {
 		await openQuote({ hasOwnRecords: true })
 
-		fillField('Amount', '0.006')
+		await fillField('Amount', '0.006')
 
 		expect(
 			await screen.findByRole('button', { name: 'Get a quote' })
@@ -381,7 +386,7 @@ describe('swap', () => {
 	it('requires the record of the payout network for a deposit of ADM', async () => {
 		await openQuote({ hasOwnRecords: false })
 		await chooseCoin(/ADAMANT/, 'You send')
-		fillField('Amount', '5')
+		await fillField('Amount', '5')
 
 		await pressEnabledButton('Get a quote')
 
@@ -390,6 +395,22 @@ describe('swap', () => {
 		).toBeDisabled()
 		expect(
 			screen.getByText('Publish your addresses first')
+		).toBeOnTheScreen()
+	})
+
+	it('leaves the fee of the quote out of the maximum deposit of ADM', async () => {
+		await openQuote({ hasOwnRecords: true })
+		await chooseCoin(/ADAMANT/, 'You send')
+		await screen.findByText('9.999 ADM available')
+
+		await pressEnabledButton('Max')
+		await pressEnabledButton('Get a quote')
+
+		expect(
+			await screen.findByRole('button', {
+				name: 'Review swap',
+				disabled: false
+			})
 		).toBeOnTheScreen()
 	})
 

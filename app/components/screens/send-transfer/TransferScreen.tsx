@@ -14,7 +14,7 @@ interface TransferScreenProps extends PropsWithChildren {
 	title: string
 	subtitle?: string
 	coin: Coin
-	/** The cost of `action`. */
+	/** In the footer when there is room, otherwise below the fields. */
 	summary: ReactNode
 	action: ReactNode
 }
@@ -60,7 +60,7 @@ const TransferScreen: FC<TransferScreenProps> = ({
 	return (
 		<Screen header={header} footer={footer} footerVariant='surface'>
 			{children}
-			{!isSummaryInFooter && <Card>{summary}</Card>}
+			{!isSummaryInFooter && !!summary && <Card>{summary}</Card>}
 		</Screen>
 	)
 }

@@ -1,11 +1,9 @@
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 
-import MessageText from '@/components/screens/chat/message/MessageText'
 import AppText from '@/components/ui/AppText'
 import Card from '@/components/ui/Card'
-import Divider from '@/components/ui/Divider'
 import FadeInView from '@/components/ui/FadeInView'
 import Notice from '@/components/ui/Notice'
 
@@ -14,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme'
 
 import { SPACING } from '@/config/theme.config'
 
+import ExchangerReplies from './ExchangerReplies'
 import type { QuoteReply } from './useQuoteReply'
 
 const QuoteReplyCard: FC<{ reply: QuoteReply }> = ({
@@ -54,24 +53,22 @@ const QuoteReplyCard: FC<{ reply: QuoteReply }> = ({
 			)
 		case 'answered':
 			return (
-				<FadeInView offset={SPACING.md}>
-					<Card overline={t('reply.title')} testID='swap-reply'>
-						{replies.map(({ id, text }) => (
-							<View key={id}>
-								<MessageText text={text} color='textPrimary' />
-							</View>
-						))}
-						<Divider />
-						<AppText variant='detail' color='textBody'>
-							{t('reply.caution')}
-						</AppText>
-					</Card>
+				<FadeInView
+					offset={SPACING.md}
+					style={styles.answer}
+					testID='swap-reply'
+				>
+					<ExchangerReplies replies={replies} />
+					<AppText variant='detail' color='textBody'>
+						{t('reply.caution')}
+					</AppText>
 				</FadeInView>
 			)
 	}
 }
 
 const styles = StyleSheet.create({
+	answer: { gap: SPACING.md },
 	waiting: { flexDirection: 'row', alignItems: 'center' },
 	waitingText: { flex: 1 }
 })

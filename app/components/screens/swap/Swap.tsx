@@ -20,6 +20,9 @@ import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation'
 import { usePartner } from '@/hooks/usePartner'
 import { useAppSelector } from '@/hooks/useStore'
 
+import { selectAddressPublication } from '@/store/wallets/wallets.selector'
+
+import ExchangerReplies from './ExchangerReplies'
 import QuoteReplyCard from './QuoteReplyCard'
 import QuoteRequestButton from './QuoteRequestButton'
 import { formatQuoteCommand } from './format-quote-command'
@@ -46,16 +49,11 @@ const Swap: FC = () => {
 	)
 	const isAnswered = reply.status === 'answered'
 	const isAmountValid = !quote?.fieldErrors.amount
+	const requestFee = calculateMessageFee(command ?? '/test')
+	const publicationFee = BigInt(useAppSelector(selectAddressPublication).fee)
+	const feesBeforeDeposit =
+		requestFee + (recordStatus === 'published' ? 0n : publicationFee)
 
-	const summary = isAnswered ? (
-		<FeeSummary coin={depositCoin} quote={quote} />
-	) : (
-		<AmountRow
-			label={t('requestFee')}
-			coin='ADM'
-			amount={String(calculateMessageFee(command ?? '/test'))}
-		/>
-	)
 	const action = isAnswered ? (
 		<Button
 			label={t('reviewDeposit')}
@@ -66,12 +64,19 @@ const Swap: FC = () => {
 			onPress={transfer.openReview}
 		/>
 	) : (
-		<QuoteRequestButton
-			exchangerAddress={exchangerAddress}
-			command={isReachable && isAmountValid ? command : null}
-			isWaiting={reply.status === 'waiting'}
-			onSent={form.setRequestMessageId}
-		/>
+		<>
+			<AmountRow
+				label={t('requestFee')}
+				coin='ADM'
+				amount={String(requestFee)}
+			/>
+			<QuoteRequestButton
+				exchangerAddress={exchangerAddress}
+				command={isReachable && isAmountValid ? command : null}
+				isWaiting={reply.status === 'waiting'}
+				onSent={form.setRequestMessageId}
+			/>
+		</>
 	)
 
 	return (
@@ -79,7 +84,9 @@ const Swap: FC = () => {
 			title={t('title')}
 			subtitle={exchanger.name}
 			coin={depositCoin}
-			summary={summary}
+			summary={
+				isAnswered && <FeeSummary coin={depositCoin} quote={quote} />
+			}
 			action={action}
 		>
 			<CoinField
@@ -93,6 +100,7 @@ const Swap: FC = () => {
 				coin={depositCoin}
 				text={amount}
 				quote={quote}
+				reservedAmount={depositCoin === 'ADM' ? feesBeforeDeposit : 0n}
 				onChangeText={form.setAmount}
 			/>
 			<CoinField
@@ -117,7 +125,9 @@ const Swap: FC = () => {
 				title={t('reviewDeposit')}
 				commentLabel={t('payoutCoin')}
 				onSent={navigation.goBack}
-			/>
+			>
+				<ExchangerReplies replies={reply.replies} />
+			</ReviewSheet>
 		</TransferScreen>
 	)
 }

@@ -46,6 +46,7 @@ const TransferFacts: FC<{ transfer: Transfer }> = ({ transfer }) => {
 				<SummaryRow
 					label={t('transfer.fields.comment')}
 					value={comment}
+					isMultiline
 				/>
 			)}
 			<SummaryRow

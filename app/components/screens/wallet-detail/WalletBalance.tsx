@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import StatusPill from '@/components/ui/StatusPill'
 import AmountHeadline from '@/components/wallet/AmountHeadline'
 import BalanceText from '@/components/wallet/BalanceText'
+import { selectIsBalanceOutdated } from '@/components/wallet/balance-state.selector'
 import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
 
 import { useAppSelector } from '@/hooks/useStore'
@@ -20,7 +21,10 @@ const WalletBalance: FC<{ coin: Coin }> = ({ coin }) => {
 	const { t } = useTranslation('wallets')
 	const { formatCoins } = useCoinFormatters()
 	const wallet = useAppSelector(state => selectWallet(state, coin))
-	const { balance, isOutdated } = wallet
+	const isOutdated = useAppSelector(state =>
+		selectIsBalanceOutdated(state, coin)
+	)
+	const { balance } = wallet
 
 	return (
 		<View style={styles.balance} testID='wallet-balance'>

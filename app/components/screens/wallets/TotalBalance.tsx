@@ -8,6 +8,7 @@ import { shallowEqual } from 'react-redux'
 import AppText from '@/components/ui/AppText'
 import Skeleton from '@/components/ui/Skeleton'
 import StatusPill from '@/components/ui/StatusPill'
+import { selectIsBalanceLoading } from '@/components/wallet/balance-state.selector'
 import { getHeadlineVariant } from '@/components/wallet/get-headline-variant'
 
 import { useFormatters } from '@/hooks/useFormatters'
@@ -26,8 +27,12 @@ import {
 const selectVisibleWallets = (state: RootState) =>
 	selectVisibleCoins(state).map(coin => selectWallet(state, coin))
 
-const selectHasRates = (state: RootState) =>
-	selectVisibleCoins(state).some(coin => selectRate(state, coin) !== null)
+const selectIsTotalLoading = (state: RootState) =>
+	selectVisibleCoins(state).some(
+		coin =>
+			selectRate(state, coin) !== null &&
+			selectIsBalanceLoading(state, coin)
+	)
 
 /** Renders nothing without rates, since no total exists then. */
 const TotalBalance: FC = () => {
@@ -35,10 +40,7 @@ const TotalBalance: FC = () => {
 	const { formatChatListTime, formatFiat } = useFormatters()
 	const total = useAppSelector(selectTotalFiatValue)
 	const wallets = useAppSelector(selectVisibleWallets, shallowEqual)
-	const hasRates = useAppSelector(selectHasRates)
-	const isLoading =
-		hasRates &&
-		wallets.some(({ balance, isOutdated }) => !balance && !isOutdated)
+	const isLoading = useAppSelector(selectIsTotalLoading)
 	if (!total && !isLoading) return null
 
 	const text = total ? formatFiat(total.value, total.currency) : ''

@@ -9,6 +9,7 @@ import ListRow from '@/components/ui/ListRow'
 import BalanceText from '@/components/wallet/BalanceText'
 import CoinName from '@/components/wallet/CoinName'
 import FiatText from '@/components/wallet/FiatText'
+import { selectIsBalanceOutdated } from '@/components/wallet/balance-state.selector'
 
 import { useFormatters } from '@/hooks/useFormatters'
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
@@ -28,6 +29,9 @@ const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
 	const { formatUnitPrice } = useFormatters()
 	const isLargeFont = useIsLargeFont()
 	const wallet = useAppSelector(state => selectWallet(state, coin))
+	const isOutdated = useAppSelector(state =>
+		selectIsBalanceOutdated(state, coin)
+	)
 	const price = useAppSelector(state => selectUnitPrice(state, coin))
 
 	const amounts = (
@@ -50,12 +54,12 @@ const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
 			testID={`wallet-${coin}`}
 		>
 			<CoinName coin={coin} />
-			{wallet.isOutdated && (
+			{isOutdated && (
 				<AppText variant='detail' color='warningText'>
 					{t('balance.outdated')}
 				</AppText>
 			)}
-			{!wallet.isOutdated && !isLargeFont && price && (
+			{!isOutdated && !isLargeFont && price && (
 				<AppText
 					variant='detail'
 					color={price.isStale ? 'textStale' : 'textHint'}
