@@ -1,14 +1,14 @@
-import { parseMessageText } from '@sealpost/core'
-import { type FC, useMemo } from 'react'
+import type { FC } from 'react'
 
 import TextBlocks, { type TextAppearance } from './TextBlocks'
+import { useTextBlocks } from './useTextBlocks'
 
 /** Formatted text as native views. Nothing in it is loaded from the network. */
 const MessageText: FC<TextAppearance & { text: string }> = ({
 	text,
 	...appearance
 }) => {
-	const blocks = useMemo(() => parseMessageText(text), [text])
+	const { blocks } = useTextBlocks(text)
 	return <TextBlocks blocks={blocks} {...appearance} />
 }
 

@@ -52,7 +52,7 @@ const TransferCard: FC<TransferCardProps> = ({ message, transfer }) => {
 	const { formatCoins } = useCoinFormatters()
 	const { openLink, openTransfer } = useChatActions()
 	const isLargeFont = useIsLargeFont()
-	const comment = useTextBlocks(getMessageText(message.content), false)
+	const comment = useTextBlocks(getMessageText(message.content))
 	const fiatValue = useFiatValue(
 		transfer.coin,
 		transfer.status === 'failed' ? null : transfer.amount

@@ -25,7 +25,7 @@ function collectParagraphs(blocks: TextBlock[]): TextSpan[][] {
 }
 
 /** With `isCommand`, `text` is shown verbatim in the monospaced font. */
-export function useTextBlocks(text: string, isCommand: boolean): ParsedText {
+export function useTextBlocks(text: string, isCommand = false): ParsedText {
 	return useMemo(() => {
 		const blocks: TextBlock[] = isCommand
 			? [{ kind: 'paragraph', spans: [{ text, isCode: true }] }]
