@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex } from '@noble/hashes/utils.js'
-import type { Database, SqlJsStatic } from 'sql.js'
+import type { Database, SqlJsStatic, Statement } from 'sql.js'
 
 import type {
 	DatabaseStorage,
@@ -33,30 +33,40 @@ export interface SqlJsDatabaseStorage extends DatabaseStorage, FailureControls {
 	abortConnection(): void
 }
 
+/** Compiling a statement costs more than running it. */
+type StatementCache = Map<string, Statement>
+
 function selectRows<Row>(
 	database: Database,
+	statements: StatementCache,
 	sql: string,
 	parameters: readonly SqlValue[]
 ): Row[] {
-	const statement = database.prepare(sql)
+	const statement = statements.get(sql) ?? database.prepare(sql)
+	statements.set(sql, statement)
 	try {
 		statement.bind([...parameters])
 		const rows: Row[] = []
 		while (statement.step()) rows.push(statement.getAsObject() as Row)
 		return rows
 	} finally {
-		statement.free()
+		statement.reset()
 	}
 }
 
-/** `export` reopens the database, which resets `foreign_keys`. */
-function exportDatabase(database: Database): Uint8Array {
+/** `export` reopens the database, which frees every statement and resets `foreign_keys`. */
+function exportDatabase(
+	database: Database,
+	statements: StatementCache
+): Uint8Array {
 	const [row] = selectRows<{ foreign_keys: number }>(
 		database,
+		statements,
 		'PRAGMA foreign_keys',
 		[]
 	)
 	const bytes = database.export()
+	statements.clear()
 	if (row?.foreign_keys) database.run('PRAGMA foreign_keys = ON')
 	return bytes
 }
@@ -71,11 +81,12 @@ function rollBackTransaction(database: Database): void {
 
 function createConnection(options: {
 	getDatabase(): Database
+	statements: StatementCache
 	failures: FailureInjector
 	onCommit(): Promise<void>
 	onClose(): void
 }): SqlConnection {
-	const { getDatabase, failures, onCommit, onClose } = options
+	const { getDatabase, statements, failures, onCommit, onClose } = options
 	let isInTransaction = false
 	return {
 		async executeScript(sql) {
@@ -88,15 +99,14 @@ function createConnection(options: {
 		},
 		async runStatement(sql, parameters = []) {
 			failures.throwIfFailing('write')
-			const changedRowCount = getDatabase()
-				.run(sql, [...parameters])
-				.getRowsModified()
+			selectRows(getDatabase(), statements, sql, parameters)
+			const changedRowCount = getDatabase().getRowsModified()
 			if (!isInTransaction) await onCommit()
 			return { changedRowCount }
 		},
 		async selectRows(sql, parameters = []) {
 			failures.throwIfFailing('read')
-			return selectRows(getDatabase(), sql, parameters)
+			return selectRows(getDatabase(), statements, sql, parameters)
 		},
 		close: async () => onClose()
 	}
@@ -133,6 +143,10 @@ export function createSqlJsDatabaseStorage({
 			if (file && file.keyHash !== keyHash)
 				throw new Error('file is not a database')
 			const database = new sqlJs.Database(file?.bytes)
+			// Locking and journaling an in-memory file only cost time.
+			database.run('PRAGMA locking_mode = EXCLUSIVE')
+			database.run('PRAGMA journal_mode = MEMORY')
+			const statements: StatementCache = new Map()
 			file ??= { keyHash, bytes: new Uint8Array() }
 			openDatabase = database
 
@@ -144,9 +158,13 @@ export function createSqlJsDatabaseStorage({
 
 			return createConnection({
 				getDatabase,
+				statements,
 				failures,
 				onCommit: async () =>
-					saveFile?.({ keyHash, bytes: exportDatabase(database) }),
+					saveFile?.({
+						keyHash,
+						bytes: exportDatabase(database, statements)
+					}),
 				onClose() {
 					if (openDatabase === database) closeDatabase()
 				}
