@@ -3,15 +3,26 @@ import type { Network } from '@sealpost/core'
 import { createAdamantAdapter } from './adamant/create-adamant-adapter'
 import type { AdapterContext } from './adapter-context.type'
 import { createDispatcher } from './create-dispatcher'
+import { createDashAdapter } from './dash/create-dash-adapter'
+import { createEsploraAdapter } from './esplora/create-esplora-adapter'
+import { createEthereumAdapter } from './ethereum/create-ethereum-adapter'
 import { createHttpClientFactory } from './http-client'
+import { createInsightAdapter } from './insight/create-insight-adapter'
 import { isAllowedAddress } from './is-allowed-address'
 import type { NodeAdapter, NodeAdapterFactory } from './node-adapter.type'
 
 const MEBIBYTE = 2 ** 20
 
-const ADAPTER_CONSTRUCTORS: Partial<
-	Record<Network, (context: AdapterContext) => NodeAdapter>
-> = { ADM: createAdamantAdapter }
+const ADAPTER_CONSTRUCTORS: Record<
+	Network,
+	(context: AdapterContext) => NodeAdapter
+> = {
+	ADM: createAdamantAdapter,
+	BTC: createEsploraAdapter,
+	ETH: createEthereumAdapter,
+	DOGE: createInsightAdapter,
+	DASH: createDashAdapter
+}
 
 interface NodeAdapterOptions {
 	admNethash: string
@@ -39,8 +50,6 @@ export function createNodeAdapterFactory({
 
 	return endpoint => {
 		const constructAdapter = ADAPTER_CONSTRUCTORS[endpoint.network]
-		if (!constructAdapter)
-			throw new Error(`no adapter for network ${endpoint.network}`)
 		const http = (
 			endpoint.isCustom ? createCustomClient : createOperatorClient
 		)(endpoint.url)

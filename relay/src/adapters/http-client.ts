@@ -12,6 +12,8 @@ export interface HttpRequest {
 	method?: 'GET' | 'POST'
 	json?: unknown
 	text?: string
+	/** `hex` returns a binary body as hexadecimal text. Defaults to `utf8`. */
+	replyEncoding?: 'utf8' | 'hex'
 }
 
 export interface HttpReply {
@@ -89,7 +91,7 @@ export function createHttpClientFactory(
 	const { dispatcher, maxReplyBytes, maxBufferedBytes } = options
 	let bufferedByteCount = 0
 
-	async function readBody(body: AsyncIterable<Buffer>): Promise<string> {
+	async function readBody(body: AsyncIterable<Buffer>): Promise<Buffer> {
 		const chunks: Buffer[] = []
 		let byteCount = 0
 		try {
@@ -109,7 +111,7 @@ export function createHttpClientFactory(
 				}
 				chunks.push(chunk)
 			}
-			return Buffer.concat(chunks).toString()
+			return Buffer.concat(chunks)
 		} finally {
 			bufferedByteCount -= byteCount
 		}
@@ -122,7 +124,7 @@ export function createHttpClientFactory(
 		const authorizationHeaders = buildAuthorizationHeaders(baseUrl)
 
 		async function exchangeMessages(
-			{ path, method, json, text }: HttpRequest,
+			{ path, method, json, text, replyEncoding }: HttpRequest,
 			signal: AbortSignal
 		): Promise<HttpReply> {
 			const body = json === undefined ? text : JSON.stringify(json)
@@ -142,7 +144,9 @@ export function createHttpClientFactory(
 			if (!statusError)
 				return {
 					status: response.statusCode,
-					text: await readBody(response.body)
+					text: (await readBody(response.body)).toString(
+						replyEncoding
+					)
 				}
 			response.body.dump().catch(() => undefined)
 			throw statusError

@@ -7,9 +7,10 @@ import {
 import { z } from 'zod'
 
 import { countWithinFrameBudget } from '../../utils/count-within-frame-budget'
+import { assertReply } from '../assert-reply'
 
 import { listTransactions } from './list-transactions'
-import { type NodeApi, assertReply } from './node-api'
+import type { NodeApi } from './node-api'
 import {
 	isTransactionOf,
 	poolTransactionSchema

@@ -1,7 +1,9 @@
 import { calculateTransactionId } from '@sealpost/core'
 import { z } from 'zod'
 
-import { type NodeApi, assertReply } from './node-api'
+import { assertReply } from '../assert-reply'
+
+import type { NodeApi } from './node-api'
 import {
 	type ConfirmedTransaction,
 	confirmedTransactionSchema

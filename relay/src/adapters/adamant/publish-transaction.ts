@@ -1,10 +1,11 @@
 import { admTransactionSchema, calculateTransactionId } from '@sealpost/core'
 import { z } from 'zod'
 
-import { NodeError } from '../node-error'
+import { assertReply } from '../assert-reply'
+import { createUnknownOutcomeError, settleRefusal } from '../settle-refusal'
 
 import { findTransaction } from './find-transaction'
-import { type NodeApi, assertReply } from './node-api'
+import type { NodeApi } from './node-api'
 
 const DUPLICATE_PATTERN = /^Transaction is already (processed|confirmed)/
 
@@ -23,19 +24,6 @@ const REFUSAL_PATTERNS = [
 ]
 
 const acceptanceSchema = z.object({ transactionId: z.string() })
-
-/**
- * A node checks the timestamp and the balance before it checks for a duplicate,
- * so it also refuses a transaction that it has already confirmed.
- */
-async function isKnownTransaction(api: NodeApi, id: string): Promise<boolean> {
-	try {
-		return (await findTransaction(api, id)) !== null
-	} catch {
-		// Passing on `unreachable` or `rate_limited` would claim that no node has the transaction.
-		throw new NodeError('unavailable', 'lookup after a refusal failed')
-	}
-}
 
 /** `rawTx` must be the JSON of a signed transaction, which the relay checks on receipt. */
 export async function publishTransaction(
@@ -59,10 +47,7 @@ export async function publishTransaction(
 	const { error } = reply
 	if (DUPLICATE_PATTERN.test(error)) return
 	if (!REFUSAL_PATTERNS.some(pattern => pattern.test(error)))
-		throw new NodeError(
-			'unavailable',
-			'node neither accepted nor refused the transaction'
-		)
-	if (!(await isKnownTransaction(api, id)))
-		throw new NodeError('refused', error)
+		throw createUnknownOutcomeError()
+	// A node checks the timestamp and the balance before it checks for a duplicate.
+	await settleRefusal(error, () => findTransaction(api, id))
 }

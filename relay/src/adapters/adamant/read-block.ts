@@ -1,11 +1,12 @@
 import { heightSchema } from '@sealpost/core'
 import { z } from 'zod'
 
+import { assertReply } from '../assert-reply'
 import type { ChainBlock } from '../node-adapter.type'
 import { NodeError } from '../node-error'
 
 import { MAX_LIST_LIMIT, listTransactions } from './list-transactions'
-import { type NodeApi, assertReply } from './node-api'
+import type { NodeApi } from './node-api'
 import {
 	type ConfirmedTransaction,
 	nodeIdSchema

@@ -1,13 +1,14 @@
 import type { QueryParams, QueryResult } from '@sealpost/core'
 
 import { countWithinFrameBudget } from '../../utils/count-within-frame-budget'
+import { assertReply } from '../assert-reply'
 
 import {
 	MAX_LIST_LIMIT,
 	type TransactionPage,
 	listTransactions
 } from './list-transactions'
-import { type NodeApi, assertReply } from './node-api'
+import type { NodeApi } from './node-api'
 import {
 	type ConfirmedTransaction,
 	isTransactionOf
