@@ -1,6 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 
+import { lockAccount } from '@/store/account/account.thunk'
 import { selectHiddenChats } from '@/store/chats/chats.selector'
 import { setChatHidden, startChat } from '@/store/chats/chats.thunk'
 import { sendText } from '@/store/messages/messages.thunk'
@@ -190,7 +191,7 @@ describe('secrets', () => {
 
 	it('asks for the PIN again after a lock', async () => {
 		await revealPassphrase()
-		await device.lock()
+		await act(async () => device.dispatch(lockAccount()))
 		await enterPin()
 
 		expect(
