@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 
 import { useHaptics } from '@/hooks/useHaptics'
 
@@ -25,6 +25,9 @@ export function useSubmission(): Submission {
 	const [isSending, setIsSending] = useState(false)
 	const [failure, setFailure] = useState<SendFailure | null>(null)
 
+	// State changes only on the next render, which a second tap can precede.
+	const isRunningRef = useRef(false)
+
 	function reportFailure(cause: SendFailure): void {
 		haptics.playHaptic('error')
 		setFailure(cause)
@@ -34,6 +37,8 @@ export function useSubmission(): Submission {
 		isSending,
 		failure,
 		async runSubmission(send, onSent) {
+			if (isRunningRef.current) return
+			isRunningRef.current = true
 			setIsSending(true)
 			try {
 				const { isRejected } = await send()
@@ -44,6 +49,7 @@ export function useSubmission(): Submission {
 				if (error instanceof AccountError) throw error
 				reportFailure(getSendFailure(error))
 			} finally {
+				isRunningRef.current = false
 				setIsSending(false)
 			}
 		},

@@ -321,6 +321,9 @@ describe('in a chat', () => {
 
 		await screen.findByText('Publishing your addresses…')
 		expect(getConfirmButton()).toBeDisabled()
+		await network.waitUntil(
+			() => !screen.queryByText('Publishing your addresses…')
+		)
 		await waitFor(() => expect(getConfirmButton()).toBeEnabled())
 	})
 })
@@ -360,20 +363,29 @@ describe('transfer details', () => {
 })
 
 describe('swap', () => {
-	async function openQuote(options) {
+	async function requestQuote() {
+		await pressEnabledButton('Get a quote')
+		await network.waitUntil(() => screen.queryByTestId('swap-reply'))
+	}
+
+	async function openSwap(options) {
 		const { exchanger } = network.startBots()
 		const app = await startApp(options)
 		await openChat(app.alice, exchanger)
 		await pressButton(/Exchange coins/)
+		return exchanger
+	}
+
+	async function openBitcoinQuote() {
+		const exchanger = await openSwap({ hasOwnRecords: true })
 		await chooseCoin(/Bitcoin/, 'You send')
 		await fillField('Amount', '0,005')
-		await pressEnabledButton('Get a quote')
-		await screen.findByTestId('swap-reply')
-		return { ...app, exchanger }
+		await requestQuote()
+		return exchanger
 	}
 
 	it('requires a new quote after the amount changes', async () => {
-		await openQuote({ hasOwnRecords: true })
+		await openBitcoinQuote()
 
 		await fillField('Amount', '0.006')
 
@@ -384,11 +396,10 @@ describe('swap', () => {
 	})
 
 	it('requires the record of the payout network for a deposit of ADM', async () => {
-		await openQuote({ hasOwnRecords: false })
-		await chooseCoin(/ADAMANT/, 'You send')
+		await openSwap({ hasOwnRecords: false })
 		await fillField('Amount', '5')
 
-		await pressEnabledButton('Get a quote')
+		await requestQuote()
 
 		expect(
 			await screen.findByRole('button', { name: 'Review swap' })
@@ -399,12 +410,11 @@ describe('swap', () => {
 	})
 
 	it('leaves the fee of the quote out of the maximum deposit of ADM', async () => {
-		await openQuote({ hasOwnRecords: true })
-		await chooseCoin(/ADAMANT/, 'You send')
-		await screen.findByText('9.999 ADM available')
+		await openSwap({ hasOwnRecords: true })
+		await screen.findByText('10 ADM available')
 
 		await pressEnabledButton('Max')
-		await pressEnabledButton('Get a quote')
+		await requestQuote()
 
 		expect(
 			await screen.findByRole('button', {
@@ -415,7 +425,7 @@ describe('swap', () => {
 	})
 
 	it('sends the deposit with the target ticker as its comment', async () => {
-		const { exchanger } = await openQuote({ hasOwnRecords: true })
+		const exchanger = await openBitcoinQuote()
 
 		await pressEnabledButton('Review swap')
 		await enterPin()
@@ -431,7 +441,7 @@ describe('swap', () => {
 	})
 
 	it('offers no replacement of a deposit', async () => {
-		await openQuote({ hasOwnRecords: true })
+		await openBitcoinQuote()
 		network.chains.BTC.pauseMining()
 		await pressEnabledButton('Review swap')
 		await enterPin()

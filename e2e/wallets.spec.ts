@@ -1,0 +1,231 @@
+import { enterPin } from './support/actions'
+import { getChatRow, getMessage } from './support/chat-actions'
+import { expect, test } from './support/fixtures'
+import { createWalletActions, toBaseUnits } from './support/wallet-actions'
+
+const OTHER_COINS = [
+	'BTC',
+	'ETH',
+	'USDT',
+	'USDC',
+	'DAI',
+	'DOGE',
+	'DASH',
+	'LSK',
+	'FLUX',
+	'BZZ',
+	'SKL'
+]
+
+async function openApp({ standIn, openDevice }, balances) {
+	const alice = standIn.createFundedAccount('alice', { balances })
+	const bob = standIn.createFundedAccount('bob', { balances: { ADM: '1' } })
+	standIn.seedMessages([{ sender: bob, recipient: alice, text: 'Hi Alice' }])
+	const page = await openDevice({ account: alice })
+	return { page, alice, bob, wallet: createWalletActions(page) }
+}
+
+async function openChatTransfer(fixtures, balances) {
+	const app = await openApp(fixtures, balances)
+	await getChatRow(app.page, 'Hi Alice').click()
+	await app.wallet.getButton('chat:composer.sendTransfer').click()
+	return app
+}
+
+/** Opens the swap form and asks for a quote of `amount` ADM in USDT. */
+async function requestSwapQuote(fixtures, amount) {
+	const app = await openApp(fixtures, { ADM: '100000' })
+	fixtures.standIn.bots.exchanger.sendText(app.alice, 'Ready to swap')
+	await getChatRow(app.page, 'Ready to swap').click()
+	await app.page.getByRole('button', { name: /Swap/ }).click()
+	await app.wallet.fillTransfer({ amount })
+	await app.wallet.getButton('swap:requestQuote').click()
+	return app
+}
+
+test('acceptance 6: an in-chat transfer goes from pending to confirmed on both sides', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, alice, bob, wallet } = await openChatTransfer(
+		{ standIn, openDevice },
+		{ ADM: '10' }
+	)
+	const bobPage = await openDevice({ account: bob })
+	await wallet.fillTransfer({ amount: '0.5' })
+	await expect(page.getByText('1 ADM', { exact: true })).toBeVisible()
+
+	standIn.chains.ADM.pauseMining()
+	await wallet.confirmTransfer()
+	await expect(getMessage(page, 'You sent 0.5 ADM, Pending')).toBeVisible()
+	standIn.chains.ADM.resumeMining()
+
+	await expect(getMessage(page, 'You sent 0.5 ADM, Confirmed')).toBeVisible()
+	await getChatRow(bobPage, alice.address.slice(0, 7)).click()
+	await expect(
+		getMessage(bobPage, 'You received 0.5 ADM, Confirmed')
+	).toBeVisible()
+	await wallet.getButton('actions.back').click()
+	await wallet.openWallets()
+	await expect(
+		page.getByTestId('wallet-ADM').getByText('9 ADM', { exact: true })
+	).toBeVisible()
+})
+
+test('acceptance 7: an amount that leaves nothing for the fee disables Confirm', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, bob, wallet } = await openApp(
+		{ standIn, openDevice },
+		{ ADM: '1' }
+	)
+	await wallet.openWallets()
+	await wallet.getButton('wallets:send').click()
+
+	await wallet.fillTransfer({ recipient: bob.address, amount: '1' })
+
+	await expect(page.getByText('Insufficient balance')).toBeVisible()
+	await expect(wallet.getButton('send:confirm')).toBeDisabled()
+})
+
+test('acceptance 8: a hidden coin is absent from Send, and the last one cannot be hidden', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, wallet } = await openApp(
+		{ standIn, openDevice },
+		{ ADM: '1' }
+	)
+	await wallet.openWallets()
+	await wallet.getButton('wallets:edit.title').click()
+	await wallet.toggleCoin('DOGE')
+	await wallet.getButton('actions.done').click()
+
+	await wallet.getButton('wallets:send').click()
+	await wallet.openCoinPicker()
+	await expect(page.getByRole('radio')).toHaveCount(11)
+	await expect(page.getByRole('radio', { name: 'Doge' })).toHaveCount(0)
+
+	await wallet.closeSheet()
+	await wallet.getButton('actions.close').click()
+	await wallet.getButton('wallets:edit.title').click()
+	for (const coin of OTHER_COINS.filter(coin => coin !== 'DOGE'))
+		await wallet.toggleCoin(coin)
+	await wallet.toggleCoin('ADM')
+	await expect(
+		page.getByText('At least one wallet must stay visible')
+	).toBeVisible()
+	await expect(
+		page.getByRole('switch', { name: 'Show ADAMANT' })
+	).toBeChecked()
+})
+
+test('dragging a coin changes the order of the wallets', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, wallet } = await openApp(
+		{ standIn, openDevice },
+		{ ADM: '1' }
+	)
+	await wallet.openWallets()
+	await wallet.getButton('wallets:edit.title').click()
+
+	await wallet.dragCoin('ETH', -2)
+	await page.mouse.up()
+
+	await expect(page.getByRole('switch').first()).toHaveAccessibleName(
+		'Show Ethereum'
+	)
+	await wallet.getButton('actions.done').click()
+	await expect(page.getByTestId(/^wallet-[A-Z]/).first()).toContainText(
+		'Ethereum'
+	)
+})
+
+test('an in-chat token transfer pays the address that the partner published', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, bob, wallet } = await openChatTransfer(
+		{ standIn, openDevice },
+		{ ADM: '1', ETH: '1', USDT: '100' }
+	)
+	await wallet.chooseCoin('USDT')
+	await wallet.fillTransfer({ amount: '25.5' })
+
+	await wallet.confirmTransfer()
+
+	await expect(
+		getMessage(page, 'You sent 25.5 USDT, Confirmed')
+	).toBeVisible()
+	expect(bob.getBalance('USDT')).toBe(toBaseUnits('25.5', 'USDT'))
+})
+
+test('a sped-up transfer pays once', async ({ standIn, openDevice }) => {
+	const { page, bob, wallet } = await openApp(
+		{ standIn, openDevice },
+		{ ADM: '1', BTC: '1' }
+	)
+	standIn.chains.BTC.pauseMining()
+	await wallet.openWallet('BTC')
+	await wallet.getButton('wallets:send').click()
+	await wallet.fillTransfer({
+		recipient: bob.getCoinAddress('BTC'),
+		amount: '0.25'
+	})
+	await wallet.confirmTransfer()
+
+	await page.getByRole('button', { name: /0\.25 BTC Pending/ }).click()
+	await wallet.getButton('wallets:replacement.speed_up.action').click()
+	await enterPin(page)
+	await expect(page.getByText('Sped up with a higher fee')).toBeVisible()
+	standIn.chains.BTC.resumeMining()
+
+	await expect(wallet.getSheet().getByText('Confirmed')).toBeVisible()
+	expect(standIn.chains.BTC.receivedBroadcasts).toHaveLength(2)
+	expect(bob.getBalance('BTC')).toBe(toBaseUnits('0.25', 'BTC'))
+})
+
+test('a swap shows the quote and is paid out', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, alice, wallet } = await requestSwapQuote(
+		{ standIn, openDevice },
+		'5000'
+	)
+	await expect(page.getByTestId('swap-reply')).toContainText(
+		'you would get about'
+	)
+
+	await wallet.confirmTransfer('swap:reviewDeposit')
+
+	await expect(
+		getMessage(page, 'You sent 5,000 ADM, Confirmed, USDT')
+	).toBeVisible()
+	await expect(
+		getMessage(page, /You received [\d.]+ USDT, Confirmed/)
+	).toBeVisible({ timeout: 40_000 })
+	expect(alice.getBalance('USDT')).toBeGreaterThan(toBaseUnits('90', 'USDT'))
+})
+
+test('a swap over the daily limit is refunded', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, wallet } = await requestSwapQuote(
+		{ standIn, openDevice },
+		'60000'
+	)
+	await expect(page.getByTestId('swap-reply')).toContainText(
+		'exceeds your daily limit'
+	)
+
+	await wallet.confirmTransfer('swap:reviewDeposit')
+
+	await expect(
+		getMessage(page, 'You received 59,999.5 ADM, Confirmed')
+	).toBeVisible()
+})
