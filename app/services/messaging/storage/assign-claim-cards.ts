@@ -22,7 +22,14 @@ function getScope({
 		: ''
 }
 
-/** The stored claims that `claim` reaches by repeated and replaced hashes, earliest first. */
+/** A failed claim is last, because a device that never saw it must choose the same card. */
+function compareClaims(first: StoredMessage, second: StoredMessage): number {
+	const failureOrder =
+		Number(first.status === 'failed') - Number(second.status === 'failed')
+	return failureOrder || (getSortKey(first) < getSortKey(second) ? -1 : 1)
+}
+
+/** The stored claims that `claim` reaches by repeated and replaced hashes, the card first. */
 async function selectLinkedClaims(
 	sql: SqlExecutor,
 	claim: StoredMessage
@@ -42,9 +49,7 @@ async function selectLinkedClaims(
 			.flatMap(getHashes)
 			.filter(hash => !visitedHashes.has(hash))
 	}
-	return [...claimsById.values()].sort((first, second) =>
-		getSortKey(first) < getSortKey(second) ? -1 : 1
-	)
+	return [...claimsById.values()].sort(compareClaims)
 }
 
 /**
