@@ -24,7 +24,9 @@ export interface Funds {
 	confirmed: bigint
 	/** `confirmed` minus the signed transactions that it does not reflect yet. */
 	unspent: bigint
-	/** `unspent` minus the held and queued messages. */
+	/** `unspent` minus the queued messages. */
+	projected: bigint
+	/** `projected` minus the held messages. */
 	available: bigint
 	height: number
 	syncedAtMs: number
@@ -63,16 +65,22 @@ export async function selectFunds(sql: SqlExecutor): Promise<Funds | null> {
 	const available =
 		confirmed - sumCosts(laterMessages) - sumCosts(pendingMessages)
 	const unspent = available + sumCosts(pendingMessages.filter(isUnsigned))
-	return { confirmed, unspent, available, height, syncedAtMs }
+	const heldMessages = pendingMessages.filter(
+		({ outbox }) => outbox?.stage === 'held'
+	)
+	const projected = available + sumCosts(heldMessages)
+	return { confirmed, unspent, projected, available, height, syncedAtMs }
 }
 
 function convertToBalance({
 	available,
 	confirmed,
+	projected,
 	syncedAtMs
 }: Funds): AdmBalance {
 	return {
 		confirmed: confirmed.toString(),
+		projected: (projected > 0n ? projected : 0n).toString(),
 		available: (available > 0n ? available : 0n).toString(),
 		syncedAtMs
 	}

@@ -1,6 +1,7 @@
 import { ADM_TRANSFER_FEE } from '@sealpost/core'
 
 import { deleteMessage, retryMessage } from '@/store/messages/messages.thunk'
+import { selectWallet } from '@/store/wallets/wallets.selector'
 
 import {
 	type ChatFixture,
@@ -249,6 +250,13 @@ describe('an own claim', () => {
 		)
 	})
 
+	it("does not lower the wallet's balance while held", async () => {
+		await enqueueClaim()
+
+		const { balance } = selectWallet(fixture.device.getState(), 'ADM')
+		expect(balance.amount).toBe(String(fixture.alice.getBalance('ADM')))
+	})
+
 	it('does not delay later messages while held', async () => {
 		await enqueueClaim()
 
@@ -338,6 +346,18 @@ describe('incoming claims', () => {
 		)
 
 		expect(device.getMessages()).toMatchObject([{ id: originalId }])
+	})
+
+	it('move the card to a repeat when a reorganization discards the first', async () => {
+		await receiveClaims(CLAIM)
+		fixture.chain.reorganizeBlocks(10, { isDiscarding: true })
+		await fixture.network.advanceTime(TIMEOUT_MS + 20_000)
+
+		const [repeatId] = await receiveClaims(CLAIM)
+
+		expect(fixture.device.getMessages()).toMatchObject([
+			{ id: repeatId, status: 'confirmed' }
+		])
 	})
 
 	it('keep their card when another chat claimed the hash first', async () => {

@@ -13,7 +13,9 @@ import type { DatabaseTransaction } from '@/services/database/database.service'
 /** Decimal strings of base units. */
 export interface AdmBalance {
 	confirmed: string
-	/** `confirmed` minus the amounts and fees of held, queued and pending transactions. */
+	/** `confirmed` minus the amounts and fees of queued and pending transactions. */
+	projected: string
+	/** `projected` minus the fees of held claims, which a rejected transfer reserves indefinitely. */
 	available: string
 	/** Device time of the last read from the chain. */
 	syncedAtMs: number

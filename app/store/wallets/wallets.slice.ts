@@ -107,7 +107,7 @@ export const walletsSlice = createSlice({
 				matchEvent('messaging/balanceChanged'),
 				(state, { payload }) => {
 					const balance = {
-						amount: payload.available,
+						amount: payload.projected,
 						incomingAmount: '0',
 						syncedAtMs: payload.syncedAtMs
 					}
