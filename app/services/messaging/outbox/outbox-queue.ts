@@ -1,4 +1,4 @@
-import { createId } from '@paralleldrive/cuid2'
+import { init } from '@paralleldrive/cuid2'
 import { InputError, parseAddress, validateMessageText } from '@sealpost/core'
 
 import type { DatabaseTransaction } from '@/services/database/database.service'
@@ -74,11 +74,21 @@ async function requireFunds(
 	}
 }
 
+/** Maps `bytes` to a number from 0 to just below 1. */
+function convertToFraction(bytes: Uint8Array): number {
+	return bytes.reduce((fraction, byte) => (fraction + byte) / 256, 0)
+}
+
 export function createOutboxQueue(
 	context: MessagingContext,
 	balance: AdmBalanceTracker
 ): OutboxQueue {
-	const { chain, database, keys, relay, writer } = context
+	const { chain, crypto, database, keys, relay, writer } = context
+	// By default cuid2 reads a global random source instead of the injected one.
+	const createId = init({
+		fingerprint: keys.address,
+		random: () => convertToFraction(crypto.getRandomBytes(4))
+	})
 
 	function validateComment(text: string): void {
 		try {
