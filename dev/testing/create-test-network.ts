@@ -1,4 +1,5 @@
 import type { DerivationScheme } from '@sealpost/core'
+import type { RelayOptions } from '@sealpost/relay'
 
 import {
 	type FundingOptions,
@@ -30,6 +31,10 @@ export interface TestNetworkOptions extends Pick<
 	'chainOptions'
 > {
 	relayCount?: number
+	/** Replaces the short intervals that suit the default block times. */
+	relayIntervals?: RelayOptions['intervals']
+	/** Runs before the relays start and the chains mine. */
+	prepareChains?(chains: StandInChains): void
 	/** Determines every random byte of the chains and devices. */
 	seed?: string
 	/**
@@ -65,11 +70,14 @@ export async function createTestNetwork(
 		crypto: createTestCryptoProvider(createSeededRandomSource(seed)),
 		chainOptions
 	})
+	options.prepareChains?.(chains)
+	const relayOptions = createRelayOptions(chains)
+	const intervals = options.relayIntervals ?? relayOptions.intervals
 	const relays = Array.from({ length: relayCount }, (_value, relayIndex) =>
-		createTestRelay(
-			`wss://relay-${relayIndex + 1}.test`,
-			createRelayOptions(chains)
-		)
+		createTestRelay(`wss://relay-${relayIndex + 1}.test`, {
+			...relayOptions,
+			intervals
+		})
 	)
 	const cleanups: (() => void)[] = []
 	const time = createTestTime(timers.advanceTime)

@@ -1,0 +1,139 @@
+import { bytesToHex } from '@noble/hashes/utils.js'
+import {
+	type AdmTransaction,
+	type TransferClaimPayload,
+	serializeMessagePayload
+} from '@sealpost/core'
+
+import { createAdmEntry } from '../../chains/adm/adm-entry'
+import { listMessages } from '../device-screens'
+import type { SimulatedDevice } from '../simulated-device'
+import { BASE_AMOUNTS } from '../simulation.constant'
+import type { Fault, Simulation } from '../simulation.type'
+
+import { addInterceptor } from './frame-faults'
+
+const HASH_BYTE_COUNT = 32
+const SIGNATURE_BYTE_COUNT = 64
+
+/**
+ * Transactions that no node would accept. A correctly signed transaction with a
+ * false height is not among them: the app has no block headers to check it against.
+ */
+function listForgeries(
+	simulation: Simulation,
+	device: SimulatedDevice
+): AdmTransaction[] {
+	const { forger, network, random, users } = simulation
+	const victim = random.drawItem(users.filter(user => user !== device.user))
+	const payment = forger.signMessage(device.user, {
+		...serializeMessagePayload({ kind: 'text', text: 'forged' }),
+		amount: BASE_AMOUNTS.ADM
+	})
+	const storedEntries = listMessages(device).flatMap(
+		({ transactionId }) =>
+			network.chains.ADM.ledger.findEntry(transactionId ?? '')?.entry ??
+			[]
+	)
+	const forgeries: AdmTransaction[] = [
+		{ ...payment, senderId: victim.address },
+		{
+			...payment,
+			senderId: victim.address,
+			senderPublicKey: bytesToHex(victim.publicKey)
+		},
+		{ ...payment, amount: payment.amount + 1 }
+	]
+	if (storedEntries.length === 0) return forgeries
+	const entry = random.drawItem(storedEntries)
+	const signSignature = bytesToHex(
+		network.chains.crypto.getRandomBytes(SIGNATURE_BYTE_COUNT)
+	)
+	// A second signature changes the id and leaves the first signature valid.
+	return [
+		...forgeries,
+		{ ...entry, amount: entry.amount + 1 },
+		{ ...entry, signSignature }
+	]
+}
+
+/** The relay pushes a forged transaction as confirmed, after its next frame. */
+export const forgeMessage: Fault = (simulation, device) => {
+	const removeInterceptor = addInterceptor(
+		device,
+		({ sender, text }, deliver) => {
+			deliver(text)
+			if (sender !== 'relay') return
+			removeInterceptor()
+			const entry = createAdmEntry(
+				simulation.random.drawItem(listForgeries(simulation, device))
+			)
+			const height = simulation.network.chains.ADM.ledger.getHeight()
+			const payload = {
+				...entry,
+				height,
+				recipientPublicKey: null,
+				blockTimestamp: entry.timestamp
+			}
+			simulation.recordEvent(
+				'forged message',
+				`${device.name} ${entry.id}`
+			)
+			deliver(
+				JSON.stringify({
+					type: 'tx',
+					id: entry.id,
+					coin: 'ADM',
+					height,
+					payload
+				})
+			)
+		}
+	)
+	return removeInterceptor
+}
+
+/** Each claim differs from a mined payment in its sender, recipient, amount, coin or hash. */
+function listFalseClaims(
+	{ forger, network, observer }: Simulation,
+	{ user }: SimulatedDevice
+): Pick<TransferClaimPayload, 'coin' | 'amount' | 'hash'>[] {
+	const unknownHash = bytesToHex(
+		network.chains.crypto.getRandomBytes(HASH_BYTE_COUNT)
+	)
+	const claims = observer
+		.listMinedTransactions()
+		.flatMap(({ id: hash, coin, from, to, amount }) => {
+			if (coin === 'ADM') return []
+			const isFromForger = from === forger.getCoinAddress(coin)
+			const isToUser = to === user.getCoinAddress(coin)
+			const claim = { coin, amount: String(amount), hash }
+			if (isFromForger !== isToUser) return [claim]
+			if (!isFromForger) return []
+			const otherCoinClaims =
+				coin === 'ETH' ? [{ ...claim, coin: 'USDT' as const }] : []
+			return [
+				{ ...claim, amount: String(amount + 1n) },
+				...otherCoinClaims
+			]
+		})
+	return [
+		...claims,
+		{ coin: 'BTC', amount: String(BASE_AMOUNTS.BTC), hash: unknownHash }
+	]
+}
+
+export const sendFalseClaim: Fault = (simulation, device) => {
+	const claim = simulation.random.drawItem(
+		listFalseClaims(simulation, device)
+	)
+	simulation.recordEvent(
+		'false claim',
+		`${device.user.name} ${JSON.stringify(claim)}`
+	)
+	simulation.forger.sendPayload(device.user, {
+		kind: 'transfer_claim',
+		...claim,
+		comment: ''
+	})
+}
