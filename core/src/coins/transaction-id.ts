@@ -3,7 +3,7 @@ import { admTransactionSchema, calculateTransactionId } from '../adamant'
 import { CoinError } from './coin-error'
 import { COINS, type Coin, type Network } from './coin.constant'
 import { decodeEthereumTransaction } from './ethereum/decode-ethereum-transaction'
-import { decodeUtxoTransaction } from './utxo/decode-utxo-transaction'
+import { summarizeUtxoTransaction } from './utxo/decode-utxo-transaction'
 
 /**
  * The form that the relay protocol uses, or `null` when `id` is not a
@@ -39,5 +39,5 @@ export function calculateRawTransactionId(request: {
 	const { network } = COINS[coin]
 	if (network === 'ADM') return calculateAdmTransactionId(rawTx)
 	if (network === 'ETH') return decodeEthereumTransaction(rawTx).id
-	return decodeUtxoTransaction({ network, rawTx }).id
+	return summarizeUtxoTransaction({ network, rawTx }).id
 }

@@ -87,6 +87,22 @@ function readFields(network: UtxoNetwork, rawTx: string): TransactionFields {
 	}
 }
 
+function calculateId({ hashedBytes }: TransactionFields): string {
+	return bytesToHex(sha256x2(hashedBytes).reverse())
+}
+
+/** Like `decodeUtxoTransaction`, without the cost of deriving an address for each input and output. */
+export function summarizeUtxoTransaction(request: {
+	network: UtxoNetwork
+	rawTx: string
+}): { id: string; outputAmounts: bigint[] } {
+	const fields = readFields(request.network, request.rawTx)
+	return {
+		id: calculateId(fields),
+		outputAmounts: fields.outputs.map(({ amount }) => amount)
+	}
+}
+
 /** Throws `malformed_transaction`. Does not verify signatures. */
 export function decodeUtxoTransaction(request: {
 	network: UtxoNetwork
@@ -109,7 +125,7 @@ export function decodeUtxoTransaction(request: {
 		inputs[0]?.transactionId === COINBASE_TRANSACTION_ID &&
 		inputs[0].outputIndex === COINBASE_OUTPUT_INDEX
 	return {
-		id: bytesToHex(sha256x2(fields.hashedBytes).reverse()),
+		id: calculateId(fields),
 		isCoinbase,
 		inputs: isCoinbase ? [] : inputs,
 		outputs: fields.outputs.map(({ script, amount }) => ({

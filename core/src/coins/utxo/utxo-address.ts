@@ -1,5 +1,5 @@
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js'
 import { Address, OutScript } from '@scure/btc-signer'
-import { equalBytes } from '@scure/btc-signer/utils.js'
 
 import { InputError } from '../../errors/input-error'
 import type { UtxoNetwork } from '../coin.constant'
@@ -59,19 +59,32 @@ export function decodeUtxoAddress(
 	throw new InputError('invalid_address', message)
 }
 
-/** The address that an output script pays, or `null` when it has none. */
+/** Nodes attribute only these exact forms to an address, and not one with a non-minimal push. */
+const SCRIPT_PATTERNS: [OutputType, RegExp][] = [
+	['pkh', /^76a914(.{40})88ac$/],
+	['sh', /^a914(.{40})87$/],
+	['wpkh', /^0014(.{40})$/],
+	['wsh', /^0020(.{64})$/],
+	['tr', /^5120(.{64})$/]
+]
+
+/**
+ * The address that an output script pays, or `null` when it has none. `OutScript.decode`
+ * is not used, since its curve arithmetic takes seconds for the outputs of a block.
+ */
 export function getScriptAddress(
 	network: UtxoNetwork,
 	script: Uint8Array
 ): string | null {
-	try {
-		const output = OutScript.decode(script)
-		if (!isSupportedType(network, output.type)) return null
-		// A script with a non-minimal push decodes alike, but nodes do not
-		// attribute it to the address.
-		if (!equalBytes(OutScript.encode(output), script)) return null
-		return Address(UTXO_NETWORKS[network].encoding).encode(output)
-	} catch {
-		return null
+	const scriptHex = bytesToHex(script)
+	for (const [type, pattern] of SCRIPT_PATTERNS) {
+		const payloadHex = pattern.exec(scriptHex)?.[1]
+		if (payloadHex === undefined || !isSupportedType(network, type))
+			continue
+		const payload = hexToBytes(payloadHex)
+		return Address(UTXO_NETWORKS[network].encoding).encode(
+			type === 'tr' ? { type, pubkey: payload } : { type, hash: payload }
+		)
 	}
+	return null
 }

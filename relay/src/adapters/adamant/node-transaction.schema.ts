@@ -42,7 +42,7 @@ const nodeTransactionSchema = reportedAdmTransactionSchema
 export type ConfirmedTransaction = ReportedAdmTransaction & { height: number }
 
 export const confirmedTransactionSchema = nodeTransactionSchema
-	.extend({ height: heightSchema, block_timestamp: z.int() })
+	.extend({ height: heightSchema, block_timestamp: z.int32() })
 	.transform(({ block_timestamp, ...transaction }): ConfirmedTransaction => ({
 		...transaction,
 		blockTimestamp: block_timestamp

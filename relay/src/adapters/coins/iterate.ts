@@ -5,12 +5,12 @@ const MAX_SLICE_MS = 10
 /** Like `Array.map`, but yields to the event loop, since decoding a full block takes seconds. */
 export async function mapInSlices<Item, Result>(
 	items: Iterable<Item>,
-	convertItem: (item: Item) => Result
+	convertItem: (item: Item) => Result | Promise<Result>
 ): Promise<Result[]> {
 	const results: Result[] = []
 	let sliceStartMs = performance.now()
 	for (const item of items) {
-		results.push(convertItem(item))
+		results.push(await convertItem(item))
 		if (performance.now() - sliceStartMs < MAX_SLICE_MS) continue
 		await setImmediate()
 		sliceStartMs = performance.now()

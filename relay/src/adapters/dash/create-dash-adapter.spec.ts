@@ -168,6 +168,20 @@ describe('transaction', () => {
 		})
 	})
 
+	it('is rejected above the size limit of 100 kB', async () => {
+		const output = '00'.repeat(9)
+		const hex = `0100000000fde02e${output.repeat(12_000)}00000000`
+		node.routes.getrawtransaction = createTransaction(hex, 90)
+		const largeId = decodeUtxoTransaction({
+			network: 'DASH',
+			rawTx: hex
+		}).id
+
+		await expect(
+			node.sendQuery('transaction', { id: largeId })
+		).rejects.toMatchObject({ kind: 'malformed_reply' })
+	})
+
 	it('has its signed bytes', async () => {
 		expect(await node.sendQuery('raw_transaction', { id })).toEqual({
 			rawTx

@@ -18,12 +18,14 @@ import {
 	hashSchema
 } from '../utxo/utxo-reply.schema'
 
+/** The consensus limit since DIP-1. It bounds the time for which a reply occupies the event loop. */
+const MAX_TRANSACTION_BYTES = 100_000
 const NOT_FOUND_CODE = -5
 /** A node without a complete transaction index sends the same code with another message. */
 const ABSENCE_PATTERN = /^No such mempool or blockchain transaction/
 
 const verboseTransactionSchema = z.object({
-	hex: bytesSchema,
+	hex: bytesSchema.max(2 * MAX_TRANSACTION_BYTES),
 	/** The fields exist with `spentindex=1`. */
 	vin: z.array(
 		z.object({

@@ -20,11 +20,8 @@ import {
 	hashSchema
 } from '../utxo/utxo-reply.schema'
 
-import {
-	balanceSchema,
-	transactionSchema,
-	unspentOutputSchema
-} from './esplora-reply.schema'
+import { convertTransaction } from './convert-transaction'
+import { balanceSchema, unspentOutputSchema } from './esplora-reply.schema'
 import { readHistory } from './read-history'
 
 const ABSENCE_TEXT = 'Transaction not found'
@@ -70,7 +67,7 @@ function createEsploraNode(api: RestApi): UtxoNode {
 			const text = await api.findText(`/tx/${id}`, ABSENCE_TEXT)
 			return text === null
 				? null
-				: parseLosslessJson(text, transactionSchema)
+				: convertTransaction(parseLosslessJson(text, z.unknown()))
 		},
 		async findRawTransaction(id) {
 			const text = await api.findText(`/tx/${id}/hex`, ABSENCE_TEXT)

@@ -1,12 +1,7 @@
 import { heightSchema } from '@sealpost/core'
 import { z } from 'zod'
 
-import {
-	type Inclusion,
-	POOL_INCLUSION,
-	createUtxoTransaction,
-	findOutputAddress
-} from '../utxo/create-utxo-transaction'
+import { type Inclusion, POOL_INCLUSION } from '../utxo/create-utxo-transaction'
 import {
 	amountSchema,
 	blockTimeSchema,
@@ -35,12 +30,10 @@ export const statusSchema = z
 			: POOL_INCLUSION
 	)
 
-const outputSchema = z
-	.object({ scriptpubkey: bytesSchema, value: amountSchema })
-	.transform(({ scriptpubkey, value }) => ({
-		address: findOutputAddress('BTC', scriptpubkey),
-		amount: value
-	}))
+const outputSchema = z.object({
+	scriptpubkey: bytesSchema,
+	value: amountSchema
+})
 
 const inputSchema = z.discriminatedUnion('is_coinbase', [
 	z.object({ is_coinbase: z.literal(true) }),
@@ -52,26 +45,12 @@ const inputSchema = z.discriminatedUnion('is_coinbase', [
 	})
 ])
 
-export const transactionSchema = z
-	.object({
-		txid: hashSchema,
-		vin: z.array(inputSchema).min(1),
-		vout: z.array(outputSchema).min(1),
-		status: statusSchema
-	})
-	.transform(({ txid, vin, vout, status }) => {
-		const inputs = vin
-			.filter(input => !input.is_coinbase)
-			.map(input => ({
-				transactionId: input.txid,
-				outputIndex: input.vout,
-				...input.prevout
-			}))
-		return createUtxoTransaction(
-			{ id: txid, inputs, outputs: vout },
-			status
-		)
-	})
+export const transactionSchema = z.object({
+	txid: hashSchema,
+	vin: z.array(inputSchema).min(1),
+	vout: z.array(outputSchema).min(1),
+	status: statusSchema
+})
 
 const balanceChangeSchema = z
 	.object({ funded_txo_sum: amountSchema, spent_txo_sum: amountSchema })

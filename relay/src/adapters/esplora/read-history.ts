@@ -5,18 +5,19 @@ import { assertReply } from '../assert-reply'
 import { mapInSlices } from '../coins/iterate'
 import { assertHeightReached } from '../coins/parse-request'
 import type { RestApi } from '../coins/rest-api'
-import { parseReplyValue } from '../parse-json-reply'
 import { formatAnchorCursor, parseAnchorCursor } from '../utxo/anchor-cursor'
 import type { HistoryPage } from '../utxo/utxo-node.type'
 
-import { statusSchema, transactionSchema } from './esplora-reply.schema'
+import { convertTransaction } from './convert-transaction'
+import { statusSchema } from './esplora-reply.schema'
 
 async function listTransactions(
 	api: RestApi,
 	path: string
 ): Promise<UtxoTransaction[]> {
-	return mapInSlices(await api.fetchJson(path, z.array(z.unknown())), item =>
-		parseReplyValue(item, transactionSchema)
+	return mapInSlices(
+		await api.fetchJson(path, z.array(z.unknown())),
+		convertTransaction
 	)
 }
 

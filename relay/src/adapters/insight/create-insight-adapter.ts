@@ -10,7 +10,7 @@ import {
 } from '../coins/rest-api'
 import type { NodeAdapter } from '../node-adapter.type'
 import { createUtxoAdapter } from '../utxo/create-utxo-adapter'
-import { decodeReplyTransaction } from '../utxo/create-utxo-transaction'
+import { summarizeReplyTransaction } from '../utxo/create-utxo-transaction'
 import { convertTextRejection } from '../utxo/publish-transaction'
 import type { UnspentOutput, UtxoNode } from '../utxo/utxo-node.type'
 import {
@@ -67,8 +67,9 @@ async function readExactAmount(
 	if (listedAmount <= MAX_EXACT_AMOUNT) return listedAmount
 	const rawTx = await findRawTransaction(api, output.txid)
 	assertReply(rawTx !== null, 'hold the transaction of an unspent output')
-	const amount = decodeReplyTransaction('DOGE', rawTx).outputs[output.vout]
-		?.amount
+	const amount = summarizeReplyTransaction('DOGE', rawTx).outputAmounts[
+		output.vout
+	]
 	assertReply(amount !== undefined, 'hold the listed output')
 	return amount
 }

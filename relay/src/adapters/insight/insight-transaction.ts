@@ -6,6 +6,7 @@ import {
 import { z } from 'zod'
 
 import { assertReply } from '../assert-reply'
+import { mapInSlices } from '../coins/iterate'
 import {
 	type Inclusion,
 	POOL_INCLUSION,
@@ -89,10 +90,10 @@ export function getInclusion(
 	}
 }
 
-export function convertTransaction(
+export async function convertTransaction(
 	{ txid, vin, vout }: InsightTransaction,
 	inclusion: Inclusion
-): UtxoTransaction {
+): Promise<UtxoTransaction> {
 	const inputs = vin
 		.filter(input => 'txid' in input)
 		.map(input => ({
@@ -101,7 +102,7 @@ export function convertTransaction(
 			address: input.addr ?? null,
 			amount: input.valueSat
 		}))
-	const outputs = vout.map(({ value, scriptPubKey }) => ({
+	const outputs = await mapInSlices(vout, ({ value, scriptPubKey }) => ({
 		address: findOutputAddress('DOGE', scriptPubKey.hex),
 		amount: value
 	}))

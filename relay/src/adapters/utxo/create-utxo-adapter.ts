@@ -1,4 +1,4 @@
-import { type UtxoNetwork, decodeUtxoTransaction } from '@sealpost/core'
+import { type UtxoNetwork, summarizeUtxoTransaction } from '@sealpost/core'
 
 import { assertReply } from '../assert-reply'
 import { parseRequestAddress, parseRequestId } from '../coins/parse-request'
@@ -7,7 +7,7 @@ import { NodeError } from '../node-error'
 
 import {
 	assertTransactionId,
-	decodeReplyTransaction
+	summarizeReplyTransaction
 } from './create-utxo-transaction'
 import { publishTransaction } from './publish-transaction'
 import type { UtxoNode } from './utxo-node.type'
@@ -69,7 +69,7 @@ export function createUtxoAdapter(
 			return node.readBlock(height, await node.readBlockHash(height))
 		},
 		async broadcastTransaction(rawTx, signal) {
-			const { id } = decodeUtxoTransaction({ network, rawTx })
+			const { id } = summarizeUtxoTransaction({ network, rawTx })
 			await publishTransaction(connectNode(signal), { id, rawTx })
 		},
 		queryHandlers: {
@@ -126,7 +126,7 @@ export function createUtxoAdapter(
 				const rawTx = await connectNode(signal).findRawTransaction(id)
 				if (rawTx !== null)
 					assertTransactionId(
-						decodeReplyTransaction(network, rawTx),
+						summarizeReplyTransaction(network, rawTx),
 						id
 					)
 				return { rawTx }

@@ -3,7 +3,8 @@ import {
 	type UtxoNetwork,
 	type UtxoTransaction,
 	decodeUtxoTransaction,
-	getScriptAddress
+	getScriptAddress,
+	summarizeUtxoTransaction
 } from '@sealpost/core'
 
 import { assertReply } from '../assert-reply'
@@ -78,19 +79,31 @@ export function findOutputAddress(
 	)
 }
 
-/** Throws `malformed_reply`. */
+function readReply<Value>(read: () => Value): Value {
+	try {
+		return read()
+	} catch {
+		throw new NodeError(
+			'malformed_reply',
+			'reply does not hold a raw transaction'
+		)
+	}
+}
+
+/** Throws `malformed_reply`. It cannot yield to the event loop, so the caller bounds the size of `rawTx`. */
 export function decodeReplyTransaction(
 	network: UtxoNetwork,
 	rawTx: string
 ): DecodedUtxoTransaction {
-	try {
-		return decodeUtxoTransaction({ network, rawTx })
-	} catch {
-		throw new NodeError(
-			'malformed_reply',
-			`reply does not hold a ${network} transaction`
-		)
-	}
+	return readReply(() => decodeUtxoTransaction({ network, rawTx }))
+}
+
+/** Throws `malformed_reply`. */
+export function summarizeReplyTransaction(
+	network: UtxoNetwork,
+	rawTx: string
+): ReturnType<typeof summarizeUtxoTransaction> {
+	return readReply(() => summarizeUtxoTransaction({ network, rawTx }))
 }
 
 export function assertTransactionId(

@@ -12,8 +12,8 @@ import { padAddress } from '../ethereum-reply.schema'
 import type { Candidate, CandidateRange, HistoryScope } from './candidate.type'
 
 const ROW_LIMIT = 25
-/** More transactions than the gas limit admits into one block. */
-const BLOCK_ROW_LIMIT = 20_000
+/** The indexer's default cap, and more transactions than a block holds. */
+const BLOCK_ROW_LIMIT = 10_000
 
 const maxBlockSchema = z.tuple([z.object({ max: heightSchema.nullable() })])
 const rowsSchema = z.array(

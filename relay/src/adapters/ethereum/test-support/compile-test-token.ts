@@ -37,10 +37,13 @@ export function compileTestToken() {
 		}
 	})
 	const script =
-		"process.stdout.write(require('solc').compile(process.argv[1]))"
-	const output = execFileSync(process.execPath, ['--eval', script, input], {
-		cwd: __dirname,
-		encoding: 'utf8'
-	})
+		'process.stdout.write(require(process.argv[1]).compile(process.argv[2]))'
+	const output = execFileSync(
+		process.execPath,
+		['--eval', script, require.resolve('solc'), input],
+		{
+			encoding: 'utf8'
+		}
+	)
 	return `0x${JSON.parse(output).contracts.source.TestToken.evm.deployedBytecode.object}`
 }
