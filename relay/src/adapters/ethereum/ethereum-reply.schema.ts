@@ -14,9 +14,9 @@ export const quantitySchema = z
 	.string()
 	.regex(/^0x[0-9a-f]{1,64}$/i)
 	.transform(hex => BigInt(hex))
-/** A height, a nonce or a time in seconds; small enough to stay exact in milliseconds. */
+/** A quantity that is exact as a `number`, such as a height or a nonce. */
 export const countSchema = quantitySchema
-	.refine(count => count < 2n ** 43n)
+	.refine(count => count <= Number.MAX_SAFE_INTEGER)
 	.transform(Number)
 
 export const transactionSchema = z.object({
@@ -51,7 +51,7 @@ export const headerSchema = z.object({
 	number: countSchema,
 	hash: wordSchema,
 	parentHash: wordSchema,
-	timestamp: countSchema
+	timestamp: countSchema.pipe(z.uint32())
 })
 export type NodeHeader = z.infer<typeof headerSchema>
 
