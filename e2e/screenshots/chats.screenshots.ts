@@ -294,11 +294,7 @@ test('failed and replaced transfers', async ({ openDevice, standIn, t }) => {
 	await getMessage(page, '1 ETH').click()
 	await wallet.getButton('wallets:replacement.speed_up.action').click()
 	await enterPin(page)
-	await expect(
-		page.getByText(
-			t('chat:message.replacement.speed_up', { amount: '1 ETH' })
-		)
-	).toBeVisible()
+	await expect(getMessage(page, t('wallets:transfer.spedUp'))).toBeVisible()
 	await closeSheet(page, t)
 	await captureScreen(page, 'chat-transfers-failed-replaced')
 })

@@ -63,9 +63,9 @@ const ChatRow: FC<ChatRowProps> = ({ chat, onOpen, onLongPress }) => {
 
 	const preview = getPreview()
 	const description = [
-		isUnread && t('row.unread', { total: unreadCount }),
-		[preview.prefix, preview.text].filter(Boolean).join(' '),
 		time,
+		[preview.prefix, preview.text].filter(Boolean).join(' '),
+		isUnread && t('row.unread', { count: unreadCount }),
 		visibleStatus && t(`row.status.${visibleStatus}`),
 		isPinned && t('row.pinned')
 	]

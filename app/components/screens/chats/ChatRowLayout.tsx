@@ -15,7 +15,7 @@ import PartnerBadges from './PartnerBadges'
 
 interface ChatRowLayoutProps {
 	address: string
-	/** What a screen reader reads after the partner's name. */
+	/** What a screen reader reads after the partner's name. It starts with the visible text, for voice control. */
 	description: string
 	time: ReactNode
 	/** Nested text. */
@@ -45,9 +45,9 @@ const ChatRowLayout: FC<ChatRowLayoutProps> = ({
 	const { name, isAssistant, botKind, isVerified } = usePartner(address)
 	const label = [
 		name,
-		isVerified && t('row.verified'),
 		botKind && t('common:badges.bot'),
-		description
+		description,
+		isVerified && t('row.verified')
 	]
 
 	return (

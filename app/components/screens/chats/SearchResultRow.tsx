@@ -32,7 +32,7 @@ const SearchResultRow: FC<SearchResultRowProps> = ({
 	return (
 		<ChatRowLayout
 			address={message.partnerAddress}
-			description={`${prefix}${text}, ${time}`}
+			description={`${time}, ${prefix}${before}${match}${after}`}
 			time={
 				<AppText variant='caption' color='textHint' isTabular>
 					{time}

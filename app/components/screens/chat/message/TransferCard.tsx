@@ -1,4 +1,5 @@
 import type { FC } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useDescribeTransfer } from '@/components/screens/transfer-detail/useDescribeTransfer'
@@ -48,6 +49,7 @@ const CardNote: FC<{ tone: Tone; text: string }> = ({ tone, text }) => {
 }
 
 const TransferCard: FC<TransferCardProps> = ({ message, transfer }) => {
+	const { t } = useTranslation('wallets')
 	const { formatTime } = useFormatters()
 	const { formatCoins } = useCoinFormatters()
 	const { openLink, openTransfer } = useChatActions()
@@ -70,6 +72,8 @@ const TransferCard: FC<TransferCardProps> = ({ message, transfer }) => {
 
 	const amount = formatCoins(transfer.amount, transfer.coin)
 	const time = formatTime(message.timeMs)
+	const speedUpNote =
+		transfer.replacement === 'speed_up' && t('transfer.spedUp')
 	const statusColor = TONES[tone].foreground
 	const palette = isMismatch
 		? MESSAGE_PALETTES.mismatch
@@ -82,6 +86,7 @@ const TransferCard: FC<TransferCardProps> = ({ message, transfer }) => {
 		statusLabel,
 		explanation,
 		warning,
+		speedUpNote,
 		comment.plainText,
 		time
 	]
@@ -130,6 +135,11 @@ const TransferCard: FC<TransferCardProps> = ({ message, transfer }) => {
 			)}
 			{explanation && <CardNote tone={tone} text={explanation} />}
 			{warning && <CardNote tone='warning' text={warning} />}
+			{speedUpNote && (
+				<AppText variant='caption' color='textHint'>
+					{speedUpNote}
+				</AppText>
+			)}
 			{progress && <ConfirmationProgress {...progress} />}
 			<View style={styles.status}>
 				<Icon icon={icon} size='status' color={statusColor} />
