@@ -42,6 +42,7 @@ export type ClaimVerdict =
 			kind: 'payment'
 			fromAddress: string
 			toAddress: string
+			amount: string
 			publishedAtMs: number
 	  }
 	| { kind: 'cancellation' }

@@ -106,6 +106,27 @@ it.each([
 	})
 })
 
+// The exchanger pays `Number(amount).toFixed(decimals)`.
+it.each([
+	['ETH', 100_000_000_000_000_000n, 100_000_000_000_000_006n],
+	['ETH', 300_000_000_000_000_000n, 299_999_999_999_999_989n],
+	['USDT', 2_345_678n, 2_345_679n]
+])(
+	'confirms a claim of %s %s that a floating-point client paid as %s',
+	async (coin, claimedAmount, paidAmount) => {
+		const { alice, bob, sendClaim } = await setUpParties()
+		const hash = alice.sendCoins({
+			coin,
+			recipient: bob.account.getCoinAddress(coin),
+			amount: paidAmount
+		})
+
+		sendClaim(coin, hash, { amount: claimedAmount })
+
+		expect((await bob.waitForCard(alice, isSettled)).failure).toBeNull()
+	}
+)
+
 it('fails a claim whose transaction reverted', async () => {
 	const { alice, bob, payBob, sendClaim } = await setUpParties()
 	network.chains.ETH.revertTransactions(1)

@@ -59,8 +59,8 @@ function getFailure(
 	if (isPublishedTooLate(record, verdict.publishedAtMs, sighting))
 		return { code: 'mismatch', mismatch: 'sender' }
 	return hasReverted(sighting.transaction, {
-		...record,
-		toAddress: verdict.toAddress
+		...verdict,
+		coin: record.coin
 	})
 		? { code: 'reverted' }
 		: null

@@ -16,6 +16,7 @@ import type {
 	ClaimedAttempt
 } from '../transfer-record.type'
 
+import { isClaimedAmount } from './is-claimed-amount'
 import type { Sighting } from './observation'
 
 /** The addresses that may send and receive a claimed payment. */
@@ -106,7 +107,7 @@ function judgeTransaction(
 			output.address === toAddress ? total + output.amount : total,
 		0n
 	)
-	if (String(amount) !== record.amount)
+	if (!isClaimedAmount(amount, BigInt(record.amount)))
 		return {
 			kind: 'mismatch',
 			mismatch: 'amount',
@@ -118,7 +119,13 @@ function judgeTransaction(
 			.filter(({ address }) => address === partnerCoinAddress)
 			.map(({ timeMs }) => timeMs)
 	)
-	return { kind: 'payment', fromAddress: sender, toAddress, publishedAtMs }
+	return {
+		kind: 'payment',
+		fromAddress: sender,
+		toAddress,
+		amount: String(amount),
+		publishedAtMs
+	}
 }
 
 async function verifyAgainstRecords(
