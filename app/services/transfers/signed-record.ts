@@ -20,6 +20,14 @@ export function holdsSpendKeys(record: SignedRecord): boolean {
 	return !isRejected(record) && record.failure?.code !== 'conflict'
 }
 
+/** Once an attempt is mined, the inputs that only the other attempts spend are free. */
+export function listReservedSpendKeys(record: SignedRecord): string[] {
+	if (!holdsSpendKeys(record)) return []
+	return record.attempts
+		.filter(({ hash }) => record.height === null || hash === record.hash)
+		.flatMap(attempt => attempt.spendKeys)
+}
+
 /** An exchanger follows only the hash that was announced first. */
 export function isReplaceable(record: SignedRecord): boolean {
 	const supportsReplacement =

@@ -25,3 +25,24 @@ export function listSpendKeys(record: {
 }): string[] {
 	return record.attempts.flatMap(attempt => attempt.spendKeys)
 }
+
+/**
+ * Whether a transaction with `spendKeys` prevents every attempt from confirming.
+ * A replacement can add an input, and spending only that one leaves the original valid.
+ */
+export function conflictsWithEveryAttempt(
+	record: { attempts: readonly { spendKeys: string[] }[] },
+	spendKeys: readonly string[]
+): boolean {
+	const usedKeys = new Set(spendKeys)
+	// A claimed attempt has no keys until a node reports it.
+	const attempts = record.attempts.filter(
+		attempt => attempt.spendKeys.length > 0
+	)
+	return (
+		attempts.length > 0 &&
+		attempts.every(attempt =>
+			attempt.spendKeys.some(key => usedKeys.has(key))
+		)
+	)
+}

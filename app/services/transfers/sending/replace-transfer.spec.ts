@@ -1,3 +1,5 @@
+import { formatAmount } from '@sealpost/core'
+
 import { quoteReplacement } from '@/store/transfers/transfers.thunk'
 
 import {
@@ -5,6 +7,7 @@ import {
 	isConfirmed,
 	isSettled,
 	logInUser,
+	toAddress,
 	toBaseUnits,
 	toPartner
 } from '../test-support/wallet-user'
@@ -171,5 +174,55 @@ it('refuses a transfer to a partner who is marked as an exchanger later', async 
 
 	await expect(quote('speed_up')).rejects.toMatchObject({
 		code: 'not_replaceable'
+	})
+})
+
+describe('a speed-up that adds an input and reaches no pool', () => {
+	async function setUpAddedInput() {
+		const alice = await logInUser(
+			network,
+			network.createFundedAccount('alice', { balances: { BTC: '1' } })
+		)
+		const bob = network.createFundedAccount('bob', { balances: {} })
+		const chain = network.chains.BTC
+		const draft = { coin: 'BTC', recipient: toAddress(bob, 'BTC') }
+		const { maxAmount } = await alice.quote(draft)
+		chain.setBroadcastBehavior('stall', 1)
+		const { transferId, getTransfer } = await alice.send({
+			...draft,
+			amountText: formatAmount({ amount: BigInt(maxAmount), coin: 'BTC' })
+		})
+		chain.fundAddress(alice.account.getCoinAddress('BTC'), 500_000n)
+		await network.advanceTime(2000)
+		const { id } = await alice.device.runThunk(
+			quoteReplacement(transferId, 'speed_up')
+		)
+		chain.setBroadcastBehavior('drop')
+		await alice.submit(id)
+		return { alice, bob, chain, draft, getTransfer }
+	}
+
+	it('releases that input when the original is mined', async () => {
+		const { alice, chain, draft, getTransfer } = await setUpAddedInput()
+
+		chain.pauseMining()
+		chain.releaseTransactions()
+		chain.mineBlocks(1)
+		await network.waitUntil(() => isConfirmed(getTransfer()))
+
+		expect((await alice.quote(draft)).availableAmount).toBe('500000')
+	})
+
+	it('leaves the original pending when another device spends only that input', async () => {
+		const { alice, bob, getTransfer } = await setUpAddedInput()
+
+		alice.account.sendCoins({
+			coin: 'BTC',
+			recipient: bob.getCoinAddress('BTC'),
+			amount: 10_000n
+		})
+		await network.advanceTime(10_000)
+
+		expect(getTransfer().status).toBe('pending')
 	})
 })

@@ -6,8 +6,7 @@ import {
 	verifyUnspentOutput
 } from '@sealpost/core'
 
-import { holdsSpendKeys, isRejected } from '../signed-record'
-import { listSpendKeys } from '../spend-keys'
+import { isRejected, listReservedSpendKeys } from '../signed-record'
 import { listUnsettledPayments } from '../storage/transfer-queries'
 
 import type { SendContext } from './send-context'
@@ -40,9 +39,7 @@ export async function readUtxoFunds(
 		listUnsettledPayments(sql, network, address)
 	)
 	const records = payments.filter(record => record.origin === 'signed')
-	const reservedOutpoints = new Set(
-		records.filter(holdsSpendKeys).flatMap(listSpendKeys)
-	)
+	const reservedOutpoints = new Set(records.flatMap(listReservedSpendKeys))
 	const ownHashes = new Set(payments.map(({ hash }) => hash))
 	const reportedOutputs = new Map(
 		outputs.map(output => [
@@ -110,11 +107,17 @@ function verifyInput(
 	return context.getCached(
 		`input:${network}:${ownAddress}:${formatOutpoint(output)}:${output.amount}`,
 		async () => {
-			const { rawTx } = await context.rawTransactions.getUtxoTransaction(
+			const transaction =
+				await context.rawTransactions.getUtxoTransaction(
+					network,
+					output.transactionId
+				)
+			return verifyUnspentOutput({
 				network,
-				output.transactionId
-			)
-			return verifyUnspentOutput({ network, ownAddress, output, rawTx })
+				ownAddress,
+				output,
+				transaction
+			})
 		}
 	)
 }

@@ -4,7 +4,10 @@ import type { CoinNetwork } from '@/types/wallet.type'
 
 import type { DatabaseTransaction } from '@/services/database/database.service'
 
-import { getTransactionSpendKeys } from '../spend-keys'
+import {
+	conflictsWithEveryAttempt,
+	getTransactionSpendKeys
+} from '../spend-keys'
 import {
 	findReferencedRecords,
 	isCoinRecord
@@ -19,17 +22,19 @@ export async function markConflicts(
 	network: CoinNetwork,
 	reported: CoinTransaction
 ): Promise<CoinRecord[]> {
+	const spendKeys = getTransactionSpendKeys(reported)
 	const records = await findReferencedRecords(
 		transaction,
 		'spend_key',
-		getTransactionSpendKeys(reported)
+		spendKeys
 	)
 	const conflictingRecords = records
 		.filter(isCoinRecord)
 		.filter(
 			record =>
 				record.network === network &&
-				record.attempts.every(({ hash }) => hash !== reported.id)
+				record.attempts.every(({ hash }) => hash !== reported.id) &&
+				conflictsWithEveryAttempt(record, spendKeys)
 		)
 		// A mined conflict supersedes one in the pool, never the reverse.
 		.filter(

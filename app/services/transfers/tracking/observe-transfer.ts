@@ -2,7 +2,7 @@ import { formatOutpoint } from '@sealpost/core'
 
 import { getCurrentTimeMs } from '@/services/wallets/get-current-time'
 
-import { formatNonceKey, listSpendKeys } from '../spend-keys'
+import { conflictsWithEveryAttempt, formatNonceKey } from '../spend-keys'
 import type { TransferContext } from '../transfer-context.type'
 import type { CoinRecord } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
@@ -26,7 +26,7 @@ async function readSpendKeys(
 	return [formatNonceKey(from, nonce)]
 }
 
-/** A conflict releases the inputs or the nonce, so the relay's word for it is not enough. */
+/** A conflict releases the inputs or the nonce, so its spend keys come from bytes that hash to `conflictHash`. */
 async function findConflict(
 	context: TransferContext,
 	record: CoinRecord
@@ -43,9 +43,8 @@ async function findConflict(
 		conflictHash
 	)
 	if (!transaction) return null
-	const ownSpendKeys = new Set(listSpendKeys(record))
 	const spendKeys = await readSpendKeys(context, record, conflictHash)
-	return spendKeys.some(key => ownSpendKeys.has(key))
+	return conflictsWithEveryAttempt(record, spendKeys)
 		? { transaction, tipHeight }
 		: null
 }
