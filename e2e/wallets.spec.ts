@@ -144,6 +144,23 @@ test('dragging a coin changes the order of the wallets', async ({
 	)
 })
 
+test('a tap on a drag handle leaves the list usable', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, wallet } = await openApp(
+		{ standIn, openDevice },
+		{ ADM: '1' }
+	)
+	await wallet.openWallets()
+	await wallet.getButton('wallets:edit.title').click()
+
+	await page.getByRole('button', { name: 'Reorder Ethereum' }).click()
+	await wallet.toggleCoin('DOGE')
+
+	await expect(page.getByText('11 of 12 shown')).toBeVisible()
+})
+
 test('an in-chat token transfer pays the address that the partner published', async ({
 	standIn,
 	openDevice

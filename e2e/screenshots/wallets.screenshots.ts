@@ -31,7 +31,7 @@ test('wallets', async ({ openDevice, standIn, t }) => {
 
 	await wallet.getButton('wallets:edit.title').click()
 	await wallet.toggleCoin('DOGE')
-	await wallet.dragCoin('ETH', 0.3)
+	await wallet.dragCoin('ETH', 1.2)
 	await captureScreen(page, 'wallets-edit')
 	await page.mouse.up()
 	await wallet.getButton('actions.done').click()

@@ -5,9 +5,6 @@ import { createI18n } from '../../app/locales/create-i18n'
 import { enterPin } from './actions'
 import { expect } from './fixtures'
 
-/** Longer than the delay after which a pressed handle lifts its row. */
-const DRAG_START_MS = 300
-
 export const toBaseUnits = (text, coin) =>
 	parseAmount({ text, coin, locale: 'en' })
 
@@ -70,7 +67,8 @@ export function createWalletActions(page, t = createI18n('en').t) {
 			await handle.hover()
 			const { x, y, width, height } = await handle.boundingBox()
 			await page.mouse.down()
-			await page.waitForTimeout(DRAG_START_MS)
+			// The list ignores pointer events on its rows once one is lifted.
+			await expect(handle).toHaveCSS('pointer-events', 'none')
 			await page.mouse.move(
 				x + width / 2,
 				y + height / 2 + rowOffset * height,

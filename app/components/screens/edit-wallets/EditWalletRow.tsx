@@ -35,8 +35,8 @@ interface EditWalletRowProps {
 	onMove(offset: number): void
 }
 
-/** Long enough to tell a drag from a tap, which must not leave the row lifted. */
-const DRAG_DELAY_MS = 100
+/** From the left edge of the list to the end of the coin logo. */
+export const HANDLE_AREA_WIDTH = 80
 
 const EditWalletRow: FC<EditWalletRowProps> = ({
 	coin,
@@ -71,8 +71,7 @@ const EditWalletRow: FC<EditWalletRowProps> = ({
 			onAccessibilityAction={({ nativeEvent: { actionName } }) =>
 				onMove(actionName === 'moveUp' ? -1 : 1)
 			}
-			onLongPress={onDragStart}
-			delayLongPress={DRAG_DELAY_MS}
+			onPressIn={onDragStart}
 			style={styles.handle}
 		>
 			<Icon

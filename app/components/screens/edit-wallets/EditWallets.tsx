@@ -24,9 +24,14 @@ import {
 } from '@/store/wallets/wallets.selector'
 import { reorderCoins } from '@/store/wallets/wallets.slice'
 
-import EditWalletRow from './EditWalletRow'
+import EditWalletRow, { HANDLE_AREA_WIDTH } from './EditWalletRow'
 
 const DRAGGED_ROW_SCALE = 1.02
+/** On a handle, the drag must win over scrolling; elsewhere in the list it never starts. */
+const DRAG_GESTURE_PROPS = {
+	activationDistance: 1,
+	dragHitSlop: { left: 0, width: HANDLE_AREA_WIDTH }
+}
 
 const EditWallets: FC = () => {
 	const { t } = useTranslation(['wallets', 'common'])
@@ -81,6 +86,7 @@ const EditWallets: FC = () => {
 	return (
 		<Screen header={header} isScrollable={false}>
 			<DraggableFlatList
+				{...DRAG_GESTURE_PROPS}
 				data={coins}
 				keyExtractor={coin => coin}
 				renderItem={renderRow}
