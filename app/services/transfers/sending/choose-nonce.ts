@@ -5,6 +5,8 @@ import { TransferError } from '../transfer.error'
 interface LocalNonces {
 	/** Of this device's transfers that are pending or mined. */
 	usedNonces: readonly number[]
+	/** The subset of `usedNonces` that is in a block. */
+	minedNonces: readonly number[]
 	/** Of this device's transfers that a node refused, which can be mined all the same. */
 	rejectedNonces: readonly number[]
 }
@@ -15,7 +17,7 @@ interface LocalNonces {
  */
 export function chooseNonce(
 	{ latest, pending }: QueryResult<'nonce'>,
-	{ usedNonces, rejectedNonces }: LocalNonces
+	{ usedNonces, minedNonces, rejectedNonces }: LocalNonces
 ): number {
 	const knownPendingCount = new Set(
 		usedNonces.filter(nonce => nonce >= latest && nonce < pending)
@@ -26,11 +28,13 @@ export function chooseNonce(
 			`pending nonce ${pending} exceeds latest ${latest} by more than the ${knownPendingCount} local transfers`
 		)
 	}
-	const nextNonce = Math.max(
+	// A gap below a pending transfer is filled: after an overstated nonce, no higher one would be mined.
+	let nextNonce = Math.max(
 		latest,
 		pending,
-		...usedNonces.map(nonce => nonce + 1)
+		...minedNonces.map(nonce => nonce + 1)
 	)
+	while (usedNonces.includes(nextNonce)) nextNonce++
 	return Math.min(
 		nextNonce,
 		...rejectedNonces.filter(

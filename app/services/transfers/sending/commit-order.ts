@@ -1,5 +1,4 @@
 import type { DatabaseTransaction } from '@/services/database/database.service'
-import { MessagingError } from '@/services/messaging/messaging.error'
 import { getCurrentTimeMs } from '@/services/wallets/get-current-time'
 
 import {
@@ -19,6 +18,7 @@ import {
 import type { SignedAttempt, SignedRecord } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
 
+import { rethrowAsAdmTransferError } from './convert-to-transfer-error'
 import type { AdmOrder, CoinOrder, ReplacementOrder } from './order.type'
 import { assertEthereumPlanCurrent } from './price-ethereum-transfer'
 import { recheckRejectedTransfers } from './price-transfer'
@@ -49,8 +49,8 @@ export async function commitAdmOrder(
 	const { database, messaging, writer } = context
 	assertNetworksReachable(context, ['ADM'])
 	await pinScannedKey(context, partner)
-	try {
-		return await database.runTransaction(async transaction => {
+	return database
+		.runTransaction(async transaction => {
 			const messageId = await messaging.enqueueAdmTransfer(transaction, {
 				recipientAddress: toAddress,
 				amount,
@@ -62,14 +62,7 @@ export async function commitAdmOrder(
 				await writer.saveRecord(transaction, { ...record, comment })
 			return transferId
 		})
-	} catch (error) {
-		const hasBalanceChanged =
-			error instanceof MessagingError &&
-			error.code === 'insufficient_balance'
-		throw hasBalanceChanged
-			? new TransferError('quote_expired', error.message)
-			: error
-	}
+		.catch(rethrowAsAdmTransferError)
 }
 
 /** Stores `record`, whose last attempt is new, together with that attempt's claim. */

@@ -47,3 +47,13 @@ export function convertToTransferError(error: unknown): unknown {
 export function rethrowAsTransferError(error: unknown): never {
 	throw convertToTransferError(error)
 }
+
+/** For an ADM transfer, `insufficient_balance` concerns the amount and not a message's fee. */
+export function rethrowAsAdmTransferError(error: unknown): never {
+	if (
+		error instanceof MessagingError &&
+		error.code === 'insufficient_balance'
+	)
+		throw new TransferError('quote_expired', error.message)
+	return rethrowAsTransferError(error)
+}

@@ -98,6 +98,9 @@ export async function readEthereumFunds(
 		getNextNonce: () =>
 			chooseNonce(nonces, {
 				usedNonces: usedPlans.map(({ nonce }) => nonce),
+				minedNonces: usedPlans
+					.filter(({ record }) => record.height !== null)
+					.map(({ nonce }) => nonce),
 				rejectedNonces: listPlans(records.filter(isRejected)).map(
 					({ nonce }) => nonce
 				)

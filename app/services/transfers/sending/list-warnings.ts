@@ -4,7 +4,7 @@ import type { TransferWarning } from '@/types/transfer.type'
 
 import { getCurrentTimeMs } from '@/services/wallets/get-current-time'
 
-import { getPlanSpendKeys, listSpendKeys } from '../spend-keys'
+import { conflictsWithEveryAttempt, getPlanSpendKeys } from '../spend-keys'
 import {
 	listPaymentsToAddress,
 	listRecipientsWithSameSuffix
@@ -32,16 +32,23 @@ function canStillArrive(
 	record: TransferRecord,
 	plan: SigningPlan | null
 ): boolean {
-	if (
-		record.failure?.code !== 'rejected' &&
-		record.failure?.code !== 'timeout'
-	)
-		return false
-	if (record.origin === 'adm') return record.hash !== null
-	const spendKeys = new Set(listSpendKeys(record))
-	return (
-		plan !== null && !getPlanSpendKeys(plan).some(key => spendKeys.has(key))
-	)
+	if (record.origin === 'adm')
+		return record.status === 'failed' && record.hash !== null
+	switch (record.failure?.code) {
+		case 'rejected':
+			return (
+				plan !== null &&
+				!conflictsWithEveryAttempt(record, getPlanSpendKeys(plan))
+			)
+		// Below the confirmation threshold, a reorganization can execute the call again.
+		case 'reverted':
+			return record.tracking === 'active'
+		// The signatures of a conflicting UTXO transaction are not verified, so a relay can invent one.
+		case 'conflict':
+			return record.network !== 'ETH'
+		default:
+			return false
+	}
 }
 
 async function listRecipientWarnings(

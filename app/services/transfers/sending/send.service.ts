@@ -20,7 +20,10 @@ import {
 	commitCoinOrder,
 	commitReplacementOrder
 } from './commit-order'
-import { rethrowAsTransferError } from './convert-to-transfer-error'
+import {
+	rethrowAsAdmTransferError,
+	rethrowAsTransferError
+} from './convert-to-transfer-error'
 import type { Order } from './order.type'
 import { quoteReplacement } from './quote-replacement'
 import { quoteTransfer } from './quote-transfer'
@@ -155,7 +158,7 @@ export function createSendService(
 		sendTransferAgain: transferId =>
 			mutex
 				.runExclusive(() => repeatAdmTransfer(transferId))
-				.catch(rethrowAsTransferError),
+				.catch(rethrowAsAdmTransferError),
 		submitTransfer(quoteId) {
 			const submission =
 				submissions.get(quoteId) ??

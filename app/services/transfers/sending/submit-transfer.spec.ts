@@ -1,3 +1,5 @@
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js'
+import { RawOldTx } from '@scure/btc-signer/script.js'
 import {
 	decodeEthereumTransaction,
 	decodeUtxoTransaction
@@ -253,6 +255,58 @@ it('warns when a relay reports the nonce of a rejected transfer as used', async 
 	])
 })
 
+it('warns when a relay invents a transaction that spends the input of a pending transfer', async () => {
+	const { alice, chain, draft } = await setUpSender('DOGE')
+	chain.setBroadcastBehavior('drop')
+	const { getTransfer } = await alice.send(draft)
+	const signedTransaction = RawOldTx.decode(
+		hexToBytes(chain.receivedBroadcasts[0])
+	)
+	const forgedTransaction = RawOldTx.encode({
+		...signedTransaction,
+		lockTime: 1,
+		outputs: signedTransaction.outputs.slice(1)
+	})
+
+	chain.confirmEntries([
+		chain.rules.admitEntry(
+			chain.rules.parseTransaction(bytesToHex(forgedTransaction))
+		)
+	])
+	await network.waitUntil(() => getTransfer().failure?.code === 'conflict')
+	await network.advanceTime(3000)
+
+	expect((await alice.quote(draft)).warnings).toContain(
+		'earlier_transfer_may_arrive'
+	)
+})
+
+it('warns while a reorganization can undo the revert of a transfer', async () => {
+	const { alice, chain, draft } = await setUpSender('ETH')
+	chain.pauseMining()
+	chain.revertTransactions(1)
+	const { getTransfer } = await alice.send(draft)
+
+	chain.mineBlocks(1)
+	await network.waitUntil(() => isSettled(getTransfer()))
+
+	expect((await alice.quote(draft)).warnings).toEqual([
+		'earlier_transfer_may_arrive'
+	])
+})
+
+it('still sends ETH after a relay has overstated the nonce of a transfer', async () => {
+	const { alice, draft } = await setUpSender('ETH')
+	alice.forgeResults({ nonce: () => ({ latest: 100, pending: 100 }) })
+	await alice.send(draft)
+	alice.forgeResults({})
+
+	const { getTransfer } = await alice.send({ ...draft, amountText: '3' })
+	await network.advanceTime(20_000)
+
+	expect(getTransfer().status).toBe('confirmed')
+})
+
 it('fails a reverted transfer and does not send it again', async () => {
 	const { alice, chain, draft } = await setUpSender('USDT', {
 		USDT: '10',
@@ -419,4 +473,16 @@ it('sends a rejected ADM transfer again only on request', async () => {
 	await network.advanceTime(10_000)
 
 	expect([balanceBefore, bob.getBalance('ADM')]).toEqual([0n, amount])
+})
+
+it('names the changed balance when an ADM transfer can no longer be sent again', async () => {
+	const { alice, bob, chain, draft } = await setUpSender('ADM')
+	chain.setBroadcastBehavior('reject', 1)
+	const { getTransfer, transferId } = await alice.send(draft)
+	await network.waitUntil(() => getTransfer().canSendAgain)
+	await alice.send({ ...draft, recipient: toPartner(bob), amountText: '8' })
+
+	await expect(
+		alice.device.runThunk(sendTransferAgain(transferId, TEST_PIN))
+	).rejects.toMatchObject({ code: 'quote_expired' })
 })
