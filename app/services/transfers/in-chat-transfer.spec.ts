@@ -206,6 +206,16 @@ describe('preconditions', () => {
 		})
 	})
 
+	it('does not pay an address that the partner has overwritten with an unusable value', async () => {
+		const { alice, bob, draft } = await setUpChat()
+		bob.writeRecord(ADDRESS_RECORD_KEYS.BTC, 'none')
+		await network.advanceTime(5000)
+
+		expect(await alice.quote(draft)).toMatchObject({
+			blocker: 'partner_address_missing'
+		})
+	})
+
 	it('warns when the partner has changed the address', async () => {
 		const { alice, bob, draft } = await setUpChat()
 		const newAddress = network

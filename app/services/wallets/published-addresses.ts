@@ -19,6 +19,8 @@ export interface PublishedAddress {
 interface RecordPage {
 	/** Newest first, without malformed values. */
 	records: PublishedAddress[]
+	/** The value of the newest record; `null` without one, or when it is malformed. */
+	currentAddress: string | null
 	tipHeight: number
 }
 
@@ -50,7 +52,11 @@ export function createPublishedAddresses(
 			const address = normalizeAddress(network, value)
 			return address === null ? [] : [{ address, height, timeMs }]
 		})
-		return { records, tipHeight: page.height }
+		const currentAddress = normalizeAddress(
+			network,
+			page.records[0]?.value ?? ''
+		)
+		return { records, currentAddress, tipHeight: page.height }
 	}
 
 	const getRecords: PublishedAddresses['getRecords'] = (

@@ -106,12 +106,11 @@ async function resolveCoinPartner(
 			'partner_key_missing',
 			'the partner has no public key'
 		)
-	const { records } = await context.getCached(
+	const { records, currentAddress: toAddress } = await context.getCached(
 		`records:${network}:${address}`,
 		() => context.publishedAddresses.refreshRecords(address, network)
 	)
-	const toAddress = records[0]?.address
-	if (toAddress === undefined || !isPayableAddress(network, toAddress))
+	if (toAddress === null || !isPayableAddress(network, toAddress))
 		throw new TransferError(
 			'partner_address_missing',
 			`the partner has published no ${network} address`
