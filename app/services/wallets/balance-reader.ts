@@ -5,11 +5,10 @@ import {
 	type QueryResult
 } from '@sealpost/core'
 
-import type { Balance } from '@/types/wallet.type'
-
 import type { SessionContext } from '@/services/session/session-context.type'
 
 import type { Keyring } from './keyring'
+import { readIncomingAmount } from './read-incoming-amount'
 
 /** After the last retry, the next resync, push or pull-to-refresh reads again. */
 const RETRY_DELAYS_MS = [2000, 10_000, 60_000]
@@ -32,20 +31,6 @@ interface ReadState {
 	cancelRetry?: () => void
 }
 
-function convertBalance(
-	result: QueryResult<'balance'>,
-	syncedAtMs: number
-): Balance {
-	const poolChange = BigInt(result.unconfirmed) - BigInt(result.confirmed)
-	return poolChange > 0n
-		? {
-				amount: result.confirmed,
-				incomingAmount: String(poolChange),
-				syncedAtMs
-			}
-		: { amount: result.unconfirmed, incomingAmount: '0', syncedAtMs }
-}
-
 export function createBalanceReader(
 	context: SessionContext,
 	keyring: Keyring,
@@ -64,14 +49,20 @@ export function createBalanceReader(
 		try {
 			const address = (await keyring.getAddresses())[scheme][network]
 			const result = await relay.sendQuery(coin, 'balance', { address })
+			const incomingAmount = await readIncomingAmount(
+				relay,
+				{ coin, address },
+				result
+			)
+			const balance = {
+				amount: String(BigInt(result.unconfirmed) - incomingAmount),
+				incomingAmount: String(incomingAmount),
+				syncedAtMs: clock.getWallTimeMs()
+			}
 			state.failureCount = 0
 			emitEvent({
 				type: 'wallets/balanceRead',
-				payload: {
-					coin,
-					scheme,
-					balance: convertBalance(result, clock.getWallTimeMs())
-				}
+				payload: { coin, scheme, balance }
 			})
 			onBalanceRead({ ...result, coin, scheme, address })
 		} catch {

@@ -109,6 +109,31 @@ describe('balances', () => {
 		})
 	})
 
+	it('does not count an unconfirmed incoming payment that a pending transfer offsets', async () => {
+		const alice = await logInUser(
+			network,
+			network.createFundedAccount('alice', { balances: { BTC: '1' } })
+		)
+		const bob = network.createFundedAccount('bob', {
+			balances: { BTC: '1' }
+		})
+		const draft = { coin: 'BTC', recipient: toAddress(bob, 'BTC') }
+		network.chains.BTC.pauseMining()
+		await alice.send({ ...draft, amountText: '0.6' })
+
+		bob.sendCoins({
+			coin: 'BTC',
+			recipient: alice.account.getCoinAddress('BTC'),
+			amount: 50_000_000n
+		})
+		await alice.device.runThunk(refreshWallets())
+
+		expect(alice.getWallet('BTC').balance).toMatchObject({
+			amount: (await alice.quote(draft)).availableAmount,
+			incomingAmount: '50000000'
+		})
+	})
+
 	it('keeps the last balance when a refresh fails', async () => {
 		const alice = await logInUser(
 			network,
