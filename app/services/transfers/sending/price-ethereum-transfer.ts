@@ -1,6 +1,6 @@
 import {
-	COINS,
 	type GasFeePlan,
+	calculateMaximumAmount,
 	createTransferCall,
 	planGasFee
 } from '@sealpost/core'
@@ -8,6 +8,7 @@ import {
 import type { SigningPlan } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
 
+import { catchShortfall } from './catch-shortfall'
 import { estimateGas, readEthereumFunds } from './ethereum-funds'
 import type { Pricing, PricingRequest } from './pricing.type'
 import type { SendContext } from './send-context'
@@ -57,15 +58,22 @@ export async function priceEthereumTransfer(
 	if (!gas) return unpriced
 
 	const fee = gas.maximumFee
-	const isToken = COINS[coin].contract !== undefined
-	const spendableAmount = isToken ? availableAmount : availableAmount - fee
+	// Max stays available without ETH, so that the form can name the missing fee.
+	const maxAmount = await catchShortfall(() =>
+		calculateMaximumAmount({
+			coin,
+			balance: availableAmount,
+			fee,
+			feeBalance: fee
+		})
+	)
 	const priced = {
 		...unpriced,
 		fee,
-		maxAmount: spendableAmount > 0n ? spendableAmount : null,
+		maxAmount,
 		isGasPriceHigh: gas.isHigh
 	}
-	if (amount === null || amount > spendableAmount) return priced
+	if (amount === null || amount > (maxAmount ?? 0n)) return priced
 	if (fee > availableEther)
 		return { ...priced, shortfall: 'insufficient_fee_balance' }
 	if (toAddress === null) return { ...priced, shortfall: null }

@@ -1,7 +1,8 @@
-import { ADM_TRANSFER_FEE, COINS } from '@sealpost/core'
+import { ADM_TRANSFER_FEE, COINS, calculateMaximumAmount } from '@sealpost/core'
 
 import { listUnsettledPayments } from '../storage/transfer-queries'
 
+import { catchShortfall } from './catch-shortfall'
 import { priceEthereumTransfer } from './price-ethereum-transfer'
 import { priceUtxoTransfer } from './price-utxo-transfer'
 import type { Pricing, PricingRequest } from './pricing.type'
@@ -21,13 +22,19 @@ async function priceAdmTransfer(
 	{ amount }: PricingRequest
 ): Promise<Pricing> {
 	const availableAmount = await getAvailableAdm(context)
-	const spendableAmount = availableAmount - ADM_TRANSFER_FEE
+	const maxAmount = await catchShortfall(() =>
+		calculateMaximumAmount({
+			coin: 'ADM',
+			balance: availableAmount,
+			fee: ADM_TRANSFER_FEE
+		})
+	)
 	return {
 		availableAmount,
-		maxAmount: spendableAmount > 0n ? spendableAmount : null,
+		maxAmount,
 		fee: ADM_TRANSFER_FEE,
 		shortfall:
-			amount !== null && amount > spendableAmount
+			amount !== null && amount > (maxAmount ?? 0n)
 				? 'insufficient_balance'
 				: null,
 		isGasPriceHigh: false,

@@ -1,6 +1,5 @@
 import {
 	COINS,
-	InputError,
 	type UnspentOutput,
 	type UtxoNetwork,
 	type UtxoPlan,
@@ -10,6 +9,7 @@ import {
 
 import { TransferError } from '../transfer.error'
 
+import { catchShortfall } from './catch-shortfall'
 import type { Pricing, PricingRequest } from './pricing.type'
 import type { SendContext } from './send-context'
 import {
@@ -17,21 +17,6 @@ import {
 	readFeeRate,
 	readUtxoFunds
 } from './utxo-funds'
-
-async function planUnlessShort(
-	createPlan: () => UtxoPlan | Promise<UtxoPlan>
-): Promise<UtxoPlan | null> {
-	try {
-		return await createPlan()
-	} catch (error) {
-		if (
-			error instanceof InputError &&
-			error.code === 'insufficient_balance'
-		)
-			return null
-		throw error
-	}
-}
 
 export async function priceUtxoTransfer(
 	context: SendContext,
@@ -58,20 +43,30 @@ export async function priceUtxoTransfer(
 			satoshisPerKilobyte
 		})
 
-	const maximumPlan = await planUnlessShort(() => createPlan('maximum'))
-	const plan =
-		amount === null
-			? null
-			: await planUnlessShort(() =>
-					planWithVerifiedInputs(
-						context,
-						funds.unspentOutputs,
-						outputs => createPlan(amount, outputs)
-					)
-				)
+	const createVerifiedPlan = (
+		plannedAmount: bigint | 'maximum'
+	): Promise<UtxoPlan | null> =>
+		catchShortfall(() =>
+			planWithVerifiedInputs(context, funds.unspentOutputs, outputs =>
+				createPlan(plannedAmount, outputs)
+			)
+		)
+
+	const plan = amount === null ? null : await createVerifiedPlan(amount)
+	// Verifying every output costs a request each, so it is done only when one has proved to be immature.
+	const reportedMaximumPlan = await catchShortfall(() =>
+		createPlan('maximum')
+	)
+	const hasImmatureOutput =
+		amount !== null &&
+		!plan &&
+		amount <= (reportedMaximumPlan?.amount ?? 0n)
+	const maximumPlan = hasImmatureOutput
+		? await createVerifiedPlan('maximum')
+		: reportedMaximumPlan
 	const estimate =
 		amount === null
-			? await planUnlessShort(() =>
+			? await catchShortfall(() =>
 					createPlan(COINS[network].minimumAmount)
 				)
 			: maximumPlan

@@ -122,40 +122,58 @@ it('subtracts a pending token transfer from what is available', async () => {
 	})
 })
 
-it('does not spend an immature coinbase output', async () => {
-	const { alice, quote } = await setUpForm('BTC')
-	const { script } = decodeUtxoAddress(
-		'BTC',
-		alice.account.getCoinAddress('BTC')
-	)
-	const input = {
-		txid: new Uint8Array(32),
-		index: 0xffffffff,
-		finalScriptSig: new Uint8Array(4),
-		sequence: 0
-	}
-	const rawTx = bytesToHex(
-		RawOldTx.encode({
-			version: 1,
-			lockTime: 0,
-			inputs: [input],
-			outputs: [{ script, amount: 300_000_000n }]
+describe('an immature coinbase output', () => {
+	async function setUpCoinbaseOutput() {
+		const { alice, quote } = await setUpForm('BTC')
+		const { script } = decodeUtxoAddress(
+			'BTC',
+			alice.account.getCoinAddress('BTC')
+		)
+		const input = {
+			txid: new Uint8Array(32),
+			index: 0xffffffff,
+			finalScriptSig: new Uint8Array(4),
+			sequence: 0
+		}
+		const rawTx = bytesToHex(
+			RawOldTx.encode({
+				version: 1,
+				lockTime: 0,
+				inputs: [input],
+				outputs: [{ script, amount: 300_000_000n }]
+			})
+		)
+		const transactionId = calculateRawTransactionId({ coin: 'BTC', rawTx })
+		alice.forgeResults({
+			unspent_outputs: ({ height }) => ({
+				height,
+				outputs: [
+					{
+						transactionId,
+						outputIndex: 0,
+						amount: '300000000',
+						height
+					}
+				]
+			}),
+			raw_transaction: () => ({ rawTx })
 		})
-	)
-	const transactionId = calculateRawTransactionId({ coin: 'BTC', rawTx })
-	alice.forgeResults({
-		unspent_outputs: ({ height }) => ({
-			height,
-			outputs: [
-				{ transactionId, outputIndex: 0, amount: '300000000', height }
-			]
-		}),
-		raw_transaction: () => ({ rawTx })
+		return quote
+	}
+
+	it('is not spent', async () => {
+		const quote = await setUpCoinbaseOutput()
+
+		expect(await quote()).toMatchObject({
+			id: null,
+			fieldErrors: { amount: { code: 'insufficient_balance' } }
+		})
 	})
 
-	expect(await quote()).toMatchObject({
-		id: null,
-		fieldErrors: { amount: { code: 'insufficient_balance' } }
+	it('is not part of the maximum that a refusal names', async () => {
+		const quote = await setUpCoinbaseOutput()
+
+		expect((await quote()).maxAmount).toBeNull()
 	})
 })
 
