@@ -32,11 +32,11 @@ export interface Keyring {
 	getActiveAddress(coin: Coin): Promise<string>
 	/** The addresses of both schemes. */
 	listOwnAddresses(network: Network): Promise<string[]>
-	/** Calls `sign` with the private key of `address`, then zeroes the key. */
+	/** Calls `sign` with the private key of `address`, and zeroes the key when `sign` has settled. */
 	signWithKey<Result>(
 		network: Network,
 		address: string,
-		sign: (privateKey: Uint8Array) => Result
+		sign: (privateKey: Uint8Array) => Result | Promise<Result>
 	): Promise<Result>
 	exportKeys(): Promise<ExportedKey[]>
 }
@@ -55,11 +55,11 @@ export function createKeyring(
 	const { database, emitEvent, keys, scope } = context
 	let loading: Promise<WalletAddresses> | null = null
 
-	function applyKey<Result>(
+	async function applyKey<Result>(
 		network: Network,
 		scheme: DerivationScheme,
-		operation: (key: CoinKey) => Result
-	): Result {
+		operation: (key: CoinKey) => Result | Promise<Result>
+	): Promise<Result> {
 		// Locking zeroes the seed, from which a valid but foreign key would be derived.
 		if (scope.isClosed()) throw new SessionClosedError()
 		const key = deriveCoinKey({
@@ -69,7 +69,7 @@ export function createKeyring(
 			scheme
 		})
 		try {
-			return operation(key)
+			return await operation(key)
 		} finally {
 			key.privateKey.fill(0)
 		}
@@ -84,7 +84,7 @@ export function createKeyring(
 			for (const network of NETWORKS) {
 				await scope.waitForDelay(0)
 				results.push(
-					applyKey(network, scheme, ({ address, privateKey }) =>
+					await applyKey(network, scheme, ({ address, privateKey }) =>
 						convertKey({ scheme, network, address }, privateKey)
 					)
 				)

@@ -6,7 +6,7 @@ import {
 	isPublicKeyOfAddress
 } from '@sealpost/core'
 
-import { SessionClosedError } from '@/services/session/session-closed.error'
+import { runInTimeSlices } from '@/services/session/run-in-time-slices'
 
 import { selectPublicKeys } from '../contacts/contact-table'
 import { type MessageCipher, createContent } from '../contacts/message-cipher'
@@ -15,9 +15,6 @@ import type { MessagingContext } from '../messaging-context.type'
 import { attachTransaction } from '../storage/message-transitions'
 import { NO_PARTNER } from '../storage/stored-message'
 import type { StoredMessage } from '../storage/stored-message.type'
-
-/** Half a frame at 60 Hz. */
-const MAX_BLOCKING_TIME_MS = 8
 
 export interface DecodedTransactions {
 	/** Verified messages by reported id, without their inclusion and their time. */
@@ -49,7 +46,7 @@ export function createTransactionDecoder(
 		verifyTransaction: TransactionVerifier
 	}
 ): TransactionDecoder {
-	const { clock, database, keys, logger, scope } = context
+	const { database, keys, logger } = context
 
 	function decodeContent(
 		transaction: ReportedAdmTransaction,
@@ -95,7 +92,7 @@ export function createTransactionDecoder(
 	}
 
 	/** Adds the key that a verified transaction reveals. Returns false if it contradicts a known one. */
-	function learnPublicKey(
+	function collectPublicKey(
 		transaction: ReportedAdmTransaction,
 		publicKeys: Map<string, string>
 	): boolean {
@@ -121,7 +118,7 @@ export function createTransactionDecoder(
 		publicKeys: Map<string, string>
 	): StoredMessage | null {
 		const verdict = verifyTransaction(transaction)
-		if (!verdict.isValid || !learnPublicKey(transaction, publicKeys)) {
+		if (!verdict.isValid || !collectPublicKey(transaction, publicKeys)) {
 			logger.logWarning('message_dropped', {
 				reason: verdict.isValid ? 'public_key_mismatch' : verdict.reason
 			})
@@ -155,6 +152,19 @@ export function createTransactionDecoder(
 		})
 	}
 
+	function* decodeInSteps(
+		transactions: readonly ReportedAdmTransaction[],
+		publicKeys: Map<string, string>
+	): Generator<void, Map<string, StoredMessage>> {
+		const messages = new Map<string, StoredMessage>()
+		for (const transaction of transactions) {
+			const message = decodeTransaction(transaction, publicKeys)
+			if (message) messages.set(transaction.id, message)
+			yield
+		}
+		return messages
+	}
+
 	/** A message that stays encrypted is decrypted when its key is pinned later. */
 	async function fetchMissingKeys(
 		messages: Iterable<StoredMessage>,
@@ -173,9 +183,8 @@ export function createTransactionDecoder(
 	}
 
 	return async transactions => {
-		const messages = new Map<string, StoredMessage>()
 		if (transactions.length === 0)
-			return { messages, newPublicKeys: new Map() }
+			return { messages: new Map(), newPublicKeys: new Map() }
 		const addresses = new Set(
 			transactions.map(transaction =>
 				getPartnerAddress(transaction, keys.address)
@@ -185,20 +194,10 @@ export function createTransactionDecoder(
 			selectPublicKeys(sql, [...addresses])
 		)
 		const publicKeys = new Map(pinnedKeys)
-		let yieldTimeMs = clock.getMonotonicTimeMs()
-		for (const transaction of transactions) {
-			if (
-				clock.getMonotonicTimeMs() - yieldTimeMs >=
-				MAX_BLOCKING_TIME_MS
-			) {
-				await scope.waitForDelay(0)
-				yieldTimeMs = clock.getMonotonicTimeMs()
-			}
-			// Closing zeroes the secret key, which would make every message look undecryptable.
-			if (scope.isClosed()) throw new SessionClosedError()
-			const message = decodeTransaction(transaction, publicKeys)
-			if (message) messages.set(transaction.id, message)
-		}
+		const messages = await runInTimeSlices(
+			context,
+			decodeInSteps(transactions, publicKeys)
+		)
 		await fetchMissingKeys(messages.values(), publicKeys)
 		return {
 			messages,

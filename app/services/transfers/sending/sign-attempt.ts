@@ -2,8 +2,10 @@ import {
 	type ReplacementKind,
 	type SignedCoinTransaction,
 	signEthereumTransaction,
-	signUtxoTransaction
+	signUtxoTransactionInSteps
 } from '@sealpost/core'
+
+import { runInTimeSlices } from '@/services/session/run-in-time-slices'
 
 import { getPlanSpendKeys } from '../spend-keys'
 import type { SignedAttempt, SigningPlan } from '../transfer-record.type'
@@ -12,9 +14,10 @@ import type { SendContext } from './send-context'
 import { mapInputs } from './utxo-funds'
 
 async function signPlan(
-	{ keyring, rawTransactions }: SendContext,
+	context: SendContext,
 	plan: SigningPlan
 ): Promise<SignedCoinTransaction> {
+	const { keyring, rawTransactions } = context
 	if (plan.family === 'ethereum') {
 		return keyring.signWithKey('ETH', plan.ownAddress, privateKey =>
 			signEthereumTransaction({
@@ -32,7 +35,14 @@ async function signPlan(
 		previous.map(({ id, rawTx }) => [id, rawTx])
 	)
 	return keyring.signWithKey(plan.network, plan.ownAddress, privateKey =>
-		signUtxoTransaction({ plan, previousTransactions, privateKey })
+		runInTimeSlices(
+			context,
+			signUtxoTransactionInSteps({
+				plan,
+				previousTransactions,
+				privateKey
+			})
+		)
 	)
 }
 

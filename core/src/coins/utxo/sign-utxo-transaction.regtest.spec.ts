@@ -43,11 +43,12 @@ async function createWallet(scheme, outputCount = 1) {
 	for (const blockHash of await mineBlocks(outputCount, ownAddress)) {
 		const { height, tx } = await node.callMethod('getblock', blockHash, 2)
 		const { txid: transactionId, hex: rawTx } = tx[0]
-		const [{ amount }] = decodeUtxoTransaction({ network, rawTx }).outputs
+		const transaction = decodeUtxoTransaction({ network, rawTx })
+		const [{ amount }] = transaction.outputs
 		const output = { transactionId, outputIndex: 0, amount, height }
 		previousTransactions.set(transactionId, rawTx)
 		unspentOutputs.push(
-			verifyUnspentOutput({ network, ownAddress, output, rawTx })
+			verifyUnspentOutput({ network, ownAddress, output, transaction })
 		)
 	}
 	await mineBlocks(COINBASE_MATURITY - 1, getRecipient(network))

@@ -13,7 +13,10 @@ import {
 } from '../test-support/test-wallet'
 
 import { planUtxoTransfer } from './plan-utxo-transfer'
-import { signUtxoTransaction } from './sign-utxo-transaction'
+import {
+	signUtxoTransaction,
+	signUtxoTransactionInSteps
+} from './sign-utxo-transaction'
 import { decodeUtxoAddress } from './utxo-address'
 import { estimateSize } from './utxo-fee'
 
@@ -125,6 +128,18 @@ describe.each([
 		).toBeLessThanOrEqual(size)
 	})
 
+	it('creates at most one signature in a step', () => {
+		const signInput = jest.spyOn(Transaction.prototype, 'signIdx')
+
+		const signatureCounts = Array.from(
+			signUtxoTransactionInSteps(request),
+			() => signInput.mock.calls.length
+		)
+		signInput.mockRestore()
+
+		expect([...new Set(signatureCounts)]).toEqual([0, 1, 2])
+	})
+
 	it('refuses an input amount that a node understated', () => {
 		const inputs = plan.inputs.map(input => ({
 			...input,
@@ -166,6 +181,6 @@ describe.each([
 
 		expect(() =>
 			signUtxoTransaction({ ...request, privateKey: otherKey })
-		).toThrow('No inputs signed')
+		).toThrow("Input script doesn't have pubKey")
 	})
 })

@@ -4,10 +4,14 @@ import { sumAmounts } from '../bigint-math'
 import { CoinError } from '../coin-error'
 import type { SignedCoinTransaction } from '../signed-transaction.type'
 
+import {
+	type DecodedUtxoTransaction,
+	decodeUtxoTransaction
+} from './decode-utxo-transaction'
 import { formatOutpoint } from './list-candidates'
 import { decodeUtxoAddress } from './utxo-address'
-import { OUTPUT_TYPES, UTXO_NETWORKS } from './utxo-network.constant'
-import type { UnspentOutput, UtxoPlan } from './utxo.type'
+import { UTXO_NETWORKS } from './utxo-network.constant'
+import type { UtxoPlan } from './utxo.type'
 import { verifyUnspentOutput } from './verify-unspent-output'
 
 const TRANSACTION_VERSION = 1
@@ -19,49 +23,78 @@ interface UtxoSigningRequest {
 	privateKey: Uint8Array
 }
 
-function getVerifiedRawTx(
-	{ plan, previousTransactions }: UtxoSigningRequest,
-	output: UnspentOutput
-): string {
-	const rawTx = previousTransactions.get(output.transactionId)
-	if (rawTx === undefined) {
-		const message = `previousTransactions lacks output ${formatOutpoint(output)}`
-		throw new CoinError('previous_transaction_mismatch', message)
+function verifyFee({ inputs, amount, change, fee }: UtxoPlan): void {
+	const paidFee = sumAmounts(inputs) - amount - change
+	if (paidFee !== fee) {
+		const message = `plan pays fee ${paidFee}, but states fee ${fee}`
+		throw new CoinError('malformed_transaction', message)
 	}
-	const { network, ownAddress } = plan
-	verifyUnspentOutput({ network, ownAddress, output, rawTx })
-	return rawTx
 }
 
-function buildTransaction(request: UtxoSigningRequest): Transaction {
-	const { network, ownAddress, inputs, recipient, amount, change } =
-		request.plan
-	const { type, script: ownScript } = decodeUtxoAddress(network, ownAddress)
-	// Given `nonWitnessUtxo`, the library repeats the check of `getVerifiedRawTx`.
-	// It cannot parse a Dash special transaction, and does not need the check for
-	// a SegWit input, where it would parse a large previous transaction repeatedly.
-	const isDash = network === 'DASH'
-	const usesWitnessUtxo = isDash || OUTPUT_TYPES[type].isSegwit
+function* verifyInputs({
+	plan,
+	previousTransactions
+}: UtxoSigningRequest): Generator<void> {
+	const { network, ownAddress } = plan
+	// Many inputs can come from one large transaction.
+	const decodedTransactions = new Map<string, DecodedUtxoTransaction>()
+	for (const output of plan.inputs) {
+		const rawTx = previousTransactions.get(output.transactionId)
+		if (rawTx === undefined) {
+			const message = `previousTransactions lacks output ${formatOutpoint(output)}`
+			throw new CoinError('previous_transaction_mismatch', message)
+		}
+		const transaction =
+			decodedTransactions.get(output.transactionId) ??
+			decodeUtxoTransaction({ network, rawTx })
+		decodedTransactions.set(output.transactionId, transaction)
+		verifyUnspentOutput({ network, ownAddress, output, transaction })
+		yield
+	}
+}
+
+function* buildTransaction(plan: UtxoPlan): Generator<void, Transaction> {
+	const { network, ownAddress, inputs, recipient, amount, change } = plan
+	const ownScript = decodeUtxoAddress(network, ownAddress).script
+	// With `nonWitnessUtxo` the library would repeat the check of `verifyInputs`
+	// many times for each input, and it cannot parse a Dash special transaction.
 	const transaction = new Transaction({
 		version: TRANSACTION_VERSION,
-		allowLegacyWitnessUtxo: isDash
+		allowLegacyWitnessUtxo: true
 	})
 	for (const input of inputs) {
-		const rawTx = getVerifiedRawTx(request, input)
 		transaction.addInput({
 			txid: input.transactionId,
 			index: input.outputIndex,
 			sequence: UTXO_NETWORKS[network].sequence,
-			...(usesWitnessUtxo
-				? { witnessUtxo: { script: ownScript, amount: input.amount } }
-				: { nonWitnessUtxo: rawTx })
+			witnessUtxo: { script: ownScript, amount: input.amount }
 		})
+		yield
 	}
 	const recipientScript = decodeUtxoAddress(network, recipient).script
 	transaction.addOutput({ script: recipientScript, amount })
 	if (change > 0n)
 		transaction.addOutput({ script: ownScript, amount: change })
 	return transaction
+}
+
+/** `signUtxoTransaction` with a `yield` after the work on each input, so that a caller can pause it. */
+export function* signUtxoTransactionInSteps(
+	request: UtxoSigningRequest
+): Generator<void, SignedCoinTransaction> {
+	const { plan, privateKey } = request
+	verifyFee(plan)
+	yield* verifyInputs(request)
+	const transaction = yield* buildTransaction(plan)
+	for (const inputIndex of plan.inputs.keys()) {
+		transaction.signIdx(privateKey, inputIndex)
+		yield
+	}
+	for (const inputIndex of plan.inputs.keys()) {
+		transaction.finalizeIdx(inputIndex)
+		yield
+	}
+	return { id: transaction.id, rawTx: transaction.hex }
 }
 
 /**
@@ -71,14 +104,9 @@ function buildTransaction(request: UtxoSigningRequest): Transaction {
 export function signUtxoTransaction(
 	request: UtxoSigningRequest
 ): SignedCoinTransaction {
-	const { inputs, amount, change, fee } = request.plan
-	const paidFee = sumAmounts(inputs) - amount - change
-	if (paidFee !== fee) {
-		const message = `plan pays fee ${paidFee}, but states fee ${fee}`
-		throw new CoinError('malformed_transaction', message)
+	const steps = signUtxoTransactionInSteps(request)
+	for (;;) {
+		const step = steps.next()
+		if (step.done) return step.value
 	}
-	const transaction = buildTransaction(request)
-	transaction.sign(request.privateKey)
-	transaction.finalize()
-	return { id: transaction.id, rawTx: transaction.hex }
 }

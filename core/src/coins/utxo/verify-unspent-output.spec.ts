@@ -6,6 +6,7 @@ import {
 	getRecipient
 } from '../test-support/test-wallet'
 
+import { decodeUtxoTransaction } from './decode-utxo-transaction'
 import { verifyUnspentOutput } from './verify-unspent-output'
 
 describe.each([
@@ -19,7 +20,12 @@ describe.each([
 		2_000_000n
 	])
 	const [output] = unspentOutputs
-	const verification = { network, ownAddress, output, rawTx }
+	const verification = {
+		network,
+		ownAddress,
+		output,
+		transaction: decodeUtxoTransaction({ network, rawTx })
+	}
 	const understatedOutput = { ...output, amount: 100_000n }
 
 	it('accepts an output that its transaction confirms', () => {
@@ -35,7 +41,10 @@ describe.each([
 			'a transaction that was altered to match an understated amount',
 			{
 				output: understatedOutput,
-				rawTx: createFunding(network, ownAddress, [100_000n]).rawTx
+				transaction: decodeUtxoTransaction({
+					network,
+					rawTx: createFunding(network, ownAddress, [100_000n]).rawTx
+				})
 			}
 		],
 		[
@@ -66,7 +75,10 @@ it('marks the output of a coinbase transaction', () => {
 			amount: BigInt(input.amount),
 			height: 1
 		},
-		rawTx: input.previousTransaction
+		transaction: decodeUtxoTransaction({
+			network: 'DASH',
+			rawTx: input.previousTransaction
+		})
 	})
 
 	expect(output.isCoinbase).toBe(true)

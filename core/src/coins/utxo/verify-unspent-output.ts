@@ -2,7 +2,7 @@ import { isSameAddress } from '../address'
 import { CoinError } from '../coin-error'
 import type { UtxoNetwork } from '../coin.constant'
 
-import { decodeUtxoTransaction } from './decode-utxo-transaction'
+import type { DecodedUtxoTransaction } from './decode-utxo-transaction'
 import { formatOutpoint } from './list-candidates'
 import type { UnspentOutput } from './utxo.type'
 
@@ -12,31 +12,29 @@ interface OutputVerification {
 	/** As a node reported it. */
 	output: UnspentOutput
 	/** The transaction that is said to have created `output`. */
-	rawTx: string
+	transaction: DecodedUtxoTransaction
 }
 
 /**
  * A legacy signature does not cover input amounts, so an amount that a node
  * understates would become fee. Returns `output` with `isCoinbase`; throws
- * `previous_transaction_mismatch` or `malformed_transaction`.
+ * `previous_transaction_mismatch`.
  */
 export function verifyUnspentOutput(
 	verification: OutputVerification
 ): UnspentOutput {
-	const { network, ownAddress, output, rawTx } = verification
+	const { network, ownAddress, output, transaction } = verification
 	const createError = (reason: string) =>
 		new CoinError(
 			'previous_transaction_mismatch',
 			`output ${formatOutpoint(output)}: ${reason}`
 		)
 
-	const { id, outputs, isCoinbase } = decodeUtxoTransaction({
-		network,
-		rawTx
-	})
-	if (id !== output.transactionId) throw createError(`rawTx has id ${id}`)
+	const { id, outputs, isCoinbase } = transaction
+	if (id !== output.transactionId)
+		throw createError(`transaction has id ${id}`)
 	const actual = outputs[output.outputIndex]
-	if (!actual) throw createError(`rawTx has ${outputs.length} outputs`)
+	if (!actual) throw createError(`transaction has ${outputs.length} outputs`)
 	if (
 		!actual.address ||
 		!isSameAddress(network, actual.address, ownAddress)
