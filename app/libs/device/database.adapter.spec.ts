@@ -51,6 +51,17 @@ it('sets the raw key before any other statement', async () => {
 	)
 })
 
+it('leaves the statements of the search index for SQLite to finalize', async () => {
+	await storage.openDatabase(KEY)
+
+	expect(openDatabaseAsync).toHaveBeenLastCalledWith(
+		'sealpost.db',
+		expect.objectContaining({
+			finalizeUnusedStatementsBeforeClosing: false
+		})
+	)
+})
+
 it('refuses a key that SQLCipher would treat as a password', async () => {
 	await expect(storage.openDatabase(new Uint8Array(31))).rejects.toThrow(
 		'key has length 31, expected 32'

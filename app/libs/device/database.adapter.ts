@@ -63,9 +63,12 @@ export function createDatabaseStorage(): DatabaseStorage {
 				throw new RangeError(
 					`key has length ${key.length}, expected ${KEY_LENGTH}`
 				)
-			// A shared connection would be cached with its key and offered to the developer tools.
 			const database = await openDatabaseAsync(DATABASE_NAME, {
-				useNewConnection: true
+				// A shared connection would be cached with its key and offered to the developer tools.
+				useNewConnection: true,
+				// The default also finalizes the statements that FTS owns. SQLite then
+				// finalizes them again, and that use-after-free crashes the process.
+				finalizeUnusedStatementsBeforeClosing: false
 			})
 			try {
 				await applyKey(database, key)
