@@ -65,3 +65,24 @@ it('discards a frame that is sent before the socket opens', async () => {
 	socket.close()
 	await eventsAtClose
 })
+
+it('closes a socket that opens although it was closed while connecting', async () => {
+	// React Native on Android ignores `close` until the handshake has finished.
+	class AndroidSocket extends WebSocket {
+		close() {
+			if (this.readyState !== WebSocket.CONNECTING) super.close()
+		}
+	}
+	const event = new Promise(resolve => {
+		const socket = createSocketFactory(AndroidSocket)(url, {
+			onOpen() {
+				resolve('open')
+				socket.close()
+			},
+			onClose: () => resolve('close')
+		})
+		socket.close()
+	})
+
+	expect(await event).toBe('close')
+})

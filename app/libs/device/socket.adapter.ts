@@ -22,7 +22,12 @@ export function createSocketFactory(
 ): SocketFactory {
 	return (url, handlers) => {
 		const socket = new SocketClass(url)
-		socket.addEventListener('open', () => handlers.onOpen())
+		let isCloseRequested = false
+		socket.addEventListener('open', () => {
+			// React Native on Android ignores `close` until the handshake has finished.
+			if (isCloseRequested) socket.close()
+			else handlers.onOpen()
+		})
 		socket.addEventListener('message', ({ data }) => {
 			if (typeof data === 'string') handlers.onMessage(data)
 		})
@@ -33,7 +38,10 @@ export function createSocketFactory(
 			send(text) {
 				if (socket.readyState === OPEN_READY_STATE) socket.send(text)
 			},
-			close: () => socket.close()
+			close() {
+				isCloseRequested = true
+				socket.close()
+			}
 		}
 	}
 }
