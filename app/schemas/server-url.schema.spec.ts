@@ -21,6 +21,7 @@ it.each([
 	['my node.example', 'invalid_url'],
 	['https://node.example?key=1', 'invalid_url'],
 	[`https://node.example/${'a'.repeat(300)}`, 'invalid_url'],
+	[`node.example/${'я'.repeat(100)}`, 'invalid_url'],
 	['ftp://node.example', 'unsupported_protocol'],
 	['https://user:password@node.example', 'has_credentials'],
 	['KNOWN.example/', 'duplicate_url']

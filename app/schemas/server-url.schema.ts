@@ -1,7 +1,5 @@
-import { removeInvisibleCharacters } from '@sealpost/core'
+import { MAX_NODE_URL_LENGTH, removeInvisibleCharacters } from '@sealpost/core'
 import { z } from 'zod'
-
-const MAX_URL_LENGTH = 300
 
 export type ServerUrlIssue =
 	'invalid_url' | 'unsupported_protocol' | 'has_credentials' | 'duplicate_url'
@@ -13,7 +11,7 @@ export interface ServerUrlRules {
 }
 
 function parseUrl(text: string, defaultProtocol: string): URL | null {
-	if (text.length > MAX_URL_LENGTH || /\s/.test(text)) return null
+	if (text.length > MAX_NODE_URL_LENGTH || /\s/.test(text)) return null
 	try {
 		return new URL(
 			text.includes('://') ? text : `${defaultProtocol}//${text}`
@@ -32,6 +30,8 @@ function findIssue(
 ): ServerUrlIssue | null {
 	// A host without a dot is a typing error: no public server has one.
 	if (!url || url.search || !/[.:]/.test(url.host)) return 'invalid_url'
+	// The protocol and percent-encoding make the URL longer than the typed text.
+	if (formatUrl(url).length > MAX_NODE_URL_LENGTH) return 'invalid_url'
 	if (!rules.protocols.includes(url.protocol)) return 'unsupported_protocol'
 	// The list of servers is stored unencrypted and is sent to the relay.
 	if (url.username || url.password) return 'has_credentials'

@@ -79,3 +79,11 @@ it('selects nothing when the chosen node is disabled', () => {
 		[]
 	)
 })
+
+it('selects no more nodes than one frame admits', () => {
+	const nodes = Array.from({ length: 101 }, (_value, index) =>
+		createNode(`node-${index}`)
+	)
+
+	expect(selectUrls(nodes)).toHaveLength(100)
+})

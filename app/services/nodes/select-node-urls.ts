@@ -1,4 +1,9 @@
-import { type Network, type NodeHealth, getNodeId } from '@sealpost/core'
+import {
+	MAX_SELECTED_NODE_COUNT,
+	type Network,
+	type NodeHealth,
+	getNodeId
+} from '@sealpost/core'
 
 import type { NodePreferences } from '@/services/relay/relay-client.type'
 
@@ -63,5 +68,6 @@ export function selectNodeUrls({
 	)
 	const rankedUrls = rankNodes(candidates, activeUrl).map(node => node.url)
 	// A custom node has no report until the relay has been told about it.
-	return [...new Set([...rankedUrls, ...customUrls.filter(isEnabled)])]
+	const urls = new Set([...rankedUrls, ...customUrls.filter(isEnabled)])
+	return [...urls].slice(0, MAX_SELECTED_NODE_COUNT)
 }

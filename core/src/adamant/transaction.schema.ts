@@ -39,7 +39,7 @@ export const reportedAdmTransactionSchema = admTransactionSchema.extend({
 	height: z.int().nonnegative().nullable(),
 	recipientPublicKey: z.string().nullable(),
 	/** ADM timestamp of the including block; `null` in the pool. */
-	blockTimestamp: z.int().nullable()
+	blockTimestamp: z.int32().nullable()
 })
 export type ReportedAdmTransaction = z.infer<
 	typeof reportedAdmTransactionSchema

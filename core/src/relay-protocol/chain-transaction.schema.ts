@@ -6,7 +6,8 @@ import {
 	addressSchema,
 	baseUnitsSchema,
 	heightSchema,
-	transactionIdSchema
+	transactionIdSchema,
+	unixTimeMsSchema
 } from './primitive.schema'
 
 const inclusionFields = {
@@ -15,7 +16,7 @@ const inclusionFields = {
 	/** `null` while the transaction is in the pool. */
 	height: heightSchema.nullable(),
 	blockHash: z.string().nullable(),
-	blockTimeMs: z.int().nullable(),
+	blockTimeMs: unixTimeMsSchema.int().nullable(),
 	/** The paid fee; `null` when the node does not report it. */
 	fee: baseUnitsSchema.nullable()
 }

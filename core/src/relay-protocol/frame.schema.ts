@@ -8,9 +8,14 @@ import {
 	heightSchema,
 	networkSchema,
 	publicKeySchema,
-	transactionIdSchema
+	transactionIdSchema,
+	unixTimeMsSchema
 } from './primitive.schema'
 import { QUERY_METHODS } from './query.schema'
+
+/** A relay refuses a `select_nodes` frame past either limit and keeps the previous selection. */
+export const MAX_NODE_URL_LENGTH = 300
+export const MAX_SELECTED_NODE_COUNT = 100
 
 export const requestIdSchema = z.union([z.string().min(1).max(64), z.int()])
 
@@ -28,7 +33,9 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
 	z.object({
 		type: z.literal('select_nodes'),
 		network: networkSchema,
-		urls: z.array(z.string().max(300)).max(100)
+		urls: z
+			.array(z.string().max(MAX_NODE_URL_LENGTH))
+			.max(MAX_SELECTED_NODE_COUNT)
 	}),
 	z.object({
 		type: z.literal('register_public_key'),
@@ -99,6 +106,9 @@ export const relayFrameSchema = z.discriminatedUnion('type', [
 		retryAfterMs: z.number().nonnegative().optional()
 	}),
 	/** `networkTimeMs` is Unix time at an ADM node; `null` until one has answered. */
-	z.object({ type: z.literal('pong'), networkTimeMs: z.number().nullable() })
+	z.object({
+		type: z.literal('pong'),
+		networkTimeMs: unixTimeMsSchema.nullable()
+	})
 ])
 export type RelayFrame = z.infer<typeof relayFrameSchema>

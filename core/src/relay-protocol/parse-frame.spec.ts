@@ -100,3 +100,9 @@ describe.each([
 		fc.assert(property, PROPERTY_OPTIONS)
 	})
 })
+
+it('rejects a network time that a date cannot represent', () => {
+	expect(() =>
+		parseRelayFrame('{"type":"pong","networkTimeMs":1e16}')
+	).toThrow(FrameError)
+})

@@ -5,6 +5,8 @@ import { NETWORKS, SUPPORTED_COINS } from '../coins/coin.constant'
 export const coinSchema = z.enum(SUPPORTED_COINS)
 export const networkSchema = z.enum(NETWORKS)
 export const heightSchema = z.int().nonnegative()
+/** The app stores reported times, and formatting an invalid date throws. */
+export const unixTimeMsSchema = z.number().nonnegative().max(Date.UTC(2200, 0))
 
 /** A decimal string of base units, at most 78 digits (2^256). */
 export const baseUnitsSchema = z.string().regex(/^\d{1,78}$/)

@@ -1,4 +1,4 @@
-import { getNodeId, networkSchema } from '@sealpost/core'
+import { MAX_NODE_URL_LENGTH, getNodeId, networkSchema } from '@sealpost/core'
 import ipaddr from 'ipaddr.js'
 import { z } from 'zod'
 
@@ -60,7 +60,12 @@ const environmentSchema = z.object({
 })
 
 const nodesSchema = z
-	.array(z.object({ network: networkSchema, url: httpUrlSchema.max(300) }))
+	.array(
+		z.object({
+			network: networkSchema,
+			url: httpUrlSchema.max(MAX_NODE_URL_LENGTH)
+		})
+	)
 	.refine(
 		nodes =>
 			new Set(

@@ -113,6 +113,19 @@ it('counts a payment once when the relay replays it under another id', async () 
 	expect(device.getTexts()).toEqual(['adm_transfer'])
 })
 
+it('stores no block time that a date cannot represent', async () => {
+	const { alice, bob, device } = fixture
+	device.link.interceptFrames(({ text }, deliver) =>
+		deliver(text.replace(/"blockTimestamp":\d+/, '"blockTimestamp":9e15'))
+	)
+
+	bob.sendText(alice, 'hello')
+	await fixture.waitForBlock()
+
+	const [{ timeMs }] = device.getMessages()
+	expect(new Date(timeMs).getTime()).toBe(timeMs)
+})
+
 it('does not confirm a transfer whose reported recipient has a leading zero', async () => {
 	const { alice, bob, device } = fixture
 	device.rewriteFrames(frame =>
