@@ -7,6 +7,18 @@ import { saveState, selectState } from './storage/state-table'
 /** Nodes and relays replace blocks only this close to the tip. */
 export const REORGANIZATION_WINDOW_BLOCKS = 30
 
+/** Exceeds every timeout and retry delay of the outbox. */
+const MAX_SCHEDULED_DELAY_MS = 15 * 60_000
+
+/** A time beyond every delay came from a relay with a wrong clock, and waiting for it would block a chat. */
+export function isTimeReached(
+	scheduledTimeMs: number,
+	networkTimeMs: number
+): boolean {
+	const delayMs = scheduledTimeMs - networkTimeMs
+	return delayMs <= 0 || delayMs > MAX_SCHEDULED_DELAY_MS
+}
+
 /** The ADM chain's height and time, as last reported. */
 export interface ChainState {
 	load(sql: SqlExecutor): Promise<void>
@@ -35,7 +47,7 @@ export function createChainState({ clock, relay }: SessionContext): ChainState {
 
 	return {
 		async load(sql) {
-			storedHeight = (await selectState(sql, 'syncedHeight')) ?? 0
+			storedHeight = (await selectState(sql, 'lastReadHeight')) ?? 0
 			const storedOffsetMs = await selectState(sql, 'clockOffsetMs')
 			clockOffsetMs ??= storedOffsetMs
 		},

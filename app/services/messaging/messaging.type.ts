@@ -98,8 +98,8 @@ export interface MessageSearchResult {
 /** What the app has already received, for a task that cannot open the database. */
 export interface NotificationBaseline {
 	hiddenAddresses: string[]
-	syncedHeight: number | null
-	/** Stored incoming transactions that are pending or above `syncedHeight`. */
+	lastReadHeight: number | null
+	/** Stored incoming transactions that are pending or above `lastReadHeight`. */
 	recentIncomingIds: string[]
 }
 
@@ -147,12 +147,12 @@ export interface MessagingService extends AdmLedger {
 	setChatHidden(partnerAddress: string, isHidden: boolean): Promise<void>
 
 	/** Whether the balance of `address` is below the fee of one message. */
-	needsInvitation(address: string): Promise<boolean>
+	checkNeedsInvitation(address: string): Promise<boolean>
 	/** A blank `nickname` removes it. */
 	setNickname(address: string, nickname: string): Promise<void>
 	setBotKind(address: string, botKind: BotKind | null): Promise<void>
 	/** With `scannedPublicKey`, it first requires that key to equal the pinned one. */
-	setVerified(
+	setContactVerified(
 		address: string,
 		isVerified: boolean,
 		scannedPublicKey?: string

@@ -10,13 +10,13 @@ const MAX_RECENT_ID_COUNT = 200
 export async function selectNotificationBaseline(
 	sql: SqlExecutor
 ): Promise<NotificationBaseline> {
-	const syncedHeight = await selectState(sql, 'syncedHeight')
+	const lastReadHeight = await selectState(sql, 'lastReadHeight')
 	const recentMessages = [
 		...(await selectPendingMessages(sql)),
 		...(await selectMessages(
 			sql,
 			'WHERE height > ? ORDER BY height DESC LIMIT ?',
-			[syncedHeight ?? 0, MAX_RECENT_ID_COUNT]
+			[lastReadHeight ?? 0, MAX_RECENT_ID_COUNT]
 		))
 	]
 	const recentIncomingIds = recentMessages.flatMap(({ direction, signed }) =>
@@ -24,7 +24,7 @@ export async function selectNotificationBaseline(
 	)
 	return {
 		hiddenAddresses: await selectHiddenAddresses(sql),
-		syncedHeight,
+		lastReadHeight,
 		recentIncomingIds: recentIncomingIds.slice(0, MAX_RECENT_ID_COUNT)
 	}
 }

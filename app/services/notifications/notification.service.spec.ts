@@ -303,6 +303,33 @@ describe('when enabled', () => {
 		expect(selections.map(frame => frame.urls)).toEqual([[nodes[2].url]])
 	})
 
+	it('does not contact a relay that the user removed just before a crash', async () => {
+		fixture.device.dispatch(removeRelay(fixture.network.relays[0].url))
+		await fixture.network.advanceTime(100)
+		fixture.device.kill()
+		await moveToBackground()
+		const frameCount = fixture.device.link.frames.length
+
+		await runTask({ isFailureExpected: true })
+
+		expect(fixture.device.link.frames).toHaveLength(frameCount)
+	})
+
+	it('notifies after a relay once reported a height far above the chain', async () => {
+		const { device, network } = fixture
+		device.link.interceptFrames(({ text }, deliver) =>
+			deliver(text.replace(/"toHeight":\d+/, '"toHeight":1000000000'))
+		)
+		await network.advanceTime(61_000)
+		device.link.interceptFrames(null)
+		await network.advanceTime(61_000)
+		await closeApp()
+
+		partner.sendText(fixture.owner, 'hello')
+
+		expect(await runTask()).toEqual([NOTIFICATION])
+	})
+
 	it('removes the notification when the user returns', async () => {
 		await moveToBackground()
 		await fixture.standIns.notifications.showNotification(NOTIFICATION)

@@ -113,7 +113,7 @@ export function createNotificationService(
 				language: host.accountPreferences.getValue().language,
 				nodePreferences: host.nodePreferences.getValue(),
 				hiddenAddressHashes: baseline.hiddenAddresses.map(hashAddress),
-				cursorHeight: baseline.syncedHeight,
+				cursorHeight: baseline.lastReadHeight,
 				shownTransactionIds: baseline.recentIncomingIds
 			})
 		})
@@ -185,6 +185,8 @@ export function createNotificationService(
 					clearNotifications()
 				})
 			)
+			// A crash in the foreground must not leave the task with a removed relay or a disabled node.
+			scope.addCleanup(host.nodePreferences.subscribe(saveState))
 			scope.addCleanup(saveState)
 			clearNotifications()
 		}

@@ -23,7 +23,12 @@ export const setContactVerified = createSessionThunk(
 		address: string,
 		isVerified: boolean,
 		scannedPublicKey?: string
-	) => session.messaging.setVerified(address, isVerified, scannedPublicKey)
+	) =>
+		session.messaging.setContactVerified(
+			address,
+			isVerified,
+			scannedPublicKey
+		)
 )
 
 /** Resolves to `null` while the partner has no public key. */
@@ -41,7 +46,8 @@ export const getSafetyCode = createSessionThunk(
 
 /** Whether the account's balance cannot pay for one message, so that it needs an invitation to answer. */
 export const checkNeedsInvitation = createSessionThunk(
-	({ session }, address: string) => session.messaging.needsInvitation(address)
+	({ session }, address: string) =>
+		session.messaging.checkNeedsInvitation(address)
 )
 
 export const backUpContacts = createSessionThunk(({ session }) =>

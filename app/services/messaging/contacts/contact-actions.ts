@@ -19,10 +19,10 @@ import type { PublicKeyDirectory } from './public-key-directory'
 type ContactActions = Pick<
 	MessagingService,
 	| 'getBotKind'
-	| 'needsInvitation'
+	| 'checkNeedsInvitation'
 	| 'setBotKind'
 	| 'setNickname'
-	| 'setVerified'
+	| 'setContactVerified'
 	| 'startChat'
 >
 
@@ -97,7 +97,7 @@ export function createContactActions(
 			changeContact(address, transaction =>
 				saveContactField(transaction, address, 'bot_kind', botKind)
 			),
-		async setVerified(address, isVerified, scannedPublicKey) {
+		async setContactVerified(address, isVerified, scannedPublicKey) {
 			if (isVerified && !scannedPublicKey)
 				await directory.requirePublicKey(address)
 			await changeContact(address, async transaction => {
@@ -115,7 +115,7 @@ export function createContactActions(
 				)
 			})
 		},
-		async needsInvitation(address) {
+		async checkNeedsInvitation(address) {
 			const { confirmed } = await relay.sendQuery('ADM', 'balance', {
 				address
 			})

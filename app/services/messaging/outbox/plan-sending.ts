@@ -1,3 +1,4 @@
+import { isTimeReached } from '../chain-state'
 import { isOutboxMessage } from '../storage/stored-message'
 import type {
 	OutboxMessage,
@@ -35,13 +36,14 @@ export function planSending(
 			outbox.notBeforeMs,
 			blockedUntilMsByChat.get(partnerAddress) ?? 0
 		)
-		if (dueTimeMs <= networkTimeMs) plan.dueMessages.push(message)
+		if (isTimeReached(dueTimeMs, networkTimeMs))
+			plan.dueMessages.push(message)
 		else plan.nextDueTimeMs = Math.min(plan.nextDueTimeMs, dueTimeMs)
 		// A claim can wait minutes for its retry, so later messages pass it.
-		const canBePassed =
+		const isSkippable =
 			content.kind === 'transfer_claim' &&
-			outbox.notBeforeMs > networkTimeMs
-		if (!canBePassed) plannedChats.add(partnerAddress)
+			!isTimeReached(outbox.notBeforeMs, networkTimeMs)
+		if (!isSkippable) plannedChats.add(partnerAddress)
 	}
 	return plan
 }

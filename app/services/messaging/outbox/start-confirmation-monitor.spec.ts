@@ -105,3 +105,49 @@ it('keeps a payment pending while a pool has it', async () => {
 
 	expect(device.getMessages()).toMatchObject([{ status: 'pending' }])
 })
+
+describe('after a relay reported a time one year ahead', () => {
+	const YEAR_MS = 365 * 24 * 3_600_000
+
+	/** Sends a message that this relay answers with `errorCode`, then restores the relay. */
+	async function sendThroughFaultyRelay(errorCode: string) {
+		const { device, network } = fixture
+		fixture.chain.setBroadcastBehavior('reject')
+		device.rewriteFrames(frame => {
+			if (frame.type === 'pong')
+				return { ...frame, networkTimeMs: Date.now() + YEAR_MS }
+			if (frame.type === 'reject')
+				return {
+					type: 'error',
+					code: errorCode,
+					message: '',
+					id: frame.id
+				}
+			return frame
+		})
+		await network.advanceTime(30_000)
+		await device.sendText('first')
+		await network.advanceTime(1000)
+		device.link.interceptFrames(null)
+		fixture.chain.setBroadcastBehavior('accept')
+		await device.reopen()
+	}
+
+	it('fails the message that was signed with that time', async () => {
+		await sendThroughFaultyRelay('unknown_outcome')
+
+		await fixture.waitForBlock()
+
+		expect(fixture.device.getMessages()).toMatchObject([
+			{ status: 'failed' }
+		])
+	})
+
+	it('sends the message whose retry was scheduled by that time', async () => {
+		await sendThroughFaultyRelay('no_node')
+
+		await fixture.waitForBlock()
+
+		expect(fixture.getDeliveredTexts()).toEqual(['first'])
+	})
+})

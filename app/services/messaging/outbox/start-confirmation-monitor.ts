@@ -1,3 +1,4 @@
+import { isTimeReached } from '../chain-state'
 import type { MessagingContext } from '../messaging-context.type'
 import type { StoredMessage } from '../storage/stored-message.type'
 import type { MessageSync } from '../sync/message-sync'
@@ -49,7 +50,7 @@ export function startConfirmationMonitor(
 			let nextRunTimeMs = Infinity
 			for (const message of pendingMessages) {
 				if (message.deadlineMs === null) continue
-				if (message.deadlineMs <= networkTimeMs) {
+				if (isTimeReached(message.deadlineMs, networkTimeMs)) {
 					await expireMessage(message, networkTimeMs)
 					continue
 				}

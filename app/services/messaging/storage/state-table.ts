@@ -9,6 +9,8 @@ interface MessagingState {
 	restoreHeight: number
 	/** The greatest height that any relay has served. It never decreases. */
 	syncedHeight: number
+	/** The height of the latest sync. Unlike `syncedHeight`, it recovers from a false report. */
+	lastReadHeight: number
 	isContactListRead: true
 	isPublicKeyOnChain: true
 }

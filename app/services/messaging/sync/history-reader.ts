@@ -91,6 +91,7 @@ export function createHistoryReader(
 					'syncedHeight',
 					Math.max(stored.syncedHeight ?? 0, page.toHeight)
 				)
+				await saveState(transaction, 'lastReadHeight', page.toHeight)
 				if (stored.restoreHeight === null)
 					await saveState(transaction, 'restoreHeight', restoreHeight)
 				await chain.saveClockOffset(transaction)
