@@ -2,7 +2,8 @@ import {
 	type GasFeePlan,
 	calculateMaximumAmount,
 	createTransferCall,
-	planGasFee
+	planGasFee,
+	reduceGasFee
 } from '@sealpost/core'
 
 import type { SigningPlan } from '../transfer-record.type'
@@ -49,15 +50,17 @@ export async function priceEthereumTransfer(
 	} as const
 	// A node refuses to estimate a transfer of more than the balance.
 	if (availableAmount === 0n) return unpriced
-	const gas = await planGas(context, request, isCovered ? amount : 1n).catch(
-		(error: unknown) => {
-			if (!isCovered && error instanceof TransferError) return null
-			throw error
-		}
-	)
-	if (!gas) return unpriced
+	const estimatedGas = await planGas(
+		context,
+		request,
+		isCovered ? amount : 1n
+	).catch((error: unknown) => {
+		if (!isCovered && error instanceof TransferError) return null
+		throw error
+	})
+	if (!estimatedGas) return unpriced
 
-	const fee = gas.maximumFee
+	const fee = estimatedGas.maximumFee
 	// Max stays available without ETH, so that the form can name the missing fee.
 	const maxAmount = await catchShortfall(() =>
 		calculateMaximumAmount({
@@ -67,27 +70,39 @@ export async function priceEthereumTransfer(
 			feeBalance: fee
 		})
 	)
-	const priced = {
+	const estimate = {
 		...unpriced,
 		fee,
 		maxAmount,
-		isGasPriceHigh: gas.isHigh
+		isGasPriceHigh: estimatedGas.isHigh
 	}
-	if (amount === null || amount > (maxAmount ?? 0n)) return priced
-	if (fee > availableEther)
-		return { ...priced, shortfall: 'insufficient_fee_balance' }
-	if (toAddress === null) return { ...priced, shortfall: null }
-	const call = createTransferCall({ coin, recipient: toAddress, amount })
+	if (!isCovered) return estimate
+
+	// The base fee changes with every block, which would otherwise invalidate the amount that Max entered.
+	const call = createTransferCall({
+		coin,
+		recipient: toAddress ?? ownAddress,
+		amount
+	})
+	const gas = reduceGasFee(estimatedGas, availableEther - call.value)
+	if (!gas)
+		return coin === 'ETH'
+			? estimate
+			: { ...estimate, shortfall: 'insufficient_fee_balance' }
 	return {
-		...priced,
+		...estimate,
+		fee: gas.maximumFee,
 		shortfall: null,
-		plan: {
-			family: 'ethereum',
-			ownAddress,
-			call,
-			gas,
-			nonce: getNextNonce()
-		}
+		plan:
+			toAddress === null
+				? null
+				: {
+						family: 'ethereum',
+						ownAddress,
+						call,
+						gas,
+						nonce: getNextNonce()
+					}
 	}
 }
 

@@ -97,6 +97,20 @@ describe.each(['ADM', 'BTC', 'ETH'])('%s', coin => {
 	})
 })
 
+it('still sends the maximum of ETH after the base fee has risen by one block', async () => {
+	const { alice, quote } = await setUpForm('ETH')
+	const { maxAmount } = await quote({ amountText: '' })
+	const chain = network.chains.ETH
+	chain.setBaseFee((chain.getBaseFee() * 9n) / 8n)
+	await alice.waitIdly(1)
+
+	expect(
+		await quote({
+			amountText: formatAmount({ amount: BigInt(maxAmount), coin: 'ETH' })
+		})
+	).toMatchObject({ id: expect.any(String), amount: maxAmount })
+})
+
 it('requires ETH for the fee of a token', async () => {
 	const { quote } = await setUpForm('USDT')
 

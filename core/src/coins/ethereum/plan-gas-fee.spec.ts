@@ -1,6 +1,6 @@
 import { catchErrorCode } from '../test-support/catch-error-code'
 
-import { planGasFee, planReplacementGasFee } from './plan-gas-fee'
+import { planGasFee, planReplacementGasFee, reduceGasFee } from './plan-gas-fee'
 
 const GWEI = 1_000_000_000n
 
@@ -94,5 +94,26 @@ describe('planReplacementGasFee', () => {
 		expect(
 			catchErrorCode(() => planReplacementGasFee({ original, estimate }))
 		).toBe('fee_too_high')
+	})
+})
+
+describe('reduceGasFee', () => {
+	const plan = planFee({ baseFee: 4n * GWEI })
+	const lowestFee = plan.gasLimit * 7n * GWEI
+
+	it('keeps a fee within the limit', () => {
+		expect(reduceGasFee(plan, plan.maximumFee + 1n)).toBe(plan)
+	})
+
+	it('lowers the fee to 1.5 times the base fee plus the priority fee', () => {
+		expect(reduceGasFee(plan, lowestFee)).toMatchObject({
+			maxFeePerGas: 7n * GWEI,
+			maxPriorityFeePerGas: GWEI,
+			maximumFee: lowestFee
+		})
+	})
+
+	it('refuses a lower limit', () => {
+		expect(reduceGasFee(plan, lowestFee - 1n)).toBeNull()
 	})
 })

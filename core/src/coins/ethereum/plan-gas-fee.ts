@@ -10,6 +10,8 @@ const MAXIMUM_FEE_PER_GAS = 5000n * GWEI
 const MINIMUM_GAS_LIMIT = 21_000n
 const MAXIMUM_GAS_LIMIT = 1_000_000n
 const GAS_MARGIN_PERCENTAGE = 20n
+/** Leaves 1.5 times the base fee, which outlasts three consecutive full blocks. */
+const MINIMUM_REDUCED_FEE_PERCENTAGE = 75n
 /** go-ethereum's price bump. */
 const REPLACEMENT_INCREASE_PERCENTAGE = 10n
 
@@ -60,6 +62,24 @@ export function planGasFee(estimate: QueryResult<'gas_fee'>): GasFeePlan {
 			2n * BigInt(estimate.baseFeePerGas) + maxPriorityFeePerGas,
 		maxPriorityFeePerGas
 	})
+}
+
+/** Lowers `maxFeePerGas` so that `maximumFee` is at most `feeLimit`; `null` when the transaction could then stall. */
+export function reduceGasFee(
+	plan: GasFeePlan,
+	feeLimit: bigint
+): GasFeePlan | null {
+	if (plan.maximumFee <= feeLimit) return plan
+	const { gasLimit, maxPriorityFeePerGas } = plan
+	const maxFeePerGas = feeLimit / gasLimit
+	const minimumFeePerGas =
+		maxPriorityFeePerGas +
+		((plan.maxFeePerGas - maxPriorityFeePerGas) *
+			MINIMUM_REDUCED_FEE_PERCENTAGE) /
+			100n
+	return maxFeePerGas < minimumFeePerGas
+		? null
+		: createGasFeePlan({ gasLimit, maxFeePerGas, maxPriorityFeePerGas })
 }
 
 /**
