@@ -15,6 +15,7 @@ import {
 	createNetworkService
 } from './feed/network-service'
 import { createSubscriptionIndex } from './feed/subscription-index'
+import { createNodeShareLimiter } from './nodes/node-share-limiter'
 import { publishNodeHealth } from './nodes/publish-node-health'
 import { createMetrics } from './observability/create-metrics'
 import type { RelayContext, RelayOptions } from './relay-context.type'
@@ -33,27 +34,33 @@ export interface Relay {
 	start(): Promise<void>
 	/** Closes every connection and aborts running node requests. */
 	stop(): void
-	/** Sends one `node` frame per operator node before it returns. */
-	acceptConnection(transport: ClientTransport): ConnectionHandler
+	/**
+	 * Sends one `node` frame per operator node before it returns. Connections with
+	 * one `clientKey` share the limits per IP address; without it, none does.
+	 */
+	acceptConnection(
+		transport: ClientTransport,
+		clientKey?: string
+	): ConnectionHandler
 	hasPendingRequests(): boolean
 	summarizeNetworks(): NetworkSummary[]
 }
 
 /** The relay without sockets: it does no I/O except through `createAdapter` and the transports. */
 export function createRelay(options: RelayOptions): Relay {
+	const limits = { ...DEFAULT_LIMITS, ...options.limits }
 	const context: RelayContext = {
 		createAdapter: options.createAdapter,
-		limits: { ...DEFAULT_LIMITS, ...options.limits },
+		limits,
 		intervals: { ...DEFAULT_INTERVALS, ...options.intervals },
 		logger:
 			options.logger ??
 			pino({ enabled: false }, { write: () => undefined }),
-		metrics: createMetrics()
+		metrics: createMetrics(),
+		nodeShares: createNodeShareLimiter(limits)
 	}
 	const clients = new Set<Client>()
-	const subscriptions = createSubscriptionIndex(
-		context.limits.maxSubscriptions
-	)
+	const subscriptions = createSubscriptionIndex(limits.maxSubscriptions)
 	const services = NETWORKS.map(network =>
 		createNetworkService(
 			{
@@ -73,7 +80,7 @@ export function createRelay(options: RelayOptions): Relay {
 		subscriptions,
 		clients,
 		requestLimiter: new RateLimiterMemory({
-			points: context.limits.maxRequestPointsPerMinute,
+			points: limits.maxRequestPointsPerMinute,
 			duration: 60
 		})
 	}
@@ -92,10 +99,11 @@ export function createRelay(options: RelayOptions): Relay {
 				client.closeConnection('shutting_down')
 			for (const service of services) service.stop()
 		},
-		acceptConnection(transport) {
+		acceptConnection(transport, clientKey) {
 			connectionCount += 1
 			const client = new ClientConnection(
 				connectionCount,
+				clientKey ?? `connection ${connectionCount}`,
 				transport,
 				connectionContext
 			)

@@ -3,6 +3,7 @@ import type { Logger } from 'pino'
 
 import type { NodeAdapterFactory } from './adapters/node-adapter.type'
 import type { RelayIntervals, RelayLimits } from './config/relay-limits.config'
+import type { NodeShareLimiter } from './nodes/node-share-limiter'
 import type { RelayMetrics } from './observability/create-metrics'
 
 export interface OperatorNode {
@@ -26,4 +27,5 @@ export interface RelayContext {
 	intervals: RelayIntervals
 	logger: Logger
 	metrics: RelayMetrics
+	nodeShares: NodeShareLimiter
 }

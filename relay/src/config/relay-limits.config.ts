@@ -15,6 +15,10 @@ export const DEFAULT_LIMITS = {
 	maxNodeQueueLength: 5000,
 	/** An ADM node admits 3,000 reads a minute; the rest is left for lookups and the feed. */
 	maxNodeHistoryReadsPerMinute: 2000,
+	/** One IP address's queries to an ADM node; each takes 1 to 4 of the node's 3,000 reads. */
+	maxNodeReadsPerIpPerMinute: 500,
+	/** One IP address's share of an ADM node's 300 broadcasts and registrations. */
+	maxNodeWritesPerIpPerMinute: 100,
 	/** Blocks kept per network, for reorganizations and for ADM history. */
 	recentBlockCount: 150
 }

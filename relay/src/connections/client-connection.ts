@@ -17,6 +17,7 @@ export class ClientConnection implements Client, ConnectionHandler {
 
 	constructor(
 		readonly id: number,
+		readonly key: string,
 		private readonly transport: ClientTransport,
 		private readonly context: ConnectionContext
 	) {

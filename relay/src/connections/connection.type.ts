@@ -23,6 +23,8 @@ export interface ConnectionHandler {
 
 export interface Client extends Subscriber {
 	id: number
+	/** Equal for the connections of one IP address; see `getClientKey`. */
+	key: string
 	selection: NodeSelection
 	pendingRequestCount: number
 	closeConnection(reason: CloseReason): void

@@ -33,6 +33,7 @@ export async function handleFrame(
 	const { services, intervals, limits } = context
 	const createScope = (network: Network): RequestScope => ({
 		clientId: client.id,
+		clientKey: client.key,
 		selection: client.selection,
 		service: services[network],
 		intervals

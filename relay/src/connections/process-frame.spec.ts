@@ -17,13 +17,19 @@ useFakeTimers()
 
 describe('default limits', () => {
 	it('admit a connection burst, a 500-input transfer and a 900-page restore in one minute', async () => {
-		const { client, first, second } = await startHarness()
-		first.latenciesMs.transaction = second.latenciesMs.transaction = 50
+		const { client, custom: bitcoinNode } = await startHarness({
+			nodes: [
+				{ network: 'ADM', url: 'https://first.test' },
+				{ network: 'ADM', url: 'https://second.test' },
+				{ network: 'BTC', url: 'https://custom.test' }
+			]
+		})
+		bitcoinNode.latenciesMs.transaction = 50
 
 		for (let index = 0; index < 30; index += 1)
 			await client.subscribe(`U${index}`)
 		for (let id = 0; id < 560; id += 1)
-			client.startQuery('transaction', { id: String(id) })
+			client.startQuery('transaction', { id: String(id) }, 'BTC')
 		await advanceTime(5000)
 		for (let page = 0; page < 900; page += 1)
 			await client.sendQuery('history_range', {

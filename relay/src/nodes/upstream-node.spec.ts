@@ -161,6 +161,67 @@ describe('priority', () => {
 	})
 })
 
+describe('share of an ADM node', () => {
+	it('keeps one IP address within maxNodeWritesPerIpPerMinute over all its connections', async () => {
+		const { connectClient, first } = await startSingleNodeHarness({
+			maxNodeWritesPerIpPerMinute: 2
+		})
+
+		for (let index = 0; index < 3; index += 1)
+			await connectClient('192.0.2.1').sendFrame(createBroadcast().frame)
+
+		expect(first.countCalls('broadcast')).toBe(2)
+	})
+
+	it('serves another IP address after one has used its share', async () => {
+		const { connectClient } = await startSingleNodeHarness({
+			maxNodeReadsPerIpPerMinute: 1
+		})
+		const client = connectClient('192.0.2.1')
+		await client.sendQuery('balance')
+
+		expect([
+			await client.sendQuery('balance'),
+			await connectClient('192.0.2.2').sendQuery('balance')
+		]).toMatchObject([{ code: 'rate_limited' }, { type: 'result' }])
+	})
+
+	it('renews after a minute', async () => {
+		const { client } = await startSingleNodeHarness({
+			maxNodeReadsPerIpPerMinute: 1
+		})
+		await client.sendQuery('balance', undefined, 60_000)
+
+		expect(await client.sendQuery('balance')).toMatchObject({
+			type: 'result'
+		})
+	})
+
+	it('overflows to the next node', async () => {
+		const { client, second } = await startHarness({
+			limits: { maxNodeReadsPerIpPerMinute: 1 }
+		})
+
+		await client.sendQuery('balance')
+		await client.sendQuery('balance')
+
+		expect(second.countCalls('balance')).toBe(1)
+	})
+
+	it('is one for all custom nodes of an IP address', async () => {
+		const { client, custom } = await startHarness({
+			limits: { maxNodeReadsPerIpPerMinute: 1 }
+		})
+
+		for (const path of ['/a', '/b']) {
+			await client.selectNodes({ url: custom.url + path })
+			await client.sendQuery('balance')
+		}
+
+		expect(custom.countCalls('balance')).toBe(1)
+	})
+})
+
 describe('limits per node', () => {
 	it('overflows a read to the next node when the first has no free slot', async () => {
 		const { client, first, second } = await startHarness({

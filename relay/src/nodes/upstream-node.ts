@@ -26,6 +26,7 @@ interface UpstreamNodeOptions {
 }
 
 interface NodeRequest<Value> extends RequestOrigin {
+	clientKey: string
 	/** Concurrent requests with an equal key share one adapter call. */
 	coalescingKey?: string
 	call(signal: AbortSignal): Promise<Value>
@@ -79,6 +80,8 @@ export function createUpstreamNode(
 	async function queueRequest<Value>(
 		request: NodeRequest<Value>
 	): Promise<Value> {
+		const scope = request.priority === 'write' ? 'write' : 'read'
+		context.nodeShares.consumeShare(endpoint, request.clientKey, scope)
 		if (request.priority === 'history') {
 			await historyLimiter
 				.consume('history')
@@ -87,7 +90,6 @@ export function createUpstreamNode(
 					throw new NodeError('rate_limited', message, msBeforeNext)
 				})
 		}
-		const scope = request.priority === 'write' ? 'write' : 'read'
 		return queue.runTask(request, async () => {
 			if (health.state.status === 'offline')
 				throw new NodeError('unreachable', 'node is offline')

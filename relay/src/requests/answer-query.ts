@@ -64,7 +64,7 @@ function orderByCapacity(
 async function queryNodes<Method extends NodeQueryMethod>(
 	{ coin, method, params, isConclusive }: NodeQuery<Method>,
 	nodes: UpstreamNode[],
-	{ clientId, service, intervals }: RequestScope
+	{ clientId, clientKey, service, intervals }: RequestScope
 ): Promise<QueryResult<Method>> {
 	const capableNodes = nodes.filter(
 		node => node.adapter.queryHandlers[method]
@@ -93,6 +93,7 @@ async function queryNodes<Method extends NodeQueryMethod>(
 			return node.sendRequest({
 				priority,
 				clientId,
+				clientKey,
 				coalescingKey,
 				call: signal => handleQuery({ coin, params }, signal)
 			})

@@ -15,7 +15,7 @@ const UNKNOWN_OUTCOME_KINDS: readonly NodeErrorKind[] = [
 /** Resolves with an `ack` or `reject` frame, or rejects with `RequestError`. */
 export async function broadcastTransaction(
 	{ id, rawTx }: { id: string; rawTx: string },
-	{ clientId, selection, service, intervals }: RequestScope
+	{ clientId, clientKey, selection, service, intervals }: RequestScope
 ): Promise<RelayFrame> {
 	const outcome = await requestWithFailover({
 		nodes: await selection.getUsableNodes(service.pool),
@@ -24,6 +24,7 @@ export async function broadcastTransaction(
 			node.sendRequest({
 				priority: 'write',
 				clientId,
+				clientKey,
 				call: signal => node.adapter.broadcastTransaction(rawTx, signal)
 			})
 	})

@@ -6,7 +6,7 @@ import { summarizeNodeErrors } from './summarize-node-errors'
 /** A registration does not propagate, so every usable node receives it. Resolves when one accepts it. */
 export async function registerPublicKey(
 	publicKey: string,
-	{ clientId, selection, service }: RequestScope
+	{ clientId, clientKey, selection, service }: RequestScope
 ): Promise<void> {
 	const nodes = await selection.getUsableNodes(service.pool)
 	const registrations = nodes
@@ -15,6 +15,7 @@ export async function registerPublicKey(
 			node.sendRequest({
 				priority: 'write',
 				clientId,
+				clientKey,
 				call: async signal =>
 					node.adapter.registerPublicKey?.(publicKey, signal)
 			})

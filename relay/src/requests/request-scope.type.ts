@@ -5,6 +5,7 @@ import type { NodeSelection } from '../nodes/node-selection'
 /** One client's access to one network. */
 export interface RequestScope {
 	clientId: number
+	clientKey: string
 	selection: NodeSelection
 	service: NetworkService
 	intervals: RelayIntervals

@@ -69,8 +69,15 @@ export function attachSocketServer(
 		if (this.bufferedAmount > limits.maxUnsentBytes) this.terminate()
 	}
 
-	function serveSocket(socket: WebSocket, releaseSlot: () => void): void {
-		const handler = relay.acceptConnection(new SocketTransport(socket))
+	function serveSocket(
+		socket: WebSocket,
+		clientKey: string,
+		releaseSlot: () => void
+	): void {
+		const handler = relay.acceptConnection(
+			new SocketTransport(socket),
+			clientKey
+		)
 		socket.on('message', (data, isBinary) => {
 			if (socket.readyState !== WebSocket.OPEN) return
 			if (isBinary) closeSocket(socket, 'binary_frame')
@@ -94,10 +101,9 @@ export function attachSocketServer(
 		}
 		// No frame may be emitted before `serveSocket` adds its listeners.
 		socket.pause()
-		const releaseSlot = await connectionLimiter.acquireSlot(
-			getClientKey(origin, trustedProxies)
-		)
-		if (releaseSlot) serveSocket(socket, releaseSlot)
+		const clientKey = getClientKey(origin, trustedProxies)
+		const releaseSlot = await connectionLimiter.acquireSlot(clientKey)
+		if (releaseSlot) serveSocket(socket, clientKey, releaseSlot)
 		else closeSocket(socket, 'too_many_connections')
 		socket.resume()
 	}

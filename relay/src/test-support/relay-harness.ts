@@ -21,7 +21,7 @@ export function useFakeTimers() {
 }
 
 /** Every received frame is parsed by the protocol's schema. */
-function connectClient(relay) {
+function connectClient(relay, clientKey) {
 	let requestCount = 0
 	const client = {
 		frames: [],
@@ -46,13 +46,13 @@ function connectClient(relay) {
 		subscribe: (address, coin = 'ADM') =>
 			client.sendFrame({ type: 'subscribe', coin, address }),
 		/** Returns the request id. */
-		startQuery(method, params = { address: ALICE }) {
+		startQuery(method, params = { address: ALICE }, coin = 'ADM') {
 			requestCount += 1
 			client.sendText(
 				JSON.stringify({
 					type: 'query',
 					requestId: requestCount,
-					coin: 'ADM',
+					coin,
 					method,
 					params
 				})
@@ -66,13 +66,16 @@ function connectClient(relay) {
 			return client.getReply(requestId)
 		}
 	}
-	const handler = relay.acceptConnection({
-		send: text => client.frames.push(parseRelayFrame(text)),
-		close: (code, reason) => {
-			client.closure = { code, reason }
+	const handler = relay.acceptConnection(
+		{
+			send: text => client.frames.push(parseRelayFrame(text)),
+			close: (code, reason) => {
+				client.closure = { code, reason }
+			},
+			getUnsentByteCount: () => client.unsentByteCount
 		},
-		getUnsentByteCount: () => client.unsentByteCount
-	})
+		clientKey
+	)
 	return client
 }
 
@@ -116,6 +119,6 @@ export async function startHarness({
 		...scriptedNetwork,
 		relay,
 		client: connectClient(relay),
-		connectClient: () => connectClient(relay)
+		connectClient: clientKey => connectClient(relay, clientKey)
 	}
 }
