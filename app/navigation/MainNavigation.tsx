@@ -38,7 +38,7 @@ interface MainNavigationProps {
 
 const MainNavigation: FC<MainNavigationProps> = ({
 	savedState,
-	pendingLink: { url, clear }
+	pendingLink: { url, clearUrl }
 }) => {
 	const { t } = useTranslation()
 	const { showToast, hideToast } = useToast()
@@ -50,13 +50,13 @@ const MainNavigation: FC<MainNavigationProps> = ({
 
 	useEffect(() => {
 		if (!isReady || url === null) return
-		clear()
+		clearUrl()
 		const target = resolveLink(url)
 		if (target === 'invalid')
 			showToast({ status: 'error', message: t('errors.invalidLink') })
 		// A new screen, so that a link cannot change a form that the user is filling in.
 		else navigation.dispatch(StackActions.push(target, { uri: url }))
-	}, [clear, isReady, navigation, showToast, t, url])
+	}, [clearUrl, isReady, navigation, showToast, t, url])
 
 	return (
 		<NavigationContainer

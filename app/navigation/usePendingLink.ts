@@ -6,7 +6,7 @@ import { isPaymentLink } from './resolve-link'
 
 export interface PendingLink {
 	url: string | null
-	clear(): void
+	clearUrl(): void
 }
 
 /** Holds the newest payment link until an unlocked account can open it. */
@@ -25,5 +25,5 @@ export const usePendingLink = (): PendingLink => {
 		return links.subscribe(receiveUrl)
 	}, [links, logger])
 
-	return { url, clear: useCallback(() => setUrl(null), []) }
+	return { url, clearUrl: useCallback(() => setUrl(null), []) }
 }

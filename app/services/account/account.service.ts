@@ -71,7 +71,9 @@ export function createAccountService(
 		)
 	}
 
-	function unlockWith(getPassphrase: () => Promise<string>): Promise<void> {
+	function unlockWithPassphrase(
+		getPassphrase: () => Promise<string>
+	): Promise<void> {
 		return runExclusive(async () => {
 			if (sessions.hasSession()) return
 			await lock.unlockAccount(
@@ -140,9 +142,9 @@ export function createAccountService(
 		},
 		completeOnboarding: pin => runExclusive(() => completeOnboarding(pin)),
 
-		unlockWithPin: pin => unlockWith(() => readPassphrase(pin)),
+		unlockWithPin: pin => unlockWithPassphrase(() => readPassphrase(pin)),
 		unlockWithBiometrics: prompt =>
-			unlockWith(() => {
+			unlockWithPassphrase(() => {
 				pinAttempts.assertNotLockedOut()
 				return biometricUnlock.readPassphrase(prompt)
 			}),

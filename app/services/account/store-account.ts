@@ -5,7 +5,7 @@ import { finishErasure } from './erase-account'
 import { encryptWithPin } from './passphrase-encryption'
 
 /** Data without credentials remains after a failed erasure, or when the system resets its keystore. */
-async function removeLeftoverData(
+async function removeOrphanedData(
 	context: AccountContext,
 	address: string
 ): Promise<void> {
@@ -31,7 +31,7 @@ export async function storeAccount(
 ): Promise<void> {
 	const { clock, crypto } = context.dependencies
 	const pinProtection = await encryptWithPin(crypto, keys.passphrase, pin)
-	await removeLeftoverData(context, keys.address)
+	await removeOrphanedData(context, keys.address)
 	// Credentials without a summary would look like those of a removed installation.
 	await context.summaryStore.writeSummary({
 		address: keys.address,

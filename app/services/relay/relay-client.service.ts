@@ -164,10 +164,10 @@ export function createRelayClient({
 	function superviseNetworks(): void {
 		scope.scheduleTimeout(superviseNetworks, SUPERVISION_INTERVAL_MS)
 		if (!isConnected()) return
-		const canOtherRelayHelp =
+		const shouldTryOtherRelay =
 			getRelayUrls().length > 1 &&
 			(nodes.hasEnabledNode('ADM') || !nodes.hasFeed('ADM'))
-		if (!isNetworkReachable('ADM') && canOtherRelayHelp)
+		if (!isNetworkReachable('ADM') && shouldTryOtherRelay)
 			connection.failOver()
 		else emitResync(NETWORKS.filter(network => !nodes.hasFeed(network)))
 	}

@@ -41,7 +41,7 @@ export function createPublicKeyDirectory(
 ): PublicKeyDirectory {
 	const { database, logger, relay, writer } = context
 
-	async function decryptWaitingMessages(
+	async function decryptDeferredMessages(
 		transaction: DatabaseTransaction
 	): Promise<void> {
 		const messages = await selectMessages(
@@ -86,7 +86,7 @@ export function createPublicKeyDirectory(
 			await insertPublicKeys(transaction, publicKeys)
 			await publishContacts(context, transaction, [...publicKeys.keys()])
 		}
-		await decryptWaitingMessages(transaction)
+		await decryptDeferredMessages(transaction)
 	}
 
 	async function fetchPublicKey(address: string): Promise<string | null> {

@@ -206,10 +206,10 @@ export function createOutboxQueue(
 			try {
 				return await database.runTransaction(operation)
 			} catch (error) {
-				const isShortOfFunds =
+				const isInsufficientBalance =
 					error instanceof MessagingError &&
 					error.code === 'insufficient_balance'
-				if (!isShortOfFunds || !relay.isNetworkReachable('ADM'))
+				if (!isInsufficientBalance || !relay.isNetworkReachable('ADM'))
 					throw error
 				await balance
 					.refreshBalance()
