@@ -217,3 +217,28 @@ test('a search result opens at its message, and the jump button returns to the l
 	await page.getByRole('button', { name: 'Jump to latest' }).click()
 	await expect(getMessage(page, 'Message 199.')).toBeInViewport()
 })
+
+test('scrolling from a search result pages to both ends of the chat', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page } = await openChatList(
+		{ standIn, openDevice },
+		createNumberedTexts(120).with(60, 'The door code')
+	)
+	await page.getByRole('searchbox').fill('door')
+	await getChatRow(page, 'The door code').click()
+	await expect(getMessage(page, 'The door code')).toBeInViewport()
+	await page.getByTestId('message-list').hover()
+
+	for (const [deltaY, text] of [
+		[-1500, 'Message 0.'],
+		[1500, 'Message 119.']
+	])
+		await expect(async () => {
+			await page.mouse.wheel(0, deltaY)
+			await expect(getMessage(page, text)).toBeInViewport({
+				timeout: 500
+			})
+		}).toPass({ intervals: [0] })
+})
