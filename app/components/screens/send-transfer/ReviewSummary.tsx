@@ -53,10 +53,13 @@ const ReviewSummary: FC<ReviewSummaryProps> = ({
 						/>
 					</SummaryRow>
 				)}
-				<SummaryRow
-					label={t('summary.network')}
-					value={COINS[COINS[coin].network].name}
-				/>
+				{/* Only an Ethereum address is also valid on other networks. */}
+				{COINS[coin].network === 'ETH' && (
+					<SummaryRow
+						label={t('summary.network')}
+						value={COINS.ETH.name}
+					/>
+				)}
 				{comment !== '' && (
 					<SummaryRow
 						label={commentLabel}
