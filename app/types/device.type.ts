@@ -42,7 +42,6 @@ export interface CameraPreviewProps {
 export interface Camera {
 	/** Resolves to whether the camera may be used. */
 	requestPermission(): Promise<boolean>
-	openSystemSettings(): Promise<void>
 	/** Fills its parent and reports the content of each QR code in view. */
 	Preview: ComponentType<CameraPreviewProps>
 }
@@ -89,4 +88,6 @@ export interface Links {
 	getInitialUrl(): Promise<string | null>
 	subscribe(listener: (url: string) => void): Unsubscribe
 	openUrl(url: string): Promise<void>
+	/** Opens the app's page in the system settings, which has all of its permissions. */
+	openSystemSettings(): Promise<void>
 }

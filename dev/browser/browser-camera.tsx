@@ -26,15 +26,20 @@ const Preview: FC<CameraPreviewProps> = ({ onScan }) => {
 	)
 }
 
+interface BrowserCamera extends Camera {
+	/** Stands in for the permission switch in the system settings. */
+	changePermission(): void
+}
+
 /** Without `permission` (`granted` or `denied`), the first use asks, as a phone does. */
-export function createBrowserCamera(permission: string | null): Camera {
+export function createBrowserCamera(permission: string | null): BrowserCamera {
 	let isGranted = permission === null ? null : permission === 'granted'
 	const askPermission = (): boolean =>
 		confirm('Allow Sealpost to use the stand-in camera?')
 	return {
 		Preview,
 		requestPermission: async () => (isGranted ??= askPermission()),
-		async openSystemSettings() {
+		changePermission() {
 			isGranted = askPermission()
 		}
 	}

@@ -34,6 +34,7 @@ export async function createBrowserDependencies(
 	options: PreviewOptions
 ): Promise<AppDependencies> {
 	const { profile } = options
+	const camera = createBrowserCamera(options.cameraPermission)
 	return {
 		configuration: createDevelopmentConfiguration(options.relayUrls),
 		secureStorage: createBrowserStorage(profile, 'secure'),
@@ -46,7 +47,7 @@ export async function createBrowserDependencies(
 		appState: createAppState(),
 		createSocket: createSocketFactory(WebSocket),
 		fetch: (input, requestOptions) => fetch(input, requestOptions),
-		camera: createBrowserCamera(options.cameraPermission),
+		camera,
 		biometrics: createBrowserBiometrics(profile, options.hasBiometrics),
 		notifications: createMemoryNotifications(),
 		backgroundTask: createMemoryBackgroundTask(),
@@ -60,7 +61,8 @@ export async function createBrowserDependencies(
 			getInitialUrl: async () => options.initialLink,
 			subscribe: () => () => undefined,
 			openUrl: async url =>
-				void open(url, '_blank', 'noopener,noreferrer')
+				void open(url, '_blank', 'noopener,noreferrer'),
+			openSystemSettings: async () => camera.changePermission()
 		},
 		hideSplashScreen: () => undefined,
 		getDeviceLocale: () => navigator.language

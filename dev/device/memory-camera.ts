@@ -4,7 +4,6 @@ import type { Camera, CameraPreviewProps } from '@/types/device.type'
 
 export interface MemoryCamera extends Camera {
 	isPermissionGranted: boolean
-	openedSettingsCount: number
 	isPreviewMounted(): boolean
 	/** Reports `text` as the content of a QR code. Throws when no preview is mounted. */
 	scanCode(text: string): void
@@ -23,12 +22,8 @@ export function createMemoryCamera(): MemoryCamera {
 
 	const camera: MemoryCamera = {
 		isPermissionGranted: true,
-		openedSettingsCount: 0,
 		Preview,
 		requestPermission: async () => camera.isPermissionGranted,
-		async openSystemSettings() {
-			camera.openedSettingsCount += 1
-		},
 		isPreviewMounted: () => scanListeners.size > 0,
 		scanCode(text) {
 			if (scanListeners.size === 0)

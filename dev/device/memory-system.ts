@@ -51,6 +51,7 @@ export interface MemoryLinks extends Links {
 	initialUrl: string | null
 	/** The URLs that the app asked the system to open. */
 	openedUrls: string[]
+	openedSettingsCount: number
 	/** Delivers a deep link to the running app. */
 	receiveUrl(url: string): void
 }
@@ -60,6 +61,7 @@ export function createMemoryLinks(): MemoryLinks {
 	const links: MemoryLinks = {
 		initialUrl: null,
 		openedUrls: [],
+		openedSettingsCount: 0,
 		getInitialUrl: async () => links.initialUrl,
 		subscribe(listener) {
 			listeners.add(listener)
@@ -67,6 +69,9 @@ export function createMemoryLinks(): MemoryLinks {
 		},
 		async openUrl(url) {
 			links.openedUrls.push(url)
+		},
+		async openSystemSettings() {
+			links.openedSettingsCount += 1
 		},
 		receiveUrl(url) {
 			for (const listener of [...listeners]) listener(url)

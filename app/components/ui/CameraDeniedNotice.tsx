@@ -3,26 +3,13 @@ import CameraOff from 'lucide-react-native/icons/camera-off'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useDependencies } from '@/hooks/useDependencies'
-import { useToast } from '@/hooks/useToast'
+import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings'
 
 import Notice from './Notice'
 
 const CameraDeniedNotice: FC = () => {
 	const { t } = useTranslation()
-	const { camera } = useDependencies()
-	const { showToast } = useToast()
-
-	const openSettings = () => {
-		camera
-			.openSystemSettings()
-			.catch(() =>
-				showToast({
-					status: 'error',
-					message: t('scanner.settingsFailed')
-				})
-			)
-	}
+	const openSystemSettings = useOpenSystemSettings()
 
 	return (
 		<Notice
@@ -31,9 +18,9 @@ const CameraDeniedNotice: FC = () => {
 			title={t('scanner.deniedTitle')}
 			message={t('scanner.deniedMessage')}
 			action={{
-				label: t('scanner.openSettings'),
+				label: t('systemSettings.open'),
 				icon: ArrowUpRight,
-				onPress: openSettings
+				onPress: openSystemSettings
 			}}
 		/>
 	)

@@ -1,6 +1,6 @@
 import { CameraView, Camera as ExpoCamera } from 'expo-camera'
 import { type FC, createElement } from 'react'
-import { Linking, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import type { Camera, CameraPreviewProps } from '@/types/device.type'
 
@@ -17,7 +17,7 @@ export function createCamera(): Camera {
 	return {
 		requestPermission: async () =>
 			(await ExpoCamera.requestCameraPermissionsAsync()).granted,
-		openSystemSettings: () => Linking.openSettings(),
+
 		Preview: CameraPreview
 	}
 }

@@ -11,6 +11,7 @@ export function createLinks(): Links {
 			)
 			return () => subscription.remove()
 		},
-		openUrl: url => Linking.openURL(url)
+		openUrl: url => Linking.openURL(url),
+		openSystemSettings: () => Linking.openSettings()
 	}
 }
