@@ -413,6 +413,20 @@ describe('records', () => {
 		])
 	})
 
+	it('omits a record that another key than the pinned one signed', async () => {
+		fixture.bob.writeRecord('btc:address', 'value')
+		await fixture.waitForBlock()
+
+		// Two keys of one address take about 2^64 hashes to find, so the test replaces the pinned key.
+		await fixture.device.runTransaction(transaction =>
+			transaction.runStatement('UPDATE contacts SET public_key = ?', [
+				'ab'.repeat(32)
+			])
+		)
+
+		expect((await readRecords()).records).toEqual([])
+	})
+
 	it('omits a record whose value the relay changed', async () => {
 		fixture.bob.writeRecord('btc:address', 'genuine')
 		await fixture.waitForBlock()

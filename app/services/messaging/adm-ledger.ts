@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js'
 import {
 	type TransactionVerifier,
 	convertToUnixTimeMs,
@@ -10,6 +11,7 @@ import type {
 	PaymentMessage,
 	VerifiedRecord
 } from './adm-ledger.type'
+import { selectPublicKey } from './contacts/contact-table'
 import type { MessagingContext } from './messaging-context.type'
 import { calculateContentFee } from './outbox/serialize-content'
 import { getInclusionTimeMs } from './storage/message-transitions'
@@ -70,9 +72,16 @@ function convertToRecords(message: StoredMessage): OwnRecord[] {
 }
 
 export function createLedgerReads(
-	{ logger, relay, writer }: MessagingContext,
+	{ database, keys, logger, relay, writer }: MessagingContext,
 	verifyTransaction: TransactionVerifier
 ): LedgerReads {
+	/** An address binds its key with only 64 bits, and an address record decides who is paid. */
+	async function findKnownKey(address: string): Promise<string | null> {
+		return address === keys.address
+			? bytesToHex(keys.publicKey)
+			: database.runRead(sql => selectPublicKey(sql, address))
+	}
+
 	return {
 		addLedgerObserver(observer) {
 			writer.addObserver(async (transaction, changes) => {
@@ -95,6 +104,7 @@ export function createLedgerReads(
 				'state_records',
 				{ address, key }
 			)
+			const knownKey = await findKnownKey(address)
 			// The signed timestamp decides which record is the newest, since a relay can misreport the rest.
 			const newestFirst = [...transactions].sort(
 				(first, second) => second.timestamp - first.timestamp
@@ -108,6 +118,8 @@ export function createLedgerReads(
 					if (
 						value === null ||
 						transaction.height === null ||
+						(knownKey !== null &&
+							transaction.senderPublicKey !== knownKey) ||
 						!verifyTransaction(transaction).isValid
 					) {
 						logger.logWarning('record_dropped')

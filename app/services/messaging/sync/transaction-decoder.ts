@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js'
 import {
 	ADM_TRANSACTION_TYPE,
 	type ReportedAdmTransaction,
@@ -102,6 +103,8 @@ export function createTransactionDecoder(
 			if (!knownKey) publicKeys.set(address, transaction.senderPublicKey)
 			return !knownKey || knownKey === transaction.senderPublicKey
 		}
+		if (transaction.senderPublicKey !== bytesToHex(keys.publicKey))
+			return false
 		// No signature covers `recipientPublicKey`.
 		const publicKeyHex = transaction.recipientPublicKey
 		if (

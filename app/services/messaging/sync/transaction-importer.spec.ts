@@ -56,6 +56,17 @@ it('drops a forged message and logs no content', async () => {
 	})
 })
 
+it('drops a message from the own address that another key signed', async () => {
+	const { alice, bob, device } = fixture
+	// Two keys of one address take about 2^64 hashes to find, so the test replaces the session's key.
+	device.getSession().context.keys.publicKey = bob.publicKey
+
+	alice.sendText(bob, 'hello')
+	await fixture.waitForBlock()
+
+	expect(device.getMessages()).toEqual([])
+})
+
 it('drops an undecryptable message', async () => {
 	fixture.confirmTransactions(signUndecryptableMessage(0n))
 	await fixture.waitForBlock()
