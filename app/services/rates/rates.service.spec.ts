@@ -52,9 +52,9 @@ describe('with a relay', () => {
 		const alice = await logIn()
 		failRateRequests()
 
-		await alice.waitIdly(9)
+		await alice.advanceIdleMinutes(9)
 		const earlierValue = alice.getWallet('BTC').fiatValue
-		await alice.waitIdly(2)
+		await alice.advanceIdleMinutes(2)
 
 		expect([earlierValue, alice.getWallet('BTC').fiatValue]).toMatchObject([
 			{ value: 4500, isStale: false },

@@ -9,7 +9,7 @@ import { findRecordsByHash } from '../storage/transfer-queries'
 import type { TransferWriter } from '../storage/transfer-writer'
 import { describePayment } from '../tracking/describe-payment'
 import { markConflicts } from '../tracking/mark-conflicts'
-import { applyHistorySighting } from '../tracking/resolve-history-record'
+import { applyHistoryLookup } from '../tracking/resolve-history-record'
 import {
 	createRecordDefaults,
 	formatWalletTransferId
@@ -52,23 +52,26 @@ function createHistoryRecord({
 	}
 	return tipHeight === null
 		? record
-		: applyHistorySighting(record, { transaction: reported, tipHeight })
+		: applyHistoryLookup(record, { transaction: reported, tipHeight })
 }
 
 function isListedBy(
 	record: CoinRecord,
 	{ coin, walletAddress, reported }: TransactionReport
 ): boolean {
-	const standsForTransaction =
+	const representsTransaction =
 		record.origin === 'signed' || record.hash === reported.id
 	return (
-		standsForTransaction &&
+		representsTransaction &&
 		record.coin === coin &&
 		record.walletAddress === walletAddress
 	)
 }
 
-function isNewsTo(record: CoinRecord, reported: CoinTransaction): boolean {
+function isRecordOutdated(
+	record: CoinRecord,
+	reported: CoinTransaction
+): boolean {
 	const isUnseen =
 		record.failure?.code === 'rejected' ||
 		(record.origin !== 'signed' && record.unseenSinceMs !== null)
@@ -103,7 +106,8 @@ export async function storeReportedTransaction(
 	return [
 		...knownRecords.filter(
 			record =>
-				record.tracking !== 'backlog' && isNewsTo(record, reported)
+				record.tracking !== 'backlog' &&
+				isRecordOutdated(record, reported)
 		),
 		...(newRecord?.tracking ? [newRecord] : []),
 		...(await markConflicts(writer, transaction, network, reported))

@@ -3,7 +3,7 @@ import { getCoinNetwork } from '@/services/wallets/get-coin-network'
 
 import { TransferError } from '../transfer.error'
 
-import { getAvailableAdm } from './price-transfer'
+import { getAvailableAdm } from './price-adm-transfer'
 import type { SendContext } from './send-context'
 
 /** The hash is unknown before signing; the fee depends only on its length. */

@@ -19,13 +19,16 @@ import type { SignedAttempt, SignedRecord } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
 
 import { rethrowAsAdmTransferError } from './convert-to-transfer-error'
+import { loadReplaceableTransfer } from './load-replaceable-transfer'
 import type { AdmOrder, CoinOrder, ReplacementOrder } from './order.type'
+import {
+	assertNetworksReachable,
+	assertOwnAddressPublished
+} from './preconditions'
 import { assertEthereumPlanCurrent } from './price-ethereum-transfer'
-import { recheckRejectedTransfers } from './price-transfer'
 import { assertUtxoPlanCurrent } from './price-utxo-transfer'
-import { loadReplaceableTransfer } from './quote-replacement'
-import { assertNetworksReachable } from './quote-transfer'
-import { type Partner, assertOwnAddressPublished } from './resolve-recipient'
+import { recheckRejectedTransfers } from './recheck-rejected-transfers'
+import type { Partner } from './resolve-recipient'
 import type { SendContext } from './send-context'
 import { signAttempt } from './sign-attempt'
 

@@ -102,7 +102,7 @@ it('still sends the maximum of ETH after the base fee has risen by one block', a
 	const { maxAmount } = await quote({ amountText: '' })
 	const chain = network.chains.ETH
 	chain.setBaseFee((chain.getBaseFee() * 9n) / 8n)
-	await alice.waitIdly(1)
+	await alice.advanceIdleMinutes(1)
 
 	expect(
 		await quote({

@@ -1,4 +1,4 @@
-import { COINS, type Coin, type Network } from '@sealpost/core'
+import { COINS, type Coin } from '@sealpost/core'
 
 import type {
 	TransferDraft,
@@ -15,12 +15,15 @@ import { convertToTransferError } from './convert-to-transfer-error'
 import { listWarnings } from './list-warnings'
 import type { Order } from './order.type'
 import { type ParsedDraft, isTopUpComment, parseDraft } from './parse-draft'
+import {
+	assertNetworksReachable,
+	assertOwnAddressPublished
+} from './preconditions'
 import { priceTransfer } from './price-transfer'
 import type { Pricing } from './pricing.type'
 import {
 	ABSENT_RECIPIENT,
 	type Recipient,
-	assertOwnAddressPublished,
 	resolveRecipient
 } from './resolve-recipient'
 import type { SendContext } from './send-context'
@@ -29,20 +32,6 @@ interface QuoteParts {
 	parsed: ParsedDraft
 	recipient: Recipient
 	pricing: Pricing | null
-}
-
-export function assertNetworksReachable(
-	{ relay }: SendContext,
-	networks: readonly Network[]
-): void {
-	const network = networks.find(
-		candidate => !relay.isNetworkReachable(candidate)
-	)
-	if (network)
-		throw new TransferError(
-			'network_unavailable',
-			`no node of ${network} is reachable`
-		)
 }
 
 /** Collects the `TransferError` of each step, so that the form still shows what the other steps found. */

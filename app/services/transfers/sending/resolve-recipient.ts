@@ -6,7 +6,7 @@ import {
 } from '@sealpost/core'
 
 import type { TransferDraft, TransferWarning } from '@/types/transfer.type'
-import type { CoinNetwork, OwnAddressRecord } from '@/types/wallet.type'
+import type { CoinNetwork } from '@/types/wallet.type'
 
 import { findLastPaymentToPartner } from '../storage/transfer-queries'
 import { TransferError } from '../transfer.error'
@@ -157,21 +157,4 @@ export async function resolveRecipient(
 		{ address: typedAddress },
 		{ isInChat: false, hasComment }
 	)
-}
-
-/** The partner verifies the sender by this record, and an exchanger refunds only to it. */
-export function assertOwnAddressPublished(
-	record: OwnAddressRecord,
-	ownAddress: string
-): void {
-	if (record.address !== ownAddress)
-		throw new TransferError(
-			'own_address_unpublished',
-			'the newest own record is not the sending address'
-		)
-	if (record.isConfirming)
-		throw new TransferError(
-			'own_address_confirming',
-			'the newest own record is less than 2 blocks deep'
-		)
 }

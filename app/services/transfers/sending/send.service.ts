@@ -67,7 +67,7 @@ export function createSendService(
 	// One queue assigns every nonce and input.
 	const mutex = new Mutex()
 
-	function openQuote(order: Order, commitCount: number): string {
+	function registerQuote(order: Order, commitCount: number): string {
 		// Random, so that an id from before a lock names no quote of this session.
 		const quoteId = bytesToHex(context.crypto.getRandomBytes(16))
 		openQuotes.set(quoteId, { order, commitCount })
@@ -141,7 +141,7 @@ export function createSendService(
 		async quoteTransfer(draft) {
 			const commitCount = commitCounts[COINS[draft.coin].network]
 			const { quote, order } = await quoteTransfer(context, draft)
-			return { ...quote, id: order && openQuote(order, commitCount) }
+			return { ...quote, id: order && registerQuote(order, commitCount) }
 		},
 		async quoteReplacement(transferId, kind) {
 			const countsAtStart = { ...commitCounts }
@@ -152,7 +152,7 @@ export function createSendService(
 			).catch(rethrowAsTransferError)
 			return {
 				...quote,
-				id: openQuote(order, countsAtStart[order.network])
+				id: registerQuote(order, countsAtStart[order.network])
 			}
 		},
 		sendTransferAgain: transferId =>

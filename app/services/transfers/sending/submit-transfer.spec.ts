@@ -238,7 +238,7 @@ it('keeps a stalled transfer pending however long it waits', async () => {
 	chain.setBroadcastBehavior('stall')
 	const { getTransfer } = await alice.send(draft)
 
-	await alice.waitIdly(12)
+	await alice.advanceIdleMinutes(12)
 
 	expect(getTransfer().status).toBe('pending')
 })

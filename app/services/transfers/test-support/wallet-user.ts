@@ -155,7 +155,7 @@ export async function logInUser(
 				(await readCards(partner)).find(isExpected)
 			),
 		/** Advances a long time with the chains paused and without the auto-lock. */
-		async waitIdly(minuteCount: number) {
+		async advanceIdleMinutes(minuteCount: number) {
 			network.chains.pauseMining()
 			for (let minute = 0; minute < minuteCount; minute++) {
 				device.runtime.services.account.recordActivity()

@@ -25,7 +25,7 @@ export interface CheckResult {
 	/** `null` when the record is gone. */
 	record: CoinRecord | null
 	/** A recent transaction entered or left a block, so balances have changed. */
-	hasMoved: boolean
+	hasInclusionChanged: boolean
 	/** The next block can change the outcome. */
 	awaitsBlocks: boolean
 	/** Other records that this check found a conflict for. */
@@ -34,7 +34,7 @@ export interface CheckResult {
 
 const ABSENT_RESULT: CheckResult = {
 	record: null,
-	hasMoved: false,
+	hasInclusionChanged: false,
 	awaitsBlocks: false,
 	conflictingRecords: []
 }
@@ -42,16 +42,16 @@ const ABSENT_RESULT: CheckResult = {
 async function collectVerdicts(
 	context: TransferContext,
 	record: CoinRecord,
-	{ sightings }: Observation
+	{ lookupResults }: Observation
 ): Promise<Map<string, ClaimVerdict>> {
 	const verdicts = new Map<string, ClaimVerdict>()
 	if (record.origin !== 'claim') return verdicts
 	for (const attempt of record.attempts) {
-		const sighting = sightings.get(attempt.hash)
-		if (sighting)
+		const lookupResult = lookupResults.get(attempt.hash)
+		if (lookupResult)
 			verdicts.set(
 				attempt.hash,
-				await verifyClaim(context, record, attempt, sighting)
+				await verifyClaim(context, record, attempt, lookupResult)
 			)
 	}
 	return verdicts
@@ -61,10 +61,10 @@ async function updateHeldClaims(
 	{ messaging }: TransferContext,
 	transaction: DatabaseTransaction,
 	storedRecord: SignedRecord,
-	{ sightings }: Observation
+	{ lookupResults }: Observation
 ): Promise<SignedRecord> {
 	let record = storedRecord
-	for (const hash of sightings.keys())
+	for (const hash of lookupResults.keys())
 		record = await releaseClaims(messaging, transaction, record, hash)
 	return record.tracking === 'active'
 		? record
@@ -115,7 +115,7 @@ async function applyObservation(
 ): Promise<CheckResult> {
 	const { database, writer } = context
 	const verdicts = await collectVerdicts(context, observedRecord, observation)
-	const sightings = [...observation.sightings.values()]
+	const lookupResults = [...observation.lookupResults.values()]
 	return database.runTransaction(async transaction => {
 		const storedRecord = await findRecord(transaction, observedRecord.id)
 		if (!isCoinRecord(storedRecord)) return ABSENT_RESULT
@@ -133,24 +133,25 @@ async function applyObservation(
 		else if (serializeRecord(record) !== serializeRecord(storedRecord))
 			await writer.saveRecord(transaction, record)
 		const conflictingRecords: CoinRecord[] = []
-		for (const sighting of sightings)
+		for (const lookupResult of lookupResults)
 			conflictingRecords.push(
 				...(await markConflicts(
 					writer,
 					transaction,
 					storedRecord.network,
-					sighting.transaction
+					lookupResult.transaction
 				))
 			)
 		return {
 			record,
-			hasMoved:
+			hasInclusionChanged:
 				storedRecord.tracking !== 'backlog' &&
 				(record?.height !== storedRecord.height ||
 					record.blockHash !== storedRecord.blockHash),
-			awaitsBlocks: [...sightings, observation.conflict].some(
-				sighting =>
-					sighting !== null && sighting.transaction.height !== null
+			awaitsBlocks: [...lookupResults, observation.conflict].some(
+				lookupResult =>
+					lookupResult !== null &&
+					lookupResult.transaction.height !== null
 			),
 			conflictingRecords
 		}
@@ -179,7 +180,7 @@ export async function checkTransfer(
 	// A rebroadcast could displace the conflicting payment of the account's other device.
 	if (
 		attempt &&
-		!observation.sightings.has(attempt.hash) &&
+		!observation.lookupResults.has(attempt.hash) &&
 		!observation.conflict
 	)
 		await rebroadcastAttempt(context, record, attempt)

@@ -301,7 +301,7 @@ it('warns when the claim is much later than its block', async () => {
 	const { alice, bob, payBob, sendClaim } = await setUpParties()
 	const hash = payBob('ETH')
 	await network.advanceTime(4000)
-	await bob.waitIdly(21)
+	await bob.advanceIdleMinutes(21)
 
 	sendClaim('ETH', hash)
 
@@ -355,7 +355,7 @@ describe('old claims', () => {
 		const { bob, card } = await restoreUnseenClaim()
 		const queryCount = bob.listQueries('transaction').length
 
-		await bob.waitIdly(6)
+		await bob.advanceIdleMinutes(6)
 
 		expect(card.failure).toEqual({ code: 'not_found' })
 		expect(bob.listQueries('transaction')).toHaveLength(queryCount)

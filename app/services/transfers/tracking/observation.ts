@@ -15,7 +15,7 @@ import { TRACKING_RULES } from '../transfer.constant'
 import { TransferError } from '../transfer.error'
 
 /** A transaction in a pool or a block, with the height of the node that reported it. */
-export interface Sighting {
+export interface LookupResult {
 	transaction: CoinTransaction
 	tipHeight: number
 }
@@ -23,9 +23,9 @@ export interface Sighting {
 /** What the relay reported about one transfer during one check. */
 export interface Observation {
 	/** By hash; an attempt that no node has is absent. */
-	sightings: ReadonlyMap<string, Sighting>
+	lookupResults: ReadonlyMap<string, LookupResult>
 	/** Another transaction whose bytes spend one of the attempts' inputs, or their nonce. */
-	conflict: Sighting | null
+	conflict: LookupResult | null
 	nowMs: number
 }
 
@@ -52,34 +52,42 @@ export async function lookUpTransaction(
 }
 
 /** The node's height is read before the transaction, so it can be below the transaction's. */
-function countConfirmations({ transaction, tipHeight }: Sighting): number {
+function countConfirmations({ transaction, tipHeight }: LookupResult): number {
 	return transaction.height === null
 		? 0
 		: Math.max(1, tipHeight - transaction.height + 1)
 }
 
-export function isConfirmed(network: CoinNetwork, sighting: Sighting): boolean {
-	return countConfirmations(sighting) >= COINS[network].confirmationThreshold
+export function isConfirmed(
+	network: CoinNetwork,
+	lookupResult: LookupResult
+): boolean {
+	return (
+		countConfirmations(lookupResult) >= COINS[network].confirmationThreshold
+	)
 }
 
 export function getTracking(
 	network: CoinNetwork,
-	sighting: Sighting
+	lookupResult: LookupResult
 ): Tracking | null {
-	if (!isConfirmed(network, sighting)) return 'active'
-	return countConfirmations(sighting) >= TRACKING_RULES[network].finalityDepth
+	if (!isConfirmed(network, lookupResult)) return 'active'
+	return countConfirmations(lookupResult) >=
+		TRACKING_RULES[network].finalityDepth
 		? null
 		: 'recent'
 }
 
-/** The state of a record whose transaction is `sighting`. A `failure` overrides the confirmations. */
-export function getSightedState(
+/** The state of a record whose transaction is `lookupResult`. A `failure` overrides the confirmations. */
+export function getReportedState(
 	network: CoinNetwork,
-	sighting: Sighting,
+	lookupResult: LookupResult,
 	failure: TransferFailure | null
 ) {
-	const { id, height, blockHash, blockTimeMs, fee } = sighting.transaction
-	const progress = isConfirmed(network, sighting) ? 'confirmed' : 'pending'
+	const { id, height, blockHash, blockTimeMs, fee } = lookupResult.transaction
+	const progress = isConfirmed(network, lookupResult)
+		? 'confirmed'
+		: 'pending'
 	return {
 		hash: id,
 		height,
@@ -91,9 +99,9 @@ export function getSightedState(
 		confirmationCount: failure
 			? 0
 			: Math.min(
-					countConfirmations(sighting),
+					countConfirmations(lookupResult),
 					COINS[network].confirmationThreshold
 				),
-		tracking: getTracking(network, sighting)
+		tracking: getTracking(network, lookupResult)
 	} as const
 }

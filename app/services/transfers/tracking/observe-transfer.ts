@@ -8,8 +8,8 @@ import type { CoinRecord } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
 
 import {
+	type LookupResult,
 	type Observation,
-	type Sighting,
 	lookUpTransaction
 } from './observation'
 
@@ -30,7 +30,7 @@ async function readSpendKeys(
 async function findConflict(
 	context: TransferContext,
 	record: CoinRecord
-): Promise<Sighting | null> {
+): Promise<LookupResult | null> {
 	const { conflictHash } = record
 	if (
 		conflictHash === null ||
@@ -53,7 +53,7 @@ export async function observeTransfer(
 	context: TransferContext,
 	record: CoinRecord
 ): Promise<Observation> {
-	const sightings = new Map<string, Sighting>()
+	const lookupResults = new Map<string, LookupResult>()
 	for (const { hash } of record.attempts) {
 		const { transaction, tipHeight } = await lookUpTransaction(
 			context.relay,
@@ -72,13 +72,13 @@ export async function observeTransfer(
 				`node height ${tipHeight} lags behind the transaction's height ${record.height}`
 			)
 		}
-		if (transaction) sightings.set(hash, { transaction, tipHeight })
+		if (transaction) lookupResults.set(hash, { transaction, tipHeight })
 	}
-	const hasMinedAttempt = [...sightings.values()].some(
+	const hasMinedAttempt = [...lookupResults.values()].some(
 		({ transaction }) => transaction.height !== null
 	)
 	const conflict = hasMinedAttempt
 		? null
 		: await findConflict(context, record)
-	return { sightings, conflict, nowMs: await getCurrentTimeMs(context) }
+	return { lookupResults, conflict, nowMs: await getCurrentTimeMs(context) }
 }

@@ -11,9 +11,9 @@ import { TRACKING_RULES, UNSEEN_TIMEOUT_MS } from '../transfer.constant'
 
 import { hasReverted } from './describe-payment'
 import {
+	type LookupResult,
 	type Observation,
-	type Sighting,
-	getSightedState,
+	getReportedState,
 	getTracking,
 	isConfirmed
 } from './observation'
@@ -21,7 +21,7 @@ import {
 interface Candidate {
 	attempt: ClaimedAttempt
 	verdict: ClaimVerdict
-	sighting: Sighting
+	lookupResult: LookupResult
 	failure: TransferFailure | null
 }
 
@@ -29,7 +29,7 @@ interface Candidate {
 function isPublishedTooLate(
 	record: ClaimRecord,
 	publishedAtMs: number,
-	{ transaction }: Sighting
+	{ transaction }: LookupResult
 ): boolean {
 	if (record.direction === 'out' || transaction.blockTimeMs === null)
 		return false
@@ -42,7 +42,7 @@ function isPublishedTooLate(
 function getFailure(
 	record: ClaimRecord,
 	verdict: ClaimVerdict,
-	sighting: Sighting
+	lookupResult: LookupResult
 ): TransferFailure | null {
 	if (verdict.kind === 'mismatch') {
 		const { mismatch, actualAmount } = verdict
@@ -53,12 +53,12 @@ function getFailure(
 		}
 	}
 	if (verdict.kind === 'cancellation')
-		return isConfirmed(record.network, sighting)
+		return isConfirmed(record.network, lookupResult)
 			? { code: 'cancelled' }
 			: null
-	if (isPublishedTooLate(record, verdict.publishedAtMs, sighting))
+	if (isPublishedTooLate(record, verdict.publishedAtMs, lookupResult))
 		return { code: 'mismatch', mismatch: 'sender' }
-	return hasReverted(sighting.transaction, {
+	return hasReverted(lookupResult.transaction, {
 		...verdict,
 		coin: record.coin
 	})
@@ -66,23 +66,23 @@ function getFailure(
 		: null
 }
 
-/** The lowest rank decides the card: a valid payment outranks whatever else its sender claims. */
-function rankCandidate({ verdict, sighting, failure }: Candidate): number {
+/** The lowest rank decides the card: a valid payment takes precedence over whatever else its sender claims. */
+function rankCandidate({ verdict, lookupResult, failure }: Candidate): number {
 	if (verdict.kind === 'payment' && !failure)
-		return sighting.transaction.height === null ? 1 : 0
+		return lookupResult.transaction.height === null ? 1 : 0
 	return verdict.kind === 'mismatch' ? 3 : 2
 }
 
 function applyCandidate(
 	record: ClaimRecord,
-	{ attempt, verdict, sighting, failure }: Candidate
+	{ attempt, verdict, lookupResult, failure }: Candidate
 ): ClaimRecord {
 	const payment = verdict.kind === 'payment' && !failure ? verdict : null
-	const { blockTimeMs } = sighting.transaction
+	const { blockTimeMs } = lookupResult.transaction
 	const replacement = verdict.kind === 'cancellation' ? 'cancel' : 'speed_up'
 	return {
 		...record,
-		...getSightedState(record.network, sighting, failure),
+		...getReportedState(record.network, lookupResult, failure),
 		...(verdict.kind === 'payment' && {
 			fromAddress: verdict.fromAddress,
 			toAddress: verdict.toAddress
@@ -133,7 +133,7 @@ function resolveUnseenRecord(
 	}
 }
 
-/** Only a claim with a valid payment gets a `walletAddress`; `settleClaim` then decides between rivals. */
+/** Only a claim with a valid payment gets a `walletAddress`; `settleClaim` then decides between competing claims. */
 export function resolveClaimRecord(
 	storedRecord: ClaimRecord,
 	observation: Observation,
@@ -141,19 +141,19 @@ export function resolveClaimRecord(
 ): ClaimRecord {
 	const candidates: Candidate[] = []
 	const attempts = storedRecord.attempts.map(attempt => {
-		const sighting = observation.sightings.get(attempt.hash)
+		const lookupResult = observation.lookupResults.get(attempt.hash)
 		const verdict = verdicts.get(attempt.hash)
-		if (!sighting || !verdict) return attempt
+		if (!lookupResult || !verdict) return attempt
 		candidates.push({
 			attempt,
 			verdict,
-			sighting,
-			failure: getFailure(storedRecord, verdict, sighting)
+			lookupResult,
+			failure: getFailure(storedRecord, verdict, lookupResult)
 		})
 		return {
 			...attempt,
 			verdict,
-			spendKeys: getTransactionSpendKeys(sighting.transaction)
+			spendKeys: getTransactionSpendKeys(lookupResult.transaction)
 		}
 	})
 	const record = { ...storedRecord, attempts }

@@ -3,14 +3,18 @@ import type { HistoryRecord } from '../transfer-record.type'
 import { UNSEEN_TIMEOUT_MS } from '../transfer.constant'
 
 import { describePayment } from './describe-payment'
-import { type Observation, type Sighting, getSightedState } from './observation'
+import {
+	type LookupResult,
+	type Observation,
+	getReportedState
+} from './observation'
 
 /** `null` when the transaction turns out to move nothing at the record's address. */
-export function applyHistorySighting(
+export function applyHistoryLookup(
 	record: HistoryRecord,
-	sighting: Sighting
+	lookupResult: LookupResult
 ): HistoryRecord | null {
-	const { transaction } = sighting
+	const { transaction } = lookupResult
 	const payment = describePayment(
 		record.coin,
 		record.walletAddress,
@@ -22,9 +26,9 @@ export function applyHistorySighting(
 	return {
 		...record,
 		...payment,
-		...getSightedState(
+		...getReportedState(
 			record.network,
-			sighting,
+			lookupResult,
 			isReverted ? { code: 'reverted' } : null
 		),
 		unseenSinceMs: null
@@ -34,10 +38,10 @@ export function applyHistorySighting(
 /** `null` removes the row of a transaction that was replaced or dropped; it returns if a node reports it again. */
 export function resolveHistoryRecord(
 	record: HistoryRecord,
-	{ sightings, conflict, nowMs }: Observation
+	{ lookupResults, conflict, nowMs }: Observation
 ): HistoryRecord | null {
-	const sighting = sightings.get(record.hash)
-	if (sighting) return applyHistorySighting(record, sighting)
+	const lookupResult = lookupResults.get(record.hash)
+	if (lookupResult) return applyHistoryLookup(record, lookupResult)
 	const unseenSinceMs = record.unseenSinceMs ?? nowMs
 	if (conflict || nowMs - unseenSinceMs >= UNSEEN_TIMEOUT_MS) return null
 	return { ...record, ...PENDING_STATE, unseenSinceMs }

@@ -6,9 +6,9 @@ import type { SignedAttempt, SignedRecord } from '../transfer-record.type'
 
 import { hasReverted } from './describe-payment'
 import {
+	type LookupResult,
 	type Observation,
-	type Sighting,
-	getSightedState,
+	getReportedState,
 	getTracking,
 	isConfirmed
 } from './observation'
@@ -16,13 +16,13 @@ import {
 function getMinedFailure(
 	record: SignedRecord,
 	attempt: SignedAttempt,
-	sighting: Sighting
+	lookupResult: LookupResult
 ): TransferFailure | null {
 	if (attempt.replacement === 'cancel')
-		return isConfirmed(record.network, sighting)
+		return isConfirmed(record.network, lookupResult)
 			? { code: 'cancelled' }
 			: null
-	return hasReverted(sighting.transaction, record)
+	return hasReverted(lookupResult.transaction, record)
 		? { code: 'reverted' }
 		: null
 }
@@ -49,21 +49,21 @@ export function resolveUnminedRecord(record: SignedRecord): SignedRecord {
 /** Elapsed time is not an input: signed bytes can confirm at any later time. */
 export function resolveSignedRecord(
 	storedRecord: SignedRecord,
-	{ sightings, conflict }: Observation
+	{ lookupResults, conflict }: Observation
 ): SignedRecord {
 	const attempts = storedRecord.attempts.map(attempt =>
-		sightings.has(attempt.hash)
+		lookupResults.has(attempt.hash)
 			? { ...attempt, isRejected: false }
 			: attempt
 	)
 	const record = { ...storedRecord, attempts }
 	for (const attempt of attempts) {
-		const sighting = sightings.get(attempt.hash)
-		if (!sighting || sighting.transaction.height === null) continue
-		const state = getSightedState(
+		const lookupResult = lookupResults.get(attempt.hash)
+		if (!lookupResult || lookupResult.transaction.height === null) continue
+		const state = getReportedState(
 			record.network,
-			sighting,
-			getMinedFailure(record, attempt, sighting)
+			lookupResult,
+			getMinedFailure(record, attempt, lookupResult)
 		)
 		return {
 			...record,

@@ -12,13 +12,17 @@ function getPublicationTimeMs(record: ClaimRecord): number {
 }
 
 /** The earliest address record wins, then the earliest claim, so every device picks the same one. */
-function outranks(rival: CoinRecord, record: ClaimRecord): boolean {
-	if (rival.origin !== 'claim') return rival.origin === 'signed'
+function hasPrecedence(
+	competingRecord: CoinRecord,
+	record: ClaimRecord
+): boolean {
+	if (competingRecord.origin !== 'claim')
+		return competingRecord.origin === 'signed'
 	const difference =
-		getPublicationTimeMs(rival) - getPublicationTimeMs(record) ||
-		rival.claimedAtMs - record.claimedAtMs
+		getPublicationTimeMs(competingRecord) - getPublicationTimeMs(record) ||
+		competingRecord.claimedAtMs - record.claimedAtMs
 	return difference === 0
-		? rival.partnerAddress <= record.partnerAddress
+		? competingRecord.partnerAddress <= record.partnerAddress
 		: difference < 0
 }
 
@@ -43,23 +47,30 @@ export async function settleClaim(
 	record: ClaimRecord
 ): Promise<ClaimRecord> {
 	if (record.walletAddress === null) return record
-	const rivals = (
+	const competingRecords = (
 		await findRecordsByHash(transaction, record.network, record.hash)
 	).filter(
-		rival =>
-			rival.id !== record.id &&
-			rival.hash === record.hash &&
-			rival.coin === record.coin &&
-			rival.direction === record.direction &&
-			rival.walletAddress !== null
+		competingRecord =>
+			competingRecord.id !== record.id &&
+			competingRecord.hash === record.hash &&
+			competingRecord.coin === record.coin &&
+			competingRecord.direction === record.direction &&
+			competingRecord.walletAddress !== null
 	)
-	if (rivals.some(rival => outranks(rival, record)))
+	if (
+		competingRecords.some(competingRecord =>
+			hasPrecedence(competingRecord, record)
+		)
+	)
 		return markAsDuplicate(record)
-	for (const rival of rivals) {
-		if (rival.origin === 'claim')
-			await writer.saveRecord(transaction, markAsDuplicate(rival))
-		else if (rival.walletAddress === record.walletAddress)
-			await writer.deleteRecord(transaction, rival.id)
+	for (const competingRecord of competingRecords) {
+		if (competingRecord.origin === 'claim')
+			await writer.saveRecord(
+				transaction,
+				markAsDuplicate(competingRecord)
+			)
+		else if (competingRecord.walletAddress === record.walletAddress)
+			await writer.deleteRecord(transaction, competingRecord.id)
 	}
 	return record
 }

@@ -42,10 +42,14 @@ export function createTransferTracker(
 	}
 
 	async function checkAndReport(id: string): Promise<NextCheck> {
-		const { record, hasMoved, awaitsBlocks, conflictingRecords } =
-			await checkTransfer(context, id)
+		const {
+			record,
+			hasInclusionChanged,
+			awaitsBlocks,
+			conflictingRecords
+		} = await checkTransfer(context, id)
 		conflictingRecords.forEach(requestCheck)
-		if (record && hasMoved) onBalanceChange(record.coin)
+		if (record && hasInclusionChanged) onBalanceChange(record.coin)
 		if (!record?.tracking) return 'never'
 		// Ethereum has five blocks a minute, too many for a transfer that is already confirmed.
 		const followsBlocks =

@@ -17,7 +17,7 @@ import type {
 } from '../transfer-record.type'
 
 import { isClaimedAmount } from './is-claimed-amount'
-import type { Sighting } from './observation'
+import type { LookupResult } from './observation'
 
 /** The addresses that may send and receive a claimed payment. */
 interface Parties {
@@ -26,7 +26,7 @@ interface Parties {
 }
 
 /** Read from bytes that hash to the claimed id. */
-interface ProvenTransaction {
+interface VerifiedTransaction {
 	/** One of the allowed senders, or `null`. */
 	sender: string | null
 	/** What the transaction pays in the claimed coin; `null` when it moves another coin. */
@@ -39,12 +39,12 @@ function createMismatch(mismatch: ClaimMismatch): ClaimVerdict {
 }
 
 /** A hash does not cover the witness, so only the previous output proves who spent it. */
-async function proveUtxoTransaction(
+async function readUtxoTransaction(
 	context: TransferContext,
 	network: UtxoNetwork,
 	reported: UtxoTransaction,
 	senders: readonly string[]
-): Promise<ProvenTransaction> {
+): Promise<VerifiedTransaction> {
 	const { getUtxoTransaction } = context.rawTransactions
 	const { inputs, outputs } = await getUtxoTransaction(network, reported.id)
 	const input = inputs.find(({ address }, index) =>
@@ -62,12 +62,12 @@ async function proveUtxoTransaction(
 	}
 }
 
-async function proveEthereumTransaction(
+async function readEthereumTransaction(
 	context: TransferContext,
 	record: ClaimRecord,
 	hash: string,
 	senders: readonly string[]
-): Promise<ProvenTransaction> {
+): Promise<VerifiedTransaction> {
 	const { chainId, from, to, value, tokenTransfer } =
 		await context.rawTransactions.getEthereumTransaction(hash)
 	const isToken = COINS[record.coin].contract !== undefined
@@ -86,15 +86,15 @@ async function proveEthereumTransaction(
 	}
 }
 
-function judgeTransaction(
+function compareWithClaim(
 	record: ClaimRecord,
 	attempt: ClaimedAttempt,
-	proven: ProvenTransaction,
+	verified: VerifiedTransaction,
 	parties: Parties,
 	published: readonly PublishedAddress[]
 ): ClaimVerdict {
-	const { sender, outputs } = proven
-	if (attempt.isReplacement && sender !== null && proven.paysOnlySender)
+	const { sender, outputs } = verified
+	if (attempt.isReplacement && sender !== null && verified.paysOnlySender)
 		return { kind: 'cancellation' }
 	if (outputs === null) return createMismatch('coin')
 	const toAddress = parties.recipients.find(recipient =>
@@ -132,7 +132,7 @@ async function verifyAgainstRecords(
 	context: TransferContext,
 	record: ClaimRecord,
 	attempt: ClaimedAttempt,
-	{ transaction }: Sighting,
+	{ transaction }: LookupResult,
 	published: readonly PublishedAddress[]
 ): Promise<ClaimVerdict> {
 	const { network } = record
@@ -145,21 +145,21 @@ async function verifyAgainstRecords(
 		record.direction === 'in'
 			? { senders: partnerAddresses, recipients: ownAddresses }
 			: { senders: ownAddresses, recipients: partnerAddresses }
-	const proven =
+	const verified =
 		transaction.family === 'utxo' && network !== 'ETH'
-			? await proveUtxoTransaction(
+			? await readUtxoTransaction(
 					context,
 					network,
 					transaction,
 					parties.senders
 				)
-			: await proveEthereumTransaction(
+			: await readEthereumTransaction(
 					context,
 					record,
 					attempt.hash,
 					parties.senders
 				)
-	return judgeTransaction(record, attempt, proven, parties, published)
+	return compareWithClaim(record, attempt, verified, parties, published)
 }
 
 /** Compares a claim with the signed bytes of its transaction and the partner's signed address records. */
@@ -167,7 +167,7 @@ export async function verifyClaim(
 	context: TransferContext,
 	record: ClaimRecord,
 	attempt: ClaimedAttempt,
-	sighting: Sighting
+	lookupResult: LookupResult
 ): Promise<ClaimVerdict> {
 	if (attempt.verdict && attempt.verdict.kind !== 'mismatch')
 		return attempt.verdict
@@ -177,7 +177,7 @@ export async function verifyClaim(
 		context,
 		record,
 		attempt,
-		sighting,
+		lookupResult,
 		cached.records
 	)
 	const partnerMismatch = record.direction === 'in' ? 'sender' : 'recipient'
@@ -189,7 +189,7 @@ export async function verifyClaim(
 		context,
 		record,
 		attempt,
-		sighting,
+		lookupResult,
 		current.records
 	)
 }
