@@ -36,6 +36,20 @@ it('shows Welcome once storage can be read again', async () => {
 	expect(await screen.findByText('Create account')).toBeOnTheScreen()
 })
 
+it('keeps the shown passphrase after a double tap on Create account', async () => {
+	device = await renderApp(network)
+	const createButton = await screen.findByRole('button', {
+		name: 'Create account'
+	})
+
+	fireEvent.press(createButton)
+	fireEvent.press(createButton)
+
+	expect(device.runtime.services.account.getPendingWords()).toEqual(
+		getShownWords()
+	)
+})
+
 describe('creating an account', () => {
 	let words
 

@@ -41,6 +41,8 @@ const Welcome: FC = () => {
 	useFocusEffect(useCallback(() => dispatch(cancelOnboarding()), [dispatch]))
 
 	const handleCreatePress = () => {
+		// A double tap would replace the passphrase that the next screen already shows.
+		if (!navigation.isFocused()) return
 		dispatch(beginAccountCreation())
 		navigation.navigate('Passphrase')
 	}
