@@ -1,37 +1,9 @@
-import { NavigationContext } from '@react-navigation/native'
-import {
-	useCallback,
-	useContext,
-	useEffect,
-	useState,
-	useSyncExternalStore
-} from 'react'
+import { useCallback, useContext, useEffect, useState } from 'react'
 import type { LayoutChangeEvent } from 'react-native'
 
 import { ToastClearanceContext } from '@/providers/overlay.context'
 
-/** Unlike `useIsFocused`, this also works outside a navigator, where it returns `true`. */
-function useIsScreenFocused(): boolean {
-	const navigation = useContext(NavigationContext)
-	const subscribeToFocus = useCallback(
-		(listener: () => void) => {
-			const removeFocusListener = navigation?.addListener(
-				'focus',
-				listener
-			)
-			const removeBlurListener = navigation?.addListener('blur', listener)
-			return () => {
-				removeFocusListener?.()
-				removeBlurListener?.()
-			}
-		},
-		[navigation]
-	)
-	return useSyncExternalStore(
-		subscribeToFocus,
-		() => navigation?.isFocused() ?? true
-	)
-}
+import { useIsScreenFocused } from './useIsScreenFocused'
 
 /** Returns the `onLayout` handler for a view at the bottom edge that a toast must not cover. */
 export function useToastClearance(

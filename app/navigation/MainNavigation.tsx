@@ -4,13 +4,15 @@ import {
 	StackActions,
 	useNavigationContainerRef
 } from '@react-navigation/native'
-import { type FC, type RefObject, useEffect, useState } from 'react'
+import { type FC, type RefObject, useContext, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import Nodes from '@/components/screens/nodes/Nodes'
 import SheetHost from '@/components/ui/SheetHost'
 
 import { useToast } from '@/hooks/useToast'
+
+import { ActivityContext } from '@/providers/activity.context'
 
 import StackNavigator from './StackNavigator'
 import TabNavigator from './TabNavigator'
@@ -43,6 +45,7 @@ const MainNavigation: FC<MainNavigationProps> = ({
 	const { t } = useTranslation()
 	const { showToast, hideToast } = useToast()
 	const navigation = useNavigationContainerRef<MainParamList>()
+	const reportActivity = useContext(ActivityContext)
 	const [isReady, setIsReady] = useState(false)
 
 	// A toast can name a chat, so it must not stay above the Unlock screen.
@@ -58,12 +61,18 @@ const MainNavigation: FC<MainNavigationProps> = ({
 		else navigation.dispatch(StackActions.push(target, { uri: url }))
 	}, [clearUrl, isReady, navigation, showToast, t, url])
 
+	function handleStateChange(state: NavigationState | undefined): void {
+		savedState.current = state
+		// TalkBack and switch access activate a control without a touch event.
+		reportActivity()
+	}
+
 	return (
 		<NavigationContainer
 			ref={navigation}
 			theme={useNavigationTheme()}
 			initialState={savedState.current}
-			onStateChange={state => (savedState.current = state)}
+			onStateChange={handleStateChange}
 			onReady={() => setIsReady(true)}
 		>
 			<SheetHost>

@@ -1,4 +1,4 @@
-import type { FC } from 'react'
+import { type FC, useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import StartupFailure from '@/components/screens/startup/StartupFailure'
@@ -11,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore'
 
 import LocaleProvider from '@/providers/LocaleProvider'
 import ThemeProvider from '@/providers/ThemeProvider'
+import { ActivityContext } from '@/providers/activity.context'
 
 import AccountNavigation from '@/navigation/AccountNavigation'
 
@@ -27,9 +28,14 @@ const AppShell: FC<{ startRuntime(): Promise<void> }> = ({ startRuntime }) => {
 		useObservable(useDependencies().appState) === 'active'
 	const startup = useStartup(startRuntime)
 
+	const reportActivity = useCallback(
+		() => dispatch(recordActivity()),
+		[dispatch]
+	)
+
 	/** Sees every touch first and leaves it to the touched control. */
 	const observeTouch = (): boolean => {
-		dispatch(recordActivity())
+		reportActivity()
 		return false
 	}
 
@@ -45,7 +51,9 @@ const AppShell: FC<{ startRuntime(): Promise<void> }> = ({ startRuntime }) => {
 							{startup.hasFailed ? (
 								<StartupFailure onRetry={startup.start} />
 							) : (
-								<AccountNavigation />
+								<ActivityContext value={reportActivity}>
+									<AccountNavigation />
+								</ActivityContext>
 							)}
 						</ToastHost>
 					</ErrorBoundary>

@@ -13,6 +13,7 @@ import { createThemedStyles, useTheme } from '@/hooks/useTheme'
 
 import { FONT_SCALES, TYPOGRAPHY } from '@/config/theme.config'
 
+import { ActivityContext } from '@/providers/activity.context'
 import { SheetOpeningContext } from '@/providers/overlay.context'
 
 export interface AppTextInputProps extends TextInputProps {
@@ -24,6 +25,7 @@ const AppTextInput: FC<AppTextInputProps> = ({
 	ref,
 	autoFocus,
 	onFocus,
+	onChangeText,
 	style,
 	...inputProps
 }) => {
@@ -31,6 +33,7 @@ const AppTextInput: FC<AppTextInputProps> = ({
 	const styles = useStyles()
 	const sheet = useBottomSheetInternal(true)
 	const isSheetOpening = useContext(SheetOpeningContext)
+	const reportActivity = useContext(ActivityContext)
 	const inputRef = useRef<TextInput>(null)
 	useImperativeHandle<TextInput | null, TextInput | null>(
 		ref,
@@ -50,10 +53,17 @@ const AppTextInput: FC<AppTextInputProps> = ({
 		onFocus?.(event)
 	}
 
+	const handleChangeText = (text: string) => {
+		// The keyboard's touches do not reach the app, so typing would not postpone the auto-lock.
+		reportActivity()
+		onChangeText?.(text)
+	}
+
 	return (
 		<TextInput
 			ref={inputRef}
 			onFocus={handleFocus}
+			onChangeText={handleChangeText}
 			placeholderTextColor={colors.textHint}
 			cursorColor={colors.primaryText}
 			selectionColor={colors.primary}

@@ -10,6 +10,8 @@ import {
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused'
+
 import { FONT_SCALES, SPACING } from '@/config/theme.config'
 
 import { SheetContext } from '@/providers/overlay.context'
@@ -28,7 +30,7 @@ export interface BottomSheetProps extends PropsWithChildren {
 
 /** `children` render in the portal of `SheetHost` and receive only the contexts above it. */
 const BottomSheet: FC<BottomSheetProps> = ({
-	isOpen,
+	isOpen: isRequested,
 	onClose,
 	title,
 	isDismissible = true,
@@ -36,6 +38,8 @@ const BottomSheet: FC<BottomSheetProps> = ({
 }) => {
 	const { t } = useTranslation()
 	const registerOpenSheet = useContext(SheetContext)
+	// A link can push another screen, which the portal would still cover.
+	const isOpen = useIsScreenFocused() && isRequested
 	const [presentation, setPresentation] = useState({
 		isOpen: false,
 		count: 0

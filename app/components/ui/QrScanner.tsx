@@ -6,6 +6,7 @@ import { Keyboard, Modal, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useDependencies } from '@/hooks/useDependencies'
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused'
 
 import {
 	FIXED_COLORS,
@@ -119,8 +120,12 @@ const ScannerView: FC<Omit<QrScannerProps, 'isOpen'>> = ({
 	)
 }
 
-const QrScanner: FC<QrScannerProps> = ({ isOpen, ...viewProps }) =>
-	isOpen ? <ScannerView {...viewProps} /> : null
+const QrScanner: FC<QrScannerProps> = ({ isOpen, ...viewProps }) => {
+	// A link can push another screen, which the modal would still cover.
+	const isScreenFocused = useIsScreenFocused()
+
+	return isOpen && isScreenFocused ? <ScannerView {...viewProps} /> : null
+}
 
 const styles = StyleSheet.create({
 	preview: {

@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { NavigationContainer } from '@react-navigation/native'
+import {
+	NavigationContainer,
+	createNavigationContainerRef
+} from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { useState } from 'react'
 
@@ -10,14 +14,19 @@ import TabBar from '@/components/layout/TabBar'
 import { useCopyToClipboard } from '@/hooks/useCopyToClipboard'
 
 import LocaleProvider from '@/providers/LocaleProvider'
+import { ActivityContext } from '@/providers/activity.context'
 import { DependenciesContext } from '@/providers/dependencies.context'
+
+import { createMemoryLinks } from '../../../dev/device/memory-system'
 
 import AppText from './AppText'
 import BottomSheet from './BottomSheet'
 import Button from './Button'
+import CameraDeniedNotice from './CameraDeniedNotice'
 import PassphraseGrid from './PassphraseGrid'
 import QrScanner from './QrScanner'
 import SheetHost from './SheetHost'
+import TextField from './TextField'
 import ToastHost from './ToastHost'
 import PinPad from './pin-pad/PinPad'
 
@@ -88,6 +97,18 @@ describe('PinPad', () => {
 		expect(onSubmit).toHaveBeenCalledWith('123456')
 	})
 
+	it('keeps every digit of taps that arrive before a render', async () => {
+		const onSubmit = jest.fn(() => true)
+		renderComponent(<PinPad onSubmit={onSubmit} />)
+
+		await act(async () => {
+			for (const name of '1234567')
+				fireEvent.press(screen.getByRole('button', { name }))
+		})
+
+		expect(onSubmit.mock.calls).toEqual([['123456']])
+	})
+
 	it('ignores keys while a submission is pending', async () => {
 		const onSubmit = jest.fn(() => new Promise(() => {}))
 		renderComponent(<PinPad onSubmit={onSubmit} />)
@@ -155,6 +176,24 @@ describe('BottomSheet', () => {
 		expect(screen.getByText('Review')).toBeOnTheScreen()
 	})
 
+	it('is hidden while another screen covers its own', async () => {
+		const Stack = createNativeStackNavigator()
+		const navigation = createNavigationContainerRef()
+		renderComponent(
+			<NavigationContainer ref={navigation}>
+				<Stack.Navigator>
+					<Stack.Screen name='Form' component={SheetExample} />
+					<Stack.Screen name='Link' component={Screen} />
+				</Stack.Navigator>
+			</NavigationContainer>
+		)
+		await pressButton('Open')
+
+		await act(async () => navigation.navigate('Link'))
+
+		expect(screen.queryByText('Review')).toBeNull()
+	})
+
 	it('hides the screen behind it from screen readers', async () => {
 		renderComponent(<SheetExample />)
 
@@ -200,6 +239,28 @@ describe('QrScanner', () => {
 
 		expect(onScan.mock.calls).toEqual([['U1']])
 	})
+})
+
+it('reports typing as activity', () => {
+	const reportActivity = jest.fn()
+	renderComponent(
+		<ActivityContext value={reportActivity}>
+			<TextField label='Amount' />
+		</ActivityContext>
+	)
+
+	fireEvent.changeText(screen.getByLabelText('Amount'), '1')
+
+	expect(reportActivity).toHaveBeenCalledTimes(1)
+})
+
+it('opens the system settings from the notice of a denied camera', async () => {
+	const links = createMemoryLinks()
+	renderComponent(<CameraDeniedNotice />, { links })
+
+	await pressButton('Open phone settings')
+
+	expect(links.openedSettingsCount).toBe(1)
 })
 
 it('renders no word of a masked passphrase', () => {

@@ -44,6 +44,7 @@ const ServerUrlForm: FC<ServerUrlFormProps> = ({
 				inputMode='url'
 				returnKeyType='done'
 				isMono
+				autoFocus
 				value={field.value}
 				onChangeText={field.onChange}
 				onBlur={field.onBlur}

@@ -1,4 +1,4 @@
-import { type FC, useState } from 'react'
+import { type FC, useRef, useState } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import Animated from 'react-native-reanimated'
 
@@ -44,21 +44,30 @@ const PinPad: FC<PinPadProps> = ({
 	const isShortWindow =
 		useWindowDimensions().height < MIN_ROUND_KEYS_WINDOW_HEIGHT
 	const [digits, setDigits] = useState('')
+	// Taps that queue up while JavaScript is busy all arrive before the next render.
+	const latestDigitsRef = useRef('')
 	const isPending = isBusy || digits.length === PIN_LENGTH
 	// The error of a disabled pad is a countdown, which changes every second.
 	useAnnouncement(isDisabled ? undefined : messageProps.error)
+
+	const storeDigits = (nextDigits: string) => {
+		latestDigitsRef.current = nextDigits
+		setDigits(nextDigits)
+	}
 
 	const submitPin = async (pin: string) => {
 		try {
 			if (!(await onSubmit(pin))) startShake()
 		} finally {
-			setDigits('')
+			storeDigits('')
 		}
 	}
 
-	const changeDigits = (nextDigits: string) => {
+	const changeDigits = (editDigits: (current: string) => string) => {
+		if (latestDigitsRef.current.length === PIN_LENGTH) return
+		const nextDigits = editDigits(latestDigitsRef.current)
 		haptics.playHaptic('selection')
-		setDigits(nextDigits)
+		storeDigits(nextDigits)
 		if (nextDigits.length === PIN_LENGTH) void submitPin(nextDigits)
 	}
 
@@ -76,8 +85,10 @@ const PinPad: FC<PinPadProps> = ({
 			<PinKeys
 				isCompact={size === 'sheet' || isLargeFont || isShortWindow}
 				isDisabled={isDisabled || isPending}
-				onDigitPress={digit => changeDigits(digits + digit)}
-				onDeletePress={() => changeDigits(digits.slice(0, -1))}
+				onDigitPress={digit => changeDigits(current => current + digit)}
+				onDeletePress={() =>
+					changeDigits(current => current.slice(0, -1))
+				}
 				onBiometricPress={onBiometricPress}
 			/>
 		</View>
