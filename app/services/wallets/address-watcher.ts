@@ -97,10 +97,7 @@ export function createAddressWatcher(
 			)
 		},
 		async watchAddress(network, address) {
-			const addresses = await keyring.getAddresses()
-			const scheme = DERIVATION_SCHEMES.find(
-				candidate => addresses[candidate][network] === address
-			)
+			const scheme = await keyring.findScheme(network, address)
 			if (scheme) await watchScheme(network, scheme)
 		},
 		refreshNetwork: network =>

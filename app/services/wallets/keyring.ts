@@ -30,6 +30,11 @@ export interface Keyring {
 	/** Derives and stores the addresses after a log-in; an unlock only reads them. */
 	getAddresses(): Promise<WalletAddresses>
 	getActiveAddress(coin: Coin): Promise<string>
+	/** `undefined` when `address` is not the account's. */
+	findScheme(
+		network: Network,
+		address: string
+	): Promise<DerivationScheme | undefined>
 	/** The addresses of both schemes. */
 	listOwnAddresses(network: Network): Promise<string[]>
 	/** Calls `sign` with the private key of `address`, and zeroes the key when `sign` has settled. */
@@ -130,8 +135,19 @@ export function createKeyring(
 	const getActiveScheme = (): DerivationScheme =>
 		preferences.getValue().scheme
 
+	async function findScheme(
+		network: Network,
+		address: string
+	): Promise<DerivationScheme | undefined> {
+		const addresses = await getAddresses()
+		return DERIVATION_SCHEMES.find(
+			scheme => addresses[scheme][network] === address
+		)
+	}
+
 	return {
 		getActiveScheme,
+		findScheme,
 		getAddresses,
 		getActiveAddress: async coin =>
 			(await getAddresses())[getActiveScheme()][COINS[coin].network],
@@ -140,10 +156,7 @@ export function createKeyring(
 			return DERIVATION_SCHEMES.map(scheme => addresses[scheme][network])
 		},
 		async signWithKey(network, address, sign) {
-			const addresses = await getAddresses()
-			const scheme = DERIVATION_SCHEMES.find(
-				candidate => addresses[candidate][network] === address
-			)
+			const scheme = await findScheme(network, address)
 			if (!scheme)
 				throw new Error(`address is not an own address on ${network}`)
 			return applyKey(network, scheme, ({ privateKey }) =>
