@@ -49,7 +49,7 @@ const AppShell: FC<{ startRuntime(): Promise<void> }> = ({ startRuntime }) => {
 					<ErrorBoundary>
 						<ToastHost>
 							{startup.hasFailed ? (
-								<StartupFailure onRetry={startup.start} />
+								<StartupFailure onRetry={startup.startApp} />
 							) : (
 								<ActivityContext value={reportActivity}>
 									<AccountNavigation />

@@ -9,6 +9,7 @@ import CoinLogo from '@/components/ui/CoinLogo'
 import Icon from '@/components/ui/Icon'
 import PressableSurface from '@/components/ui/PressableSurface'
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 import { useAppSelector } from '@/hooks/useStore'
 import { createThemedStyles } from '@/hooks/useTheme'
 
@@ -21,7 +22,6 @@ import BalanceText from './BalanceText'
 import CoinName from './CoinName'
 import CoinPickerSheet from './CoinPickerSheet'
 import { useCoinFormatters } from './useCoinFormatters'
-import { useIsNarrowLayout } from './useIsNarrowLayout'
 
 interface CoinFieldProps {
 	/** Read by screen readers before the coin's name. */

@@ -6,6 +6,7 @@ import CoinLogo from '@/components/ui/CoinLogo'
 import Icon from '@/components/ui/Icon'
 import ListRow from '@/components/ui/ListRow'
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 import { useAppSelector } from '@/hooks/useStore'
 import { createThemedStyles } from '@/hooks/useTheme'
 
@@ -13,7 +14,6 @@ import { selectWallet } from '@/store/wallets/wallets.selector'
 
 import BalanceText from './BalanceText'
 import CoinName from './CoinName'
-import { useIsNarrowLayout } from './useIsNarrowLayout'
 
 interface CoinOptionProps {
 	coin: Coin

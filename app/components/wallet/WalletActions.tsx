@@ -8,12 +8,11 @@ import Button from '@/components/ui/Button'
 import ButtonRow from '@/components/ui/ButtonRow'
 
 import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 import { useAppSelector } from '@/hooks/useStore'
 
 import { selectIsNetworkReachable } from '@/store/connection/connection.selector'
 import { selectVisibleCoins } from '@/store/wallets/wallets.selector'
-
-import { useIsNarrowLayout } from './useIsNarrowLayout'
 
 /** Send and Receive, for `coin` or for any visible coin. */
 const WalletActions: FC<{ coin?: Coin }> = ({ coin }) => {

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react'
 
-const TYPING_PAUSE_MS = 800
+const DEBOUNCE_MS = 800
 
 /** `true` from a change of `text` until it has been unchanged for a moment. */
 export function useIsTyping(text: string): boolean {
 	const [settledText, setSettledText] = useState(text)
 
 	useEffect(() => {
-		const timer = setTimeout(() => setSettledText(text), TYPING_PAUSE_MS)
+		const timer = setTimeout(() => setSettledText(text), DEBOUNCE_MS)
 		return () => clearTimeout(timer)
 	}, [text])
 

@@ -38,6 +38,7 @@ const NicknameForm: FC<{ address: string; onSaved(): void }> = ({
 			<NicknameField
 				value={field.value}
 				isTooLong={fieldState.invalid}
+				autoFocus
 				onChange={field.onChange}
 				onSubmit={submitForm}
 			/>

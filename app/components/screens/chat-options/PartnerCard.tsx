@@ -1,28 +1,23 @@
 import { formatPaymentUri } from '@sealpost/core'
-import Copy from 'lucide-react-native/icons/copy'
-import QrCodeIcon from 'lucide-react-native/icons/qr-code'
 import { type FC, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import PartnerBadges from '@/components/screens/chats/PartnerBadges'
 import AddressBox from '@/components/screens/my-qr/AddressBox'
+import AddressPanel from '@/components/screens/my-qr/AddressPanel'
 import AppText from '@/components/ui/AppText'
 import Avatar from '@/components/ui/Avatar'
 import BottomSheet from '@/components/ui/BottomSheet'
-import Button from '@/components/ui/Button'
-import ButtonRow from '@/components/ui/ButtonRow'
 import Card from '@/components/ui/Card'
 import QrCode from '@/components/ui/QrCode'
 
-import { useCopyToClipboard } from '@/hooks/useCopyToClipboard'
 import { usePartner } from '@/hooks/usePartner'
 
 import { SPACING } from '@/config/theme.config'
 
 const PartnerCard: FC<{ address: string }> = ({ address }) => {
-	const { t } = useTranslation(['chats', 'common'])
-	const copyText = useCopyToClipboard()
+	const { t } = useTranslation('chats')
 	const { name, isAssistant, publicKey } = usePartner(address)
 	const [isQrOpen, setIsQrOpen] = useState(false)
 
@@ -41,25 +36,11 @@ const PartnerCard: FC<{ address: string }> = ({ address }) => {
 					<PartnerBadges address={address} />
 				</View>
 			</View>
-			<AddressBox address={address} />
-			<ButtonRow>
-				<Button
-					label={t('actions.copyAddress')}
-					icon={Copy}
-					variant='tonal'
-					size='small'
-					onPress={() =>
-						copyText(address, t('common:clipboard.addressCopied'))
-					}
-				/>
-				<Button
-					label={t('options.showQr')}
-					icon={QrCodeIcon}
-					variant='tonal'
-					size='small'
-					onPress={() => setIsQrOpen(true)}
-				/>
-			</ButtonRow>
+			<AddressPanel
+				address={address}
+				qrLabel={t('options.showQr')}
+				onShowQr={() => setIsQrOpen(true)}
+			/>
 			<BottomSheet
 				title={name}
 				isOpen={isQrOpen}

@@ -36,7 +36,7 @@ const ChatActionsSheet: FC<ChatActionsSheetProps> = ({
 	const { setPinned, markRead, hideChat } = useChatCommands(address)
 	if (!chat) return null
 
-	const closeAnd = (runAction: () => void) => () => {
+	const createPressHandler = (runAction: () => void) => () => {
 		onClose()
 		runAction()
 	}
@@ -48,7 +48,7 @@ const ChatActionsSheet: FC<ChatActionsSheetProps> = ({
 					<ActionRow
 						icon={CheckCheck}
 						label={t('actions.markRead')}
-						onPress={closeAnd(markRead)}
+						onPress={createPressHandler(markRead)}
 					/>
 				)}
 				{!chat.isAssistant && (
@@ -57,13 +57,15 @@ const ChatActionsSheet: FC<ChatActionsSheetProps> = ({
 						label={t(
 							chat.isPinned ? 'actions.unpin' : 'actions.pin'
 						)}
-						onPress={closeAnd(() => setPinned(!chat.isPinned))}
+						onPress={createPressHandler(() =>
+							setPinned(!chat.isPinned)
+						)}
 					/>
 				)}
 				<ActionRow
 					icon={UserPen}
 					label={t('actions.options')}
-					onPress={closeAnd(() =>
+					onPress={createPressHandler(() =>
 						navigation.navigate('ChatOptions', { address })
 					)}
 				/>
@@ -73,7 +75,7 @@ const ChatActionsSheet: FC<ChatActionsSheetProps> = ({
 						label={t('actions.hide')}
 						note={t('actions.hideNote')}
 						isDestructive
-						onPress={closeAnd(hideChat)}
+						onPress={createPressHandler(hideChat)}
 					/>
 				)}
 			</Card>

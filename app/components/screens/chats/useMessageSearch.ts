@@ -20,7 +20,7 @@ interface MessageSearch {
 	retrySearch(): void
 }
 
-const TYPING_PAUSE_MS = 200
+const DEBOUNCE_MS = 200
 const NO_RESULT: SearchResult = {
 	query: '',
 	messages: [],
@@ -60,7 +60,7 @@ export function useMessageSearch(query: string): MessageSearch {
 			})
 		}
 
-		const timer = setTimeout(runSearch, offset > 0 ? 0 : TYPING_PAUSE_MS)
+		const timer = setTimeout(runSearch, offset > 0 ? 0 : DEBOUNCE_MS)
 		return () => {
 			isCurrent = false
 			clearTimeout(timer)

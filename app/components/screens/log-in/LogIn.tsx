@@ -7,11 +7,12 @@ import { StyleSheet, View } from 'react-native'
 
 import OnboardingScreen from '@/components/account/OnboardingScreen'
 import ScreenIntro from '@/components/account/ScreenIntro'
-import { useIsCompactLayout } from '@/components/account/useIsCompactLayout'
 import AppText from '@/components/ui/AppText'
 import Button from '@/components/ui/Button'
 import FieldError from '@/components/ui/FieldError'
 import Notice from '@/components/ui/Notice'
+
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 
 import { SPACING } from '@/config/theme.config'
 
@@ -25,7 +26,7 @@ const LogIn: FC = () => {
 	const { cells, failure, knownWordCount } = entry
 	const [unknownWordIndex] = entry.unknownWordIndexes
 	// Below a two-column grid, the Paste button and an error would be outside the window.
-	const isGridTall = useIsCompactLayout()
+	const isGridTall = useIsNarrowLayout()
 
 	const status = (
 		<>

@@ -2,8 +2,7 @@ import { PASSPHRASE_WORD_COUNT } from '@sealpost/core'
 import type { FC } from 'react'
 import { View } from 'react-native'
 
-import { useIsCompactLayout } from '@/components/account/useIsCompactLayout'
-
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import WordCell from './WordCell'
@@ -11,7 +10,7 @@ import type { PassphraseEntry } from './usePassphraseEntry'
 
 const WordCellGrid: FC<{ entry: PassphraseEntry }> = ({ entry }) => {
 	const styles = useStyles()
-	const columnCount = useIsCompactLayout() ? 2 : 3
+	const columnCount = useIsNarrowLayout() ? 2 : 3
 	const hasError =
 		entry.failure !== null || entry.unknownWordIndexes.length > 0
 

@@ -19,13 +19,13 @@ import FullAddress from '@/components/wallet/FullAddress'
 import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
 import { useDefaultCoin } from '@/components/wallet/useDefaultCoin'
 import { useFieldErrorTexts } from '@/components/wallet/useFieldErrorTexts'
-import { useIsNarrowLayout } from '@/components/wallet/useIsNarrowLayout'
 import { usePaymentRequest } from '@/components/wallet/usePaymentRequest'
 
 import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation'
 import { useCopyToClipboard } from '@/hooks/useCopyToClipboard'
 import { useFormDraft } from '@/hooks/useFormDraft'
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 
 import { SPACING } from '@/config/theme.config'
 

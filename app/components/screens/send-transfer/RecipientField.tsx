@@ -18,7 +18,8 @@ import QrScanner from '@/components/ui/QrScanner'
 import TextField from '@/components/ui/TextField'
 import { useFieldErrorTexts } from '@/components/wallet/useFieldErrorTexts'
 
-import { useDependencies } from '@/hooks/useDependencies'
+import { useHaptics } from '@/hooks/useHaptics'
+import { usePasteFromClipboard } from '@/hooks/usePasteFromClipboard'
 import { useToast } from '@/hooks/useToast'
 
 import type { TransferQuote } from '@/types/transfer.type'
@@ -56,7 +57,8 @@ const RecipientField: FC<RecipientFieldProps> = ({
 	onChangeText
 }) => {
 	const { t } = useTranslation(['send', 'common'])
-	const { clipboard, haptics } = useDependencies()
+	const haptics = useHaptics()
+	const pasteText = usePasteFromClipboard(onChangeText)
 	const { showToast } = useToast()
 	const inputRef = useRef<TextInput>(null)
 	const [isScannerOpen, setIsScannerOpen] = useState(false)
@@ -67,12 +69,6 @@ const RecipientField: FC<RecipientFieldProps> = ({
 		coin,
 		error: quote?.fieldErrors.recipient
 	})
-
-	async function pasteText(): Promise<void> {
-		const pastedText = (await clipboard.readText().catch(() => '')).trim()
-		if (pastedText !== '') return onChangeText(pastedText)
-		showToast({ status: 'info', message: t('recipient.emptyClipboard') })
-	}
 
 	function handleScan(scannedText: string): void {
 		const scanned = readRecipientInput(scannedText, coin)

@@ -3,7 +3,6 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useIsCompactLayout } from '@/components/account/useIsCompactLayout'
 import AppText from '@/components/ui/AppText'
 import Avatar from '@/components/ui/Avatar'
 import Card from '@/components/ui/Card'
@@ -12,6 +11,7 @@ import PressableSurface from '@/components/ui/PressableSurface'
 
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCopyToClipboard } from '@/hooks/useCopyToClipboard'
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 
 import { RADII, SPACING } from '@/config/theme.config'
 
@@ -19,7 +19,7 @@ const AddressCard: FC<{ address: string }> = ({ address }) => {
 	const { t } = useTranslation(['settings', 'common', 'chats'])
 	const navigation = useAppNavigation()
 	const copyToClipboard = useCopyToClipboard()
-	const isCompact = useIsCompactLayout()
+	const isNarrow = useIsNarrowLayout()
 
 	return (
 		<Card style={styles.card}>
@@ -33,7 +33,7 @@ const AddressCard: FC<{ address: string }> = ({ address }) => {
 				}
 				style={styles.address}
 			>
-				{!isCompact && <Avatar address={address} size={48} />}
+				{!isNarrow && <Avatar address={address} size={48} />}
 				<View style={styles.text}>
 					<AppText variant='label'>{t('address.title')}</AppText>
 					<AppText

@@ -4,11 +4,11 @@ import { useDependencies } from '@/hooks/useDependencies'
 
 export const useStartup = (
 	startRuntime: () => Promise<void>
-): { hasFailed: boolean; start(): void } => {
+): { hasFailed: boolean; startApp(): void } => {
 	const { hideSplashScreen, logger } = useDependencies()
 	const [hasFailed, setHasFailed] = useState(false)
 
-	const start = useCallback(() => {
+	const startApp = useCallback(() => {
 		setHasFailed(false)
 		startRuntime()
 			.catch(() => {
@@ -18,7 +18,7 @@ export const useStartup = (
 			.finally(hideSplashScreen)
 	}, [hideSplashScreen, logger, startRuntime])
 
-	useEffect(start, [start])
+	useEffect(startApp, [startApp])
 
-	return { hasFailed, start }
+	return { hasFailed, startApp }
 }

@@ -9,10 +9,10 @@ import Card from '@/components/ui/Card'
 import QrCode from '@/components/ui/QrCode'
 import SectionTitle from '@/components/ui/SectionTitle'
 import FullAddress from '@/components/wallet/FullAddress'
-import { useIsNarrowLayout } from '@/components/wallet/useIsNarrowLayout'
 import { usePaymentRequest } from '@/components/wallet/usePaymentRequest'
 
 import { useCopyToClipboard } from '@/hooks/useCopyToClipboard'
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 
 import { SPACING } from '@/config/theme.config'
 

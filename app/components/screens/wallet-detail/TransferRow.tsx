@@ -13,9 +13,9 @@ import ListRow from '@/components/ui/ListRow'
 import FiatText from '@/components/wallet/FiatText'
 import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
 import { useFiatValue } from '@/components/wallet/useFiatValue'
-import { useIsNarrowLayout } from '@/components/wallet/useIsNarrowLayout'
 
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 import { usePartner } from '@/hooks/usePartner'
 
 import type { Transfer } from '@/types/transfer.type'

@@ -9,7 +9,6 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore'
 
 import type { Draft } from '@/types/message.type'
 
-import { recordActivity } from '@/store/account/account.thunk'
 import { selectDraft, selectDraftFee } from '@/store/messages/messages.selector'
 import { changeDraft, sendDraft } from '@/store/messages/messages.thunk'
 
@@ -37,8 +36,6 @@ export function useDraft(
 	const fee = useAppSelector(state => selectDraftFee(state, address))
 
 	function changeFields(fields: Partial<Draft>): void {
-		// The keyboard's touches do not reach the app, so typing would not delay the auto-lock.
-		dispatch(recordActivity())
 		dispatch(changeDraft(address, fields)).catch(showError)
 		onRefusalChange(null)
 	}

@@ -48,7 +48,7 @@ const MessageActionsSheet: FC<MessageActionsSheetProps> = ({
 		({ direction }) => direction === 'out'
 	)
 
-	const closeAnd = (runAction: () => void) => () => {
+	const createPressHandler = (runAction: () => void) => () => {
 		onClose()
 		runAction()
 	}
@@ -76,7 +76,7 @@ const MessageActionsSheet: FC<MessageActionsSheetProps> = ({
 						label={t('actions.retryReaction', {
 							emoji: ownReaction.emoji
 						})}
-						onPress={closeAnd(() =>
+						onPress={createPressHandler(() =>
 							retryMessage(ownReaction.messageId)
 						)}
 					/>
@@ -86,7 +86,7 @@ const MessageActionsSheet: FC<MessageActionsSheetProps> = ({
 							emoji: ownReaction.emoji
 						})}
 						isDestructive
-						onPress={closeAnd(() =>
+						onPress={createPressHandler(() =>
 							removeMessage(ownReaction.messageId)
 						)}
 					/>
@@ -104,14 +104,16 @@ const MessageActionsSheet: FC<MessageActionsSheetProps> = ({
 					<ActionRow
 						icon={Reply}
 						label={t('actions.reply')}
-						onPress={closeAnd(() => replyToMessage(message))}
+						onPress={createPressHandler(() =>
+							replyToMessage(message)
+						)}
 					/>
 				)}
 				{text !== '' && (
 					<ActionRow
 						icon={Copy}
 						label={t('common:actions.copy')}
-						onPress={closeAnd(() => copyText(text))}
+						onPress={createPressHandler(() => copyText(text))}
 					/>
 				)}
 				<ActionRow
@@ -124,7 +126,9 @@ const MessageActionsSheet: FC<MessageActionsSheetProps> = ({
 						icon={Trash}
 						label={t('actions.delete')}
 						isDestructive
-						onPress={closeAnd(() => removeMessage(message.id))}
+						onPress={createPressHandler(() =>
+							removeMessage(message.id)
+						)}
 					/>
 				)}
 			</Card>
