@@ -209,6 +209,20 @@ describe('payment URIs', () => {
 		).toBeOnTheScreen()
 	})
 
+	it('says that a scanned code changed the coin', async () => {
+		const { bob, device } = await openForm('ADM')
+		await pressButton('Scan QR')
+		await screen.findByText('Point at a QR code')
+
+		await act(async () =>
+			device.standIns.camera.scanCode(
+				`bitcoin:${bob.getCoinAddress('BTC')}`
+			)
+		)
+
+		expect(screen.getByText('Coin changed to Bitcoin')).toBeOnTheScreen()
+	})
+
 	it('explains a denied camera', async () => {
 		const { device } = await openForm('BTC')
 		device.standIns.camera.isPermissionGranted = false

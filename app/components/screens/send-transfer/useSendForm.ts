@@ -1,5 +1,5 @@
 import { COINS, type Coin, type PaymentUri } from '@sealpost/core'
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -87,6 +87,16 @@ export function useSendForm(): SendForm {
 		[amount, coin, comment, locale, partnerAddress, publicKey, recipient]
 	)
 
+	// An effect, since the scanner's modal closes with this change and would take its toast along.
+	const [coinChange, setCoinChange] = useState<{ name: string }>()
+	useEffect(() => {
+		if (coinChange)
+			showToast({
+				status: 'info',
+				message: t('coinChanged', { name: coinChange.name })
+			})
+	}, [coinChange, showToast, t])
+
 	function setRecipient(text: string): void {
 		const input = readRecipientInput(text, coin)
 		if (input.kind !== 'payment') return form.setValue('recipient', text)
@@ -95,10 +105,8 @@ export function useSendForm(): SendForm {
 		form.setValue('recipient', nextValues.recipient)
 		form.setValue('amount', nextValues.amount)
 		form.setValue('comment', nextValues.comment)
-		if (nextValues.coin !== coin) {
-			const { name } = COINS[nextValues.coin]
-			showToast({ status: 'info', message: t('coinChanged', { name }) })
-		}
+		if (nextValues.coin !== coin)
+			setCoinChange({ name: COINS[nextValues.coin].name })
 	}
 
 	return {

@@ -6,7 +6,7 @@ import AppTextInput from '@/components/ui/AppTextInput'
 
 import { createThemedStyles } from '@/hooks/useTheme'
 
-import { TYPOGRAPHY } from '@/config/theme.config'
+import { SPACING, TYPOGRAPHY } from '@/config/theme.config'
 
 import { isCommand } from './commands'
 
@@ -42,6 +42,7 @@ const ComposerInput: FC<ComposerInputProps> = ({
 				onChangeText={onChangeText}
 				editable={isEditable}
 				multiline
+				hitSlop={SPACING.xxs}
 				autoCorrect={!isCommand(text)}
 				style={styles.input}
 			/>

@@ -34,6 +34,7 @@ const SwipeToReply: FC<SwipeToReplyProps> = ({
 	const swipe = Gesture.Pan()
 		.enabled(isEnabled)
 		.activeOffsetX(-ACTIVATION_DISTANCE)
+		.failOffsetX(ACTIVATION_DISTANCE)
 		.failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
 		.onUpdate(({ translationX }) => {
 			distance.set(clamp(-translationX, 0, MAX_DISTANCE))
