@@ -17,6 +17,8 @@ export interface NodeTracker {
 	recordReports(nodes: readonly NodeHealth[]): void
 	/** Ranks the nodes again and returns a frame for each network whose selection changed. */
 	updateSelections(): ClientFrame[]
+	/** The frame of the current selection, whether or not it changed. */
+	getSelectionFrame(network: Network): ClientFrame
 	getReportedNodes(): NodeHealth[]
 	/** The first usable node of each network's selection. */
 	getActiveUrls(): Partial<Record<Network, string>>
@@ -43,6 +45,12 @@ export function createNodeTracker(
 			.get(network)
 			?.find(url => isUsable(reports.get(getNodeId({ network, url }))))
 
+	const getSelectionFrame = (network: Network): ClientFrame => ({
+		type: 'select_nodes',
+		network,
+		urls: selections.get(network) ?? []
+	})
+
 	function updateSelection(network: Network): ClientFrame[] {
 		const reportedNodes = getNetworkReports(network)
 		const urls = selectNodeUrls({
@@ -58,7 +66,7 @@ export function createNodeTracker(
 		}
 		if (selections.get(network)?.join(' ') === urls.join(' ')) return []
 		selections.set(network, urls)
-		return [{ type: 'select_nodes', network, urls }]
+		return [getSelectionFrame(network)]
 	}
 
 	return {
@@ -73,6 +81,7 @@ export function createNodeTracker(
 			}
 		},
 		updateSelections: () => NETWORKS.flatMap(updateSelection),
+		getSelectionFrame,
 		getReportedNodes: () => [...reports.values()],
 		getActiveUrls() {
 			const activeUrls: Partial<Record<Network, string>> = {}

@@ -96,3 +96,43 @@ it('does not poll a network with a feed', () => {
 
 	expect(resyncedNetworks).toEqual(['ADM'])
 })
+
+it('asks again for the nodes of a network whose reports were lost', async () => {
+	const { client, socket } = createConnectedClient()
+	socket.send = text => {
+		const { coin, requestId, type } = JSON.parse(text)
+		const nodes = [createNode('https://btc.example', { network: 'BTC' })]
+		if (type === 'ping')
+			socket.receiveFrame({
+				type: 'pong',
+				networkTimeMs: 1_800_000_000_000
+			})
+		if (coin === 'BTC')
+			socket.receiveFrame({ type: 'result', requestId, value: { nodes } })
+	}
+
+	await jest.advanceTimersByTimeAsync(60_000)
+
+	expect(client.isNetworkReachable('BTC')).toBe(true)
+})
+
+it('sends its selection again after the relay finds no node in it', async () => {
+	const { client, socket } = createConnectedClient({}, NODES)
+	const query = client.sendQuery('ADM', 'balance', { address: 'U123456' })
+	const [{ requestId }] = socket.getFrames('query')
+	socket.receiveFrame({
+		type: 'error',
+		code: 'no_node',
+		message: 'no selected node answered',
+		requestId
+	})
+	await query.catch(() => undefined)
+	socket.sentFrames.length = 0
+
+	for (let elapsedMs = 0; elapsedMs < 60_000; elapsedMs += 5000) {
+		await jest.advanceTimersByTimeAsync(5000)
+		socket.receiveFrame({ type: 'pong', networkTimeMs: 1_800_000_000_000 })
+	}
+
+	expect(getSelectedUrls(socket)).toEqual([FAST_NODE.url, DISTANT_NODE.url])
+})

@@ -25,6 +25,7 @@ import {
 } from './relay-connection'
 import { createRelayEventEmitter } from './relay-event-emitter'
 import { createRelayRequests } from './relay-requests'
+import { startNodeRepair } from './start-node-repair'
 
 /** How often networks without a feed are read, and a relay without an ADM node is left. */
 const SUPERVISION_INTERVAL_MS = 10_000
@@ -78,6 +79,11 @@ export function createRelayClient({
 	const isConnected = (): boolean => connection.getRelayUrl() !== null
 	const isNetworkReachable = (network: Network): boolean =>
 		activeUrls[network] !== undefined
+
+	const nodeRepair = startNodeRepair(scope, {
+		isNetworkReachable,
+		repairNodes
+	})
 
 	function emitResync(networks: readonly Network[]): void {
 		for (const network of networks.filter(isNetworkReachable))
@@ -172,6 +178,18 @@ export function createRelayClient({
 		else emitResync(NETWORKS.filter(network => !nodes.hasFeed(network)))
 	}
 
+	async function refreshNodeHealth(network: Network): Promise<void> {
+		const result = await requests.sendQuery(network, 'node_health', {})
+		applyReports(result.nodes)
+	}
+
+	async function repairNodes(network: Network): Promise<void> {
+		if (!isConnected()) return
+		connection.sendFrame(nodes.getSelectionFrame(network))
+		emitResync([network])
+		await refreshNodeHealth(network)
+	}
+
 	function checkConnection(): void {
 		if (isConnected()) connection.sendPing()
 		else connection.restart()
@@ -209,10 +227,7 @@ export function createRelayClient({
 			superviseNetworks()
 			connection.restart()
 		},
-		async refreshNodeHealth(network) {
-			const result = await requests.sendQuery(network, 'node_health', {})
-			applyReports(result.nodes)
-		},
+		refreshNodeHealth,
 		subscribeAddress({ coin, address }) {
 			const key = `${coin}:${address}`
 			if (subscriptions.has(key)) return
@@ -223,7 +238,7 @@ export function createRelayClient({
 		checkConnection,
 		isNetworkReachable,
 		getRelayUrl: connection.getRelayUrl,
-		sendQuery: requests.sendQuery,
+		sendQuery: nodeRepair.observeQueries(requests.sendQuery),
 		broadcastTransaction: requests.broadcastTransaction,
 		registerPublicKey: requests.registerPublicKey,
 		getNetworkTimeMs: networkClock.getNetworkTimeMs,
