@@ -7,6 +7,7 @@ import {
 
 import type { SessionContext } from '@/services/session/session-context.type'
 
+import { createLagMonitor } from './create-lag-monitor'
 import type { Keyring } from './keyring'
 import { readIncomingAmount } from './read-incoming-amount'
 
@@ -38,6 +39,10 @@ export function createBalanceReader(
 ): BalanceReader {
 	const { clock, emitEvent, relay, scope } = context
 	const states = new Map<string, ReadState>()
+	const lagMonitor = createLagMonitor(
+		context,
+		(coin, scheme) => void refreshBalance(coin, scheme)
+	)
 
 	async function readBalance(
 		coin: Coin,
@@ -60,6 +65,7 @@ export function createBalanceReader(
 				syncedAtMs: clock.getWallTimeMs()
 			}
 			state.failureCount = 0
+			lagMonitor.recordReading(coin, scheme, result.height)
 			emitEvent({
 				type: 'wallets/balanceRead',
 				payload: { coin, scheme, balance }
