@@ -33,11 +33,11 @@ export function createOrderLog(): OrderLog {
 			const order: Order = { ...fields, outcome: 'unknown' }
 			const session = fields.device.findSession()
 			orders.push(order)
-			const [{ status }] = await Promise.allSettled([sendOrder()])
+			const [result] = await Promise.allSettled([sendOrder()])
 			if (session && session === fields.device.findSession())
-				order.outcome = status === 'fulfilled' ? 'accepted' : 'refused'
-			if (status === 'rejected')
-				throw new Error(`the app refused "${fields.label}"`)
+				order.outcome =
+					result.status === 'fulfilled' ? 'accepted' : 'refused'
+			if (result.status === 'rejected') throw result.reason
 		}
 	}
 }

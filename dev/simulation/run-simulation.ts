@@ -79,6 +79,8 @@ async function findViolation(
 	await unlockDevices(simulation)
 	await runSteps(simulation)
 	const finalViolation = await settleDevices(simulation)
+	const [unexpectedError] = simulation.unexpectedErrors
+	if (unexpectedError) throw unexpectedError
 	return getConfirmationViolation() ?? finalViolation
 }
 
@@ -108,6 +110,7 @@ export async function runSimulation(
 			devices,
 			observer: createChainObserver(network.chains, initialState.users),
 			orders: createOrderLog(),
+			unexpectedErrors: [],
 			recordEvent(name, detail = '') {
 				eventCounts[name] = (eventCounts[name] ?? 0) + 1
 				trace.push(`${Date.now() - startTimeMs} ms\t${name}\t${detail}`)

@@ -43,12 +43,14 @@ function startAction(simulation: Simulation, device: SimulatedDevice): void {
 	recordEvent(`action: ${name}`, device.name)
 	random
 		.drawItem(options)()
-		.catch((error: unknown) =>
+		.catch((error: unknown) => {
+			if (error instanceof TypeError || error instanceof ReferenceError)
+				simulation.unexpectedErrors.push(error)
 			recordEvent(
 				'action refused or interrupted',
 				`${name} on ${device.name}: ${error}`
 			)
-		)
+		})
 }
 
 function drawPauseMs({ random }: Simulation): number {

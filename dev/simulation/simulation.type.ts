@@ -16,6 +16,8 @@ export interface Simulation {
 	devices: readonly SimulatedDevice[]
 	observer: ChainObserver
 	orders: OrderLog
+	/** Programming errors that an action threw. As refusals they would hide that the action never works. */
+	unexpectedErrors: Error[]
 	/** Counts an action or a fault that has taken effect, and adds it to the trace. */
 	recordEvent(name: string, detail?: string): void
 }

@@ -93,40 +93,61 @@ export const forgeMessage: Fault = (simulation, device) => {
 	return removeInterceptor
 }
 
-/** Each claim differs from a mined payment in its sender, recipient, amount, coin or hash. */
-function listFalseClaims(
+type Claim = Pick<TransferClaimPayload, 'coin' | 'amount' | 'hash'>
+
+/** Claims of an unknown hash, and of payments with another sender or recipient. */
+function listForeignClaims(
 	{ forger, network, observer }: Simulation,
 	{ user }: SimulatedDevice
-): Pick<TransferClaimPayload, 'coin' | 'amount' | 'hash'>[] {
+): Claim[] {
 	const unknownHash = bytesToHex(
 		network.chains.crypto.getRandomBytes(HASH_BYTE_COUNT)
 	)
 	const claims = observer
 		.listMinedTransactions()
-		.flatMap(({ id: hash, coin, from, to, amount }) => {
-			if (coin === 'ADM') return []
-			const isFromForger = from === forger.getCoinAddress(coin)
-			const isToUser = to === user.getCoinAddress(coin)
-			const claim = { coin, amount: String(amount), hash }
-			if (isFromForger !== isToUser) return [claim]
-			if (!isFromForger) return []
-			const otherCoinClaims =
-				coin === 'ETH' ? [{ ...claim, coin: 'USDT' as const }] : []
-			return [
-				{ ...claim, amount: String(amount + 1n) },
-				...otherCoinClaims
-			]
-		})
+		.flatMap(({ id: hash, coin, from, to, amount }) =>
+			coin !== 'ADM' &&
+			(from === forger.getCoinAddress(coin)) !==
+				(to === user.getCoinAddress(coin))
+				? [{ coin, amount: String(amount), hash }]
+				: []
+		)
 	return [
 		...claims,
 		{ coin: 'BTC', amount: String(BASE_AMOUNTS.BTC), hash: unknownHash }
 	]
 }
 
+/** Claims of the forger's payments to the user, with another amount or coin. */
+function listAlteredClaims(
+	{ forger, observer }: Simulation,
+	{ user }: SimulatedDevice
+): Claim[] {
+	return observer
+		.listMinedTransactions()
+		.flatMap(({ id: hash, coin, from, to, amount }): Claim[] => {
+			if (
+				coin === 'ADM' ||
+				from !== forger.getCoinAddress(coin) ||
+				to !== user.getCoinAddress(coin)
+			)
+				return []
+			const inflatedClaim = { coin, amount: String(amount + 1n), hash }
+			return coin === 'ETH'
+				? [
+						inflatedClaim,
+						{ coin: 'USDT', amount: String(amount), hash }
+					]
+				: [inflatedClaim]
+		})
+}
+
 export const sendFalseClaim: Fault = (simulation, device) => {
-	const claim = simulation.random.drawItem(
-		listFalseClaims(simulation, device)
-	)
+	const listClaims = simulation.random.drawItem([
+		listForeignClaims,
+		listAlteredClaims
+	])
+	const claim = simulation.random.drawItem(listClaims(simulation, device))
 	simulation.recordEvent(
 		'false claim',
 		`${device.user.name} ${JSON.stringify(claim)}`
