@@ -1,3 +1,4 @@
+import { secp256k1 } from '@noble/curves/secp256k1.js'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import { HDKey } from '@scure/bip32'
@@ -19,6 +20,11 @@ const ETHEREUM_PATHS: Record<DerivationScheme, string> = {
 	standard: "m/44'/60'/0'/0/0",
 	adamant: "m/44'/60'/3'/1/0"
 }
+
+// The first multiplication builds a table without yielding. On Hermes the default
+// window of 6 makes that 2.5 times longer, and pays off only after about 50 multiplications.
+const BASE_POINT_WINDOW_SIZE = 4
+secp256k1.Point.BASE.precompute(BASE_POINT_WINDOW_SIZE)
 
 export interface CoinKey {
 	address: string
