@@ -44,7 +44,7 @@ export function findCard(
 	return selectMessageTransfer(app.getState(), message.id)
 }
 
-export function isPaymentMessage({ content }: Message): boolean {
+function isPaymentMessage({ content }: Message): boolean {
 	return content.kind === 'adm_transfer' || content.kind === 'transfer_claim'
 }
 
