@@ -18,7 +18,7 @@ export function deriveTestKey(coin: Coin, scheme: DerivationScheme) {
 
 /** A P2PKH address that the test wallet does not own. */
 export function getRecipient(network: UtxoNetwork) {
-	return vectors.addresses[network].valid[0].address
+	return vectors.addresses[network].valid[0]!.address
 }
 
 /** Confirmed outputs of distinct transactions that do not exist. */
