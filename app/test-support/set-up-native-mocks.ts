@@ -23,5 +23,10 @@ jest.mock(
 
 jest.requireActual('react-native-reanimated').setUpTests()
 
+// The worklets mock schedules a frame every millisecond of fake time.
+const FRAME_DURATION_MS = 16
+globalThis.requestAnimationFrame = callback =>
+	setTimeout(() => callback(performance.now()), FRAME_DURATION_MS)
+
 // The first render of a file transforms its lazily loaded modules.
 configure({ asyncUtilTimeout: 30_000 })
