@@ -1,3 +1,4 @@
+import { NETWORKS } from '@sealpost/core'
 import { startRelayServer } from '@sealpost/relay'
 import nodeCrypto from 'node:crypto'
 
@@ -11,6 +12,8 @@ import { getStandInRates } from '../chains/rate-table'
 import { createRelayOptions } from '../chains/relay-options'
 
 const LATENCY_STEP_MS = 8
+/** Above the latency of every listed node. */
+const CUSTOM_NODE_LATENCY_MS = 120
 
 export interface StandInRelay {
 	port: number
@@ -28,6 +31,8 @@ export function createServerChains(): StandInChains {
 			.indexOf(node)
 		node.setLatency(LATENCY_STEP_MS * (1 + 3 * nodeIndex))
 	}
+	for (const network of NETWORKS)
+		chains.getNode(network, 'custom').setLatency(CUSTOM_NODE_LATENCY_MS)
 	return chains
 }
 
