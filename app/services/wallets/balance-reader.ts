@@ -7,7 +7,7 @@ import {
 
 import type { SessionContext } from '@/services/session/session-context.type'
 
-import { createLagMonitor } from './create-lag-monitor'
+import { createStaleBalanceMonitor } from './create-stale-balance-monitor'
 import type { Keyring } from './keyring'
 import { readIncomingAmount } from './read-incoming-amount'
 
@@ -39,7 +39,7 @@ export function createBalanceReader(
 ): BalanceReader {
 	const { clock, emitEvent, relay, scope } = context
 	const states = new Map<string, ReadState>()
-	const lagMonitor = createLagMonitor(
+	const staleBalanceMonitor = createStaleBalanceMonitor(
 		context,
 		(coin, scheme) => void refreshBalance(coin, scheme)
 	)
@@ -65,7 +65,7 @@ export function createBalanceReader(
 				syncedAtMs: clock.getWallTimeMs()
 			}
 			state.failureCount = 0
-			lagMonitor.recordReading(coin, scheme, result.height)
+			staleBalanceMonitor.recordReading(coin, scheme, result)
 			emitEvent({
 				type: 'wallets/balanceRead',
 				payload: { coin, scheme, balance }

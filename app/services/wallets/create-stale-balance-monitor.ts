@@ -3,6 +3,7 @@ import {
 	type Coin,
 	type DerivationScheme,
 	type Network,
+	type QueryResult,
 	getNetworkCoins
 } from '@sealpost/core'
 
@@ -10,22 +11,32 @@ import type { SessionContext } from '@/services/session/session-context.type'
 
 import { DERIVATION_SCHEMES } from './wallets.constant'
 
-export interface LagMonitor {
-	/** `height` is that of the node that reported the balance. */
-	recordReading(coin: Coin, scheme: DerivationScheme, height: number): void
+export interface StaleBalanceMonitor {
+	recordReading(
+		coin: Coin,
+		scheme: DerivationScheme,
+		reading: QueryResult<'balance'>
+	): void
+}
+
+function isStale(
+	{ confirmed, height, unconfirmed }: QueryResult<'balance'>,
+	requiredHeight: number
+): boolean {
+	return height < requiredHeight || unconfirmed !== confirmed
 }
 
 /**
- * Pushes come from the relay's feed, and balances from the selected node, which
- * can be behind it. No later push corrects such a balance, so `refreshBalance` is
- * called at each block until the node has reached the blocks that matter.
+ * Calls `refreshBalance` at each block for the balances that no push will
+ * correct: one from a node that was behind the relay's feed, and one that
+ * includes a pool transaction, which its sender can replace.
  */
-export function createLagMonitor(
+export function createStaleBalanceMonitor(
 	{ relay, scope }: SessionContext,
 	refreshBalance: (coin: Coin, scheme: DerivationScheme) => void
-): LagMonitor {
+): StaleBalanceMonitor {
 	/** By coin and scheme; absent while a read is in progress. */
-	const readHeights = new Map<string, number>()
+	const readings = new Map<string, QueryResult<'balance'>>()
 	/** The last block before the pushes began. */
 	const startHeights = new Map<Network, number>()
 	const pushedHeights = new Map<Coin, number>()
@@ -36,7 +47,7 @@ export function createLagMonitor(
 			pushedHeights.set(coin, height)
 			// The push itself starts a read.
 			for (const scheme of DERIVATION_SCHEMES)
-				readHeights.delete(`${coin}:${scheme}`)
+				readings.delete(`${coin}:${scheme}`)
 		}
 	}
 
@@ -50,9 +61,9 @@ export function createLagMonitor(
 			)
 			for (const scheme of DERIVATION_SCHEMES) {
 				const key = `${coin}:${scheme}`
-				if ((readHeights.get(key) ?? Infinity) >= requiredHeight)
-					continue
-				readHeights.delete(key)
+				const reading = readings.get(key)
+				if (!reading || !isStale(reading, requiredHeight)) continue
+				readings.delete(key)
 				refreshBalance(coin, scheme)
 			}
 		}
@@ -64,7 +75,7 @@ export function createLagMonitor(
 		for (const coin of getNetworkCoins(network)) {
 			pushedHeights.delete(coin)
 			for (const scheme of DERIVATION_SCHEMES)
-				readHeights.delete(`${coin}:${scheme}`)
+				readings.delete(`${coin}:${scheme}`)
 		}
 	}
 
@@ -86,7 +97,7 @@ export function createLagMonitor(
 	)
 
 	return {
-		recordReading: (coin, scheme, height) =>
-			void readHeights.set(`${coin}:${scheme}`, height)
+		recordReading: (coin, scheme, reading) =>
+			void readings.set(`${coin}:${scheme}`, reading)
 	}
 }
