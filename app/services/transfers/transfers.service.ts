@@ -55,7 +55,7 @@ export function createTransferService(
 ): TransferService {
 	const { database, emitEvent, messaging, relay, scope } = context
 	const tracker = createTransferTracker(context, reportBalanceChange)
-	const historySync = createHistorySync(context, tracker)
+	const historySync = createHistorySync(context, tracker, reportBalanceChange)
 	const { clearCache, ...sendMethods } = createSendService(
 		context,
 		tracker,

@@ -28,7 +28,8 @@ function createFrameFault(
 	handleFrame: (
 		simulation: Simulation,
 		device: SimulatedDevice,
-		deliverFrame: () => void
+		deliverFrame: () => void,
+		frameType: string
 	) => void
 ): Fault {
 	return (simulation, device) =>
@@ -39,7 +40,12 @@ function createFrameFault(
 				name,
 				`${device.name}, from the ${sender}: ${text.slice(0, 100)}`
 			)
-			handleFrame(simulation, device, () => deliver(text))
+			handleFrame(
+				simulation,
+				device,
+				() => deliver(text),
+				JSON.parse(text).type
+			)
 		})
 }
 
@@ -52,8 +58,12 @@ export const loseFrames = createFrameFault(
 
 export const delayFrames = createFrameFault(
 	'late frame',
-	(simulation, _device, deliverFrame) =>
+	(simulation, device, deliverFrame, frameType) => {
+		// A real socket keeps its order, so a balance query never overtakes the subscription before it.
+		// Here it can, which amounts to losing the pushes between the two.
+		if (frameType === 'subscribe') device.hasLostFrames = true
 		deliverLater(simulation, deliverFrame)
+	}
 )
 
 export const repeatFrames = createFrameFault(

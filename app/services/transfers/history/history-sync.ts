@@ -56,7 +56,8 @@ function extendRangeDown(
 
 export function createHistorySync(
 	context: TransferContext,
-	tracker: TransferTracker
+	tracker: TransferTracker,
+	onBalanceChange: (coin: ExternalCoin) => void
 ): HistorySync {
 	const { database, keyring, relay, writer } = context
 	const mutexes = new Map<string, Mutex>()
@@ -97,6 +98,9 @@ export function createHistorySync(
 				transaction.addCommitListener(() =>
 					records.forEach(tracker.requestCheck)
 				)
+				// A page can list a transaction whose push never arrived.
+				if (tipHeight !== null && records.length > 0)
+					transaction.addCommitListener(() => onBalanceChange(coin))
 			}
 		})
 	}

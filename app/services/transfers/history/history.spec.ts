@@ -197,3 +197,16 @@ describe('an incoming payment', () => {
 		])
 	})
 })
+
+it('reads the balance again when a page lists a transaction that had no push', async () => {
+	const alice = await logInUser(network, network.createEmptyAccount('alice'))
+	await network.advanceTime(2000)
+	alice.device.link.interceptFrames(({ text }, deliver) => {
+		if (JSON.parse(text).type !== 'tx') deliver(text)
+	})
+	network.chains.fundAddress('ETH', alice.account.getCoinAddress('ETH'), 5n)
+
+	await alice.readHistory('ETH')
+
+	expect(alice.getWallet('ETH').balance.amount).toBe('5')
+})
