@@ -53,11 +53,12 @@ test('a custom node chosen manually is the one in use', async ({
 	const page = await openDevice({ account: standIn.getAccount('alice') })
 	await openNodes(page)
 
+	await expect(getActiveNodeRow(page)).toBeVisible()
+	await page.getByRole('switch', { name: 'Choose automatically' }).click()
 	await page.getByRole('button', { name: 'Add custom node' }).click()
 	await page.getByRole('textbox', { name: 'Node URL' }).fill(customHost)
 	await page.getByRole('button', { name: 'Add', exact: true }).click()
 	await expect(page.getByRole('dialog')).toBeHidden()
-	await page.getByRole('switch', { name: 'Choose automatically' }).click()
 	await page.getByRole('button', { name: `Choose ${customHost}` }).click()
 
 	await expect(getActiveNodeRow(page)).toContainText(customHost)

@@ -44,11 +44,35 @@ it('switches to another node when the one in use goes offline', () => {
 	})
 })
 
-it('sends no frame for a report that leaves the selection unchanged', () => {
+it('does not prefer a node because its report is the newest', () => {
 	const { socket } = createConnectedClient({}, NODES)
+
+	socket.receiveFrame({ type: 'node', ...DISTANT_NODE, height: 150 })
+
+	expect(getSelectedUrls(socket)).toEqual([FAST_NODE.url, DISTANT_NODE.url])
+})
+
+it('ranks the nodes again from reports of the same time', async () => {
+	const { socket } = createConnectedClient({}, NODES)
+	const advancedNode = { ...DISTANT_NODE, height: 150 }
+	socket.receiveFrame({ type: 'node', ...advancedNode })
+
+	const [{ requestId }] = socket.getFrames('query')
+	socket.receiveFrame({
+		type: 'result',
+		requestId,
+		value: { nodes: [FAST_NODE, advancedNode] }
+	})
+	await jest.advanceTimersByTimeAsync(0)
+
+	expect(getSelectedUrls(socket)).toEqual([DISTANT_NODE.url, FAST_NODE.url])
+})
+
+it('does not repeat an unchanged selection', () => {
+	const { changePreferences, socket } = createConnectedClient({}, NODES)
 	const frameCount = socket.sentFrames.length
 
-	socket.receiveFrame({ type: 'node', ...FAST_NODE, pingMs: 25 })
+	changePreferences({ disabledNodeIds: ['ADM:https://unlisted.example'] })
 
 	expect(socket.sentFrames).toHaveLength(frameCount)
 })

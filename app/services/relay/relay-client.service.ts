@@ -119,6 +119,16 @@ export function createRelayClient({
 		publishNodes()
 	}
 
+	/** One report is newer than the others, so heights are compared only after reading all again. */
+	function handleNodeReport(report: NodeHealth): void {
+		nodes.recordReports([report])
+		if (!isConnected()) return
+		publishNodes()
+		scope.runInBackground('rank_nodes', () =>
+			refreshNodeHealth(report.network)
+		)
+	}
+
 	function handleStatusChange(status: ConnectionStatus): void {
 		if (status === 'connected') {
 			// The selection precedes every other frame, so no disabled node learns an address.
@@ -151,9 +161,15 @@ export function createRelayClient({
 			case 'node': {
 				const { id, network, url, isCustom, status, pingMs, height } =
 					frame
-				return applyReports([
-					{ id, network, url, isCustom, status, pingMs, height }
-				])
+				return handleNodeReport({
+					id,
+					network,
+					url,
+					isCustom,
+					status,
+					pingMs,
+					height
+				})
 			}
 			case 'tx':
 				return events.emit('transaction', {
