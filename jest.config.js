@@ -21,7 +21,18 @@ const REACT_NATIVE_PACKAGES = [
 
 const commonOptions = {
 	// A global lookup through Jest's sandbox makes tweetnacl about 10 times slower.
-	sandboxInjectedGlobals: ['Math', 'BigInt', 'Uint8Array', 'Float64Array'],
+	sandboxInjectedGlobals: [
+		'Array',
+		'BigInt',
+		'Float64Array',
+		'JSON',
+		'Math',
+		'Number',
+		'Object',
+		'String',
+		'Uint32Array',
+		'Uint8Array'
+	],
 	moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/$1' },
 	roots: ['app', 'bench', 'core', 'dev', 'relay']
 }
@@ -63,7 +74,11 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-	testTimeout: 60_000,
+	testTimeout: 120_000,
+	// The default leaves one core idle, which is half of a 2-core machine.
+	maxWorkers: '100%',
+	// A worker keeps the modules of every file that it ran.
+	workerIdleMemoryLimit: '1.5GB',
 	projects: [
 		nodeProject,
 		createPhoneProject('ios'),

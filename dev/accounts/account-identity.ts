@@ -30,9 +30,9 @@ export function createTestPassphrase(name: string): string {
 	)
 }
 
-export function createAccountIdentity(
+function deriveAccountIdentity(
 	name: string,
-	scheme: DerivationScheme = 'standard'
+	scheme: DerivationScheme
 ): AccountIdentity {
 	const passphrase = createTestPassphrase(name)
 	const seed = new Uint8Array(mnemonicToSeedSync(passphrase))
@@ -52,4 +52,18 @@ export function createAccountIdentity(
 		getCoinKey,
 		getCoinAddress: coin => getCoinKey(coin).address
 	}
+}
+
+/** Derivation takes longer than most tests, and every test of a file uses the same few names. */
+const derivedIdentities = new Map<string, AccountIdentity>()
+
+export function createAccountIdentity(
+	name: string,
+	scheme: DerivationScheme = 'standard'
+): AccountIdentity {
+	const cacheKey = `${scheme}/${name}`
+	const identity =
+		derivedIdentities.get(cacheKey) ?? deriveAccountIdentity(name, scheme)
+	derivedIdentities.set(cacheKey, identity)
+	return identity
 }

@@ -16,7 +16,7 @@ import { type ScriptedAccount, createScriptedAccount } from './scripted-account'
 /** Whole coins as decimal strings. */
 export type Balances = Partial<Record<Coin, string>>
 
-export const DEFAULT_BALANCES: Required<Balances> = {
+const DEFAULT_BALANCES: Required<Balances> = {
 	ADM: '100',
 	BTC: '0.05',
 	ETH: '1.5',

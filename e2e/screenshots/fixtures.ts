@@ -3,7 +3,7 @@ import path from 'node:path'
 import { createI18n } from '../../app/locales/create-i18n'
 import { test as appTest } from '../support/fixtures'
 
-export { TEST_PIN, expect } from '../support/fixtures'
+export { expect } from '../support/fixtures'
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots')
 /** Reanimated runs outside CSS, so Playwright cannot finish its animations. */

@@ -9,7 +9,6 @@ import {
 import { type StandIn, startStandIn } from './stand-in'
 
 export { expect }
-export { TEST_PIN } from '../../dev/development.config'
 
 /** Chromium logs these itself when a test stops a relay or goes offline. */
 const NETWORK_ERROR_PATTERN =

@@ -5,10 +5,7 @@ import type { AccountService } from '@/services/account/account.type'
 import { type AppThunk, createSessionThunk } from '@/store/thunk'
 
 export type { PinChange } from '@/services/account/account.type'
-export {
-	AccountError,
-	type AccountErrorCode
-} from '@/services/account/account.error'
+export { AccountError } from '@/services/account/account.error'
 
 /** Arguments and results pass through the thunk only, so no secret enters an action. */
 function createAccountThunk<Parameters extends unknown[], Result>(

@@ -26,7 +26,7 @@ import type { OwnRecord, PaymentMessage } from '../adm-ledger.type'
 export const ONE_ADM = 100_000_000n
 export const MESSAGE_FEE = 100_000n
 /** Long enough for a broadcast, a block and the reads that follow. */
-export const CONFIRMATION_TIME_MS = 5000
+const CONFIRMATION_TIME_MS = 5000
 export const TIMEOUT_MS = 5 * 60_000
 
 export function createAdmAccount(

@@ -3,10 +3,7 @@ import fc from 'fast-check'
 export const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 500 }
 
 /** One of `samples` with a range replaced by an `insertion`, which reaches deeper than random text. */
-export function createMutations(
-	samples: string[],
-	insertion: fc.Arbitrary<string>
-) {
+function createMutations(samples: string[], insertion: fc.Arbitrary<string>) {
 	return fc
 		.tuple(fc.constantFrom(...samples), fc.nat(), fc.nat(4), insertion)
 		.map(([sample, offset, removedCount, insertedText]) => {
