@@ -44,7 +44,7 @@ const CoinField: FC<CoinFieldProps> = ({
 	availableAmount,
 	onChange
 }) => {
-	const { t } = useTranslation('wallets')
+	const { t } = useTranslation(['wallets', 'common'])
 	const { formatCoins } = useCoinFormatters()
 	const styles = useStyles()
 	const isNarrow = useIsNarrowLayout()
@@ -58,6 +58,13 @@ const CoinField: FC<CoinFieldProps> = ({
 			t('picker.balance', {
 				amount: formatCoins(wallet.balance.amount, coin)
 			})
+	// Voice control finds a button by the text that it shows.
+	const { name, contract } = COINS[coin]
+	const visibleTexts = [
+		name,
+		contract && t('common:badges.erc20'),
+		balanceText
+	]
 
 	return (
 		<View style={styles.field}>
@@ -67,8 +74,7 @@ const CoinField: FC<CoinFieldProps> = ({
 				</AppText>
 			)}
 			<PressableSurface
-				aria-label={`${label}: ${COINS[coin].name}`}
-				accessibilityHint={balanceText ?? undefined}
+				aria-label={`${label}: ${visibleTexts.filter(Boolean).join(' ')}`}
 				fill='surface'
 				pressedFill='surfaceElevated'
 				onPress={() => setIsPickerOpen(true)}

@@ -178,7 +178,7 @@ describe('payment URIs', () => {
 		await pressButton('Paste')
 
 		expect(
-			await screen.findByRole('button', { name: 'Coin: Bitcoin' })
+			await screen.findByRole('button', { name: /^Coin: Bitcoin/ })
 		).toBeOnTheScreen()
 		expect(screen.getByLabelText('To')).toHaveDisplayValue(
 			bob.getCoinAddress('BTC')
