@@ -36,10 +36,10 @@ export const useFormDraft = <Values extends Record<string, string>>({
 			callback: ({ values }) =>
 				void dispatch(saveFormDraft(form, values)).catch(logFailure)
 		})
-		const removeListener = navigation.addListener(
-			'beforeRemove',
-			() => void dispatch(deleteFormDraft(form)).catch(logFailure)
-		)
+		const removeListener = navigation.addListener('beforeRemove', event => {
+			if (!event.defaultPrevented)
+				dispatch(deleteFormDraft(form)).catch(logFailure)
+		})
 		return () => {
 			stopSaving()
 			removeListener()

@@ -130,6 +130,9 @@ test('send form', async ({ openDevice, standIn, t }) => {
 	await wallet.getButton('wallets:send').click()
 	await wallet.fillTransfer({ recipient: bob.address, amount: '1' })
 	await captureScreen(page, 'send-insufficient')
+	await wallet.getButton('actions.close').click()
+	await captureScreen(page, 'send-discard')
+	await wallet.closeSheet()
 
 	await wallet.chooseCoin('BTC')
 	await wallet.getField('send:amount.label').fill('0.123456789')

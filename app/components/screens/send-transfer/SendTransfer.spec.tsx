@@ -466,3 +466,27 @@ describe('swap', () => {
 		expect(screen.queryByRole('button', { name: 'Speed up' })).toBeNull()
 	})
 })
+
+describe('closing the form', () => {
+	async function closeEditedForm() {
+		await openForm('BTC')
+		await fillField('Comment', 'Rent')
+		await pressButton('Close')
+	}
+
+	it('keeps the typed text when the user goes on editing', async () => {
+		await closeEditedForm()
+
+		await pressButton('Keep editing')
+
+		expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Rent')
+	})
+
+	it('leaves once the user discards the typed text', async () => {
+		await closeEditedForm()
+
+		await pressButton('Discard')
+
+		expect(screen.queryByLabelText('Comment')).toBeNull()
+	})
+})

@@ -1,4 +1,4 @@
-import type { FC } from 'react'
+import { type FC, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import Button from '@/components/ui/Button'
@@ -16,6 +16,7 @@ import { selectVisibleCoins } from '@/store/wallets/wallets.selector'
 
 import AmountField from './AmountField'
 import BlockerNotice from './BlockerNotice'
+import DiscardPrompt from './DiscardPrompt'
 import FeeSummary from './FeeSummary'
 import HiddenCoinNotice from './HiddenCoinNotice'
 import PartnerCard from './PartnerCard'
@@ -45,7 +46,10 @@ const SendTransfer: FC = () => {
 		quote?.blocker === 'own_address_unpublished' ||
 		quote?.blocker === 'own_address_confirming'
 
+	const isSentRef = useRef(false)
+
 	function showPendingTransfer(): void {
+		isSentRef.current = true
 		if (partnerAddress) return navigation.goBack()
 		showToast({ message: t('review.sent') })
 		navigation.popTo('WalletDetail', { coin })
@@ -114,6 +118,10 @@ const SendTransfer: FC = () => {
 				title={t('review.title')}
 				commentLabel={t('comment.label')}
 				onSent={showPendingTransfer}
+			/>
+			<DiscardPrompt
+				hasTypedText={form.hasTypedText}
+				isSentRef={isSentRef}
 			/>
 		</TransferScreen>
 	)

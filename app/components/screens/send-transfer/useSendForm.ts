@@ -21,9 +21,13 @@ type SendFormValues = {
 	comment: string
 }
 
+const TEXT_FIELDS = ['recipient', 'amount', 'comment'] as const
+
 interface SendForm {
 	values: SendFormValues
 	draft: TransferDraft
+	/** Whether a field holds text other than what a link filled in. */
+	hasTypedText: boolean
 	setCoin(coin: Coin): void
 	/** A payment URI also sets the coin, the amount and the comment. */
 	setRecipient(text: string): void
@@ -64,11 +68,10 @@ export function useSendForm(): SendForm {
 		amount: '',
 		comment: ''
 	}
-	const form = useForm<SendFormValues>({
-		defaultValues: linkedPayment
-			? applyPayment(blankValues, linkedPayment)
-			: blankValues
-	})
+	const defaultValues = linkedPayment
+		? applyPayment(blankValues, linkedPayment)
+		: blankValues
+	const form = useForm<SendFormValues>({ defaultValues })
 	useFormDraft(form)
 	const values = form.watch()
 	const { coin, recipient, amount, comment } = values
@@ -112,6 +115,10 @@ export function useSendForm(): SendForm {
 	return {
 		values,
 		draft,
+		hasTypedText: TEXT_FIELDS.some(
+			field =>
+				values[field] !== '' && values[field] !== defaultValues[field]
+		),
 		setCoin: nextCoin => form.setValue('coin', nextCoin),
 		setRecipient,
 		setAmount: text => form.setValue('amount', text),
