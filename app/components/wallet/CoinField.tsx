@@ -63,7 +63,8 @@ const CoinField: FC<CoinFieldProps> = ({
 	const visibleTexts = [
 		name,
 		contract && t('common:badges.erc20'),
-		balanceText
+		balanceText,
+		!isNarrow && t('picker.change')
 	]
 
 	return (

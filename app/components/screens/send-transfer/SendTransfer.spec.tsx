@@ -119,6 +119,14 @@ describe('fields', () => {
 		).toBeOnTheScreen()
 	})
 
+	it('does not call an ADM comment local before the recipient is known', async () => {
+		await openForm('ADM')
+
+		await fillField('To', '')
+
+		expect(screen.queryByText(/stays on this phone/)).toBeNull()
+	})
+
 	it('requires ETH for the fee of a token', async () => {
 		await openForm('USDT')
 

@@ -41,7 +41,10 @@ const SendTransfer: FC = () => {
 		coin,
 		error: quote?.fieldErrors.comment
 	})
-	const isCommentLocal = quote ? !quote.isCommentSent : !partnerAddress
+	// An ADM comment is sent when the recipient has a public key, which only a complete quote knows.
+	const isCommentLocal = quote?.id
+		? !quote.isCommentSent
+		: !partnerAddress && coin !== 'ADM'
 	const needsOwnRecord =
 		quote?.blocker === 'own_address_unpublished' ||
 		quote?.blocker === 'own_address_confirming'
