@@ -12,6 +12,7 @@ import SheetHost from '@/components/ui/SheetHost'
 
 import { useToast } from '@/hooks/useToast'
 
+import SlowConnectionProvider from '@/providers/SlowConnectionProvider'
 import { ActivityContext } from '@/providers/activity.context'
 
 import StackNavigator from './StackNavigator'
@@ -75,9 +76,11 @@ const MainNavigation: FC<MainNavigationProps> = ({
 			onStateChange={handleStateChange}
 			onReady={() => setIsReady(true)}
 		>
-			<SheetHost>
-				<StackNavigator routes={MAIN_ROUTES} />
-			</SheetHost>
+			<SlowConnectionProvider>
+				<SheetHost>
+					<StackNavigator routes={MAIN_ROUTES} />
+				</SheetHost>
+			</SlowConnectionProvider>
 		</NavigationContainer>
 	)
 }

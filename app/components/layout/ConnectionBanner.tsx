@@ -2,7 +2,7 @@ import type { Network } from '@sealpost/core'
 import ServerOff from 'lucide-react-native/icons/server-off'
 import Unplug from 'lucide-react-native/icons/unplug'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { type FC, useEffect, useState } from 'react'
+import { type FC, useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import Banner from '@/components/ui/Banner'
@@ -10,10 +10,9 @@ import Banner from '@/components/ui/Banner'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useAppSelector } from '@/hooks/useStore'
 
-import { selectConnectionProblem } from '@/store/connection/connection.selector'
+import { SlowConnectionContext } from '@/providers/slow-connection.context'
 
-/** Most connections take less, and a banner that flashes moves the content for nothing. */
-const CONNECTING_DELAY_MS = 2000
+import { selectConnectionProblem } from '@/store/connection/connection.selector'
 
 const APPEARANCES = {
 	offline: { tone: 'warning', icon: WifiOff },
@@ -37,19 +36,7 @@ const ConnectionBanner: FC<ConnectionBannerProps> = ({
 	const problem = useAppSelector(state =>
 		selectConnectionProblem(state, network)
 	)
-	const [isConnectingSlowly, setIsConnectingSlowly] = useState(false)
-
-	useEffect(() => {
-		if (problem !== 'connecting') return
-		const timer = setTimeout(
-			() => setIsConnectingSlowly(true),
-			CONNECTING_DELAY_MS
-		)
-		return () => {
-			clearTimeout(timer)
-			setIsConnectingSlowly(false)
-		}
-	}, [problem])
+	const isConnectingSlowly = useContext(SlowConnectionContext)
 
 	if (!problem || (problem === 'connecting' && !isConnectingSlowly))
 		return null

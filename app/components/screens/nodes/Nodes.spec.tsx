@@ -87,3 +87,14 @@ it('shows the last known status while offline', async () => {
 
 	expect(screen.getByText('Last known status')).toBeOnTheScreen()
 })
+
+it('shows "Connecting…" at once when the connection was already slow', async () => {
+	await renderApp(network, { account: network.createEmptyAccount('alice') })
+	act(() => network.relays[0].stop())
+	await network.advanceTime(100)
+	await network.advanceTime(3000)
+
+	await pressControl('button', /Connecting…/)
+
+	expect(screen.getByText('Sealpost keeps trying')).toBeOnTheScreen()
+})
