@@ -1,20 +1,17 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import { recordActivity } from '@/store/account/account.thunk'
 import { setAutoLockMinutes } from '@/store/settings/settings.slice'
 
-import {
-	type AccountFixture,
-	setUpAccount
-} from './test-support/set-up-account'
+import { setUpAccount } from './test-support/set-up-account'
 
 const HOUR_MS = 3_600_000
-let fixture: AccountFixture
+const fixture = createFixturePerTest(setUpAccount)
 
-beforeEach(async () => {
-	fixture = await setUpAccount()
+beforeEach(() => {
 	fixture.device.dispatch(setAutoLockMinutes(1))
 	fixture.device.dispatch(recordActivity())
 })
-afterEach(() => fixture.network.stop())
 
 const getStatus = () => fixture.getAccountState().status
 

@@ -1,4 +1,5 @@
 import { SessionClosedError } from '@/services/session/session-closed.error'
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
 
 import {
 	changePin,
@@ -8,19 +9,10 @@ import {
 	verifyPin
 } from '@/store/account/account.thunk'
 
-import {
-	type AccountFixture,
-	TEST_PIN,
-	setUpAccount
-} from './test-support/set-up-account'
+import { TEST_PIN, setUpAccount } from './test-support/set-up-account'
 
 const NEW_PIN = '135791'
-let fixture: AccountFixture
-
-beforeEach(async () => {
-	fixture = await setUpAccount()
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(setUpAccount)
 
 const changeToNewPin = () =>
 	fixture.device.runThunk(

@@ -1,3 +1,5 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import {
 	changePin,
 	disableBiometrics,
@@ -7,19 +9,16 @@ import {
 } from '@/store/account/account.thunk'
 
 import {
-	type AccountFixture,
 	TEST_PIN,
 	WRONG_PIN,
 	setUpAccount
 } from './test-support/set-up-account'
 
-let fixture: AccountFixture
+const fixture = createFixturePerTest(setUpAccount)
 
-beforeEach(async () => {
-	fixture = await setUpAccount()
+beforeEach(() => {
 	fixture.standIns.biometrics.isEnrolled = true
 })
-afterEach(() => fixture.network.stop())
 
 const enableUnlock = (pin = TEST_PIN) =>
 	fixture.device.runThunk(enableBiometrics({ pin, prompt: 'Unlock' }))

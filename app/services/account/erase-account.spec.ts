@@ -1,4 +1,5 @@
 import { SessionClosedError } from '@/services/session/session-closed.error'
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
 
 import {
 	beginLogIn,
@@ -12,7 +13,6 @@ import {
 import { setFiat } from '@/store/settings/settings.slice'
 
 import {
-	type AccountFixture,
 	TEST_PIN,
 	WRONG_PIN,
 	setUpAccount
@@ -33,10 +33,9 @@ const ERASURE_STEPS = [
 	['keyValueStorage', 'removeItem'],
 	['secureStorage', 'removeItem']
 ]
-let fixture: AccountFixture
+const fixture = createFixturePerTest(setUpAccount)
 
 beforeEach(async () => {
-	fixture = await setUpAccount()
 	const { device, network, standIns } = fixture
 	standIns.biometrics.isEnrolled = true
 	await device.runThunk(enableBiometrics({ pin: TEST_PIN, prompt: 'Unlock' }))
@@ -50,7 +49,6 @@ beforeEach(async () => {
 	device.dispatch(setFiat('EUR'))
 	await network.advanceTime(100)
 })
-afterEach(() => fixture.network.stop())
 
 const eraseAccount = () => fixture.device.runThunk(forgetAccount())
 

@@ -1,16 +1,10 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import { forgetAccount } from '@/store/account/account.thunk'
 
-import {
-	type AccountFixture,
-	setUpAccount
-} from './test-support/set-up-account'
+import { setUpAccount } from './test-support/set-up-account'
 
-let fixture: AccountFixture
-
-beforeEach(async () => {
-	fixture = await setUpAccount()
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(setUpAccount)
 
 it('starts locked', async () => {
 	await fixture.relaunchApp()

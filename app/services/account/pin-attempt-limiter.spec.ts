@@ -1,3 +1,5 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import {
 	changePin,
 	enableBiometrics,
@@ -8,19 +10,13 @@ import {
 } from '@/store/account/account.thunk'
 
 import {
-	type AccountFixture,
 	TEST_PIN,
 	WRONG_PIN,
 	setUpAccount
 } from './test-support/set-up-account'
 
 const DAY_MS = 86_400_000
-let fixture: AccountFixture
-
-beforeEach(async () => {
-	fixture = await setUpAccount()
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(setUpAccount)
 
 const getFailure = thunk =>
 	fixture.device.runThunk(thunk).then(

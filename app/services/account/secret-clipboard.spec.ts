@@ -1,17 +1,14 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import { copySecret } from '@/store/account/account.thunk'
 
-import {
-	type AccountFixture,
-	setUpAccount
-} from './test-support/set-up-account'
+import { setUpAccount } from './test-support/set-up-account'
 
-let fixture: AccountFixture
+const fixture = createFixturePerTest(setUpAccount)
 
 beforeEach(async () => {
-	fixture = await setUpAccount()
 	await fixture.device.runThunk(copySecret('secret'))
 })
-afterEach(() => fixture.network.stop())
 
 const getClipboardText = () => fixture.standIns.clipboard.text
 

@@ -1,5 +1,7 @@
 import { parsePassphrase } from '@sealpost/core'
 
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import {
 	beginAccountCreation,
 	beginLogIn,
@@ -8,18 +10,9 @@ import {
 	getPendingWords
 } from '@/store/account/account.thunk'
 
-import {
-	type AccountFixture,
-	TEST_PIN,
-	setUpAccount
-} from './test-support/set-up-account'
+import { TEST_PIN, setUpAccount } from './test-support/set-up-account'
 
-let fixture: AccountFixture
-
-beforeEach(async () => {
-	fixture = await setUpAccount({ isLoggedIn: false })
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(() => setUpAccount({ isLoggedIn: false }))
 
 function logIn(passphrase = fixture.owner.passphrase, pin = TEST_PIN) {
 	fixture.device.dispatch(beginLogIn(passphrase))

@@ -1,17 +1,15 @@
 import { bytesToHex } from '@noble/hashes/utils.js'
 
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import { forgetAccount } from '@/store/account/account.thunk'
 
-import {
-	type AccountFixture,
-	setUpAccount
-} from './test-support/set-up-account'
+import { setUpAccount } from './test-support/set-up-account'
 
-let fixture: AccountFixture
+const fixture = createFixturePerTest(setUpAccount)
 let queueMessage: () => Promise<unknown>
 
 beforeEach(async () => {
-	fixture = await setUpAccount()
 	const { device, network } = fixture
 	const { address, publicKey } = network.createEmptyAccount('partner')
 	const { messaging } = device.getSession()
@@ -23,7 +21,6 @@ beforeEach(async () => {
 	queueMessage = () =>
 		messaging.sendText({ partnerAddress: address, text: 'hello' })
 })
-afterEach(() => fixture.network.stop())
 
 const getUnsentCount = () => fixture.getAccountState().unsentMessageCount
 

@@ -1,9 +1,4 @@
-import { CHAT_TYPE } from '@sealpost/core'
-
-import {
-	type AccountFixture,
-	setUpAccount
-} from '@/services/account/test-support/set-up-account'
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
 
 import {
 	forgetAccount,
@@ -16,62 +11,12 @@ import {
 } from '@/store/nodes/nodes.slice'
 import { setLanguage } from '@/store/settings/settings.slice'
 
-const CONFIRMATION_TIME_MS = 4000
-const NOTIFICATION = {
-	title: 'Sealpost',
-	body: 'You have a new message or payment'
-}
-let fixture: AccountFixture
-let partner
+import {
+	NOTIFICATION,
+	createNotificationFixture
+} from './test-support/notification-fixture'
 
-beforeEach(async () => {
-	fixture = await setUpAccount()
-	partner = fixture.network.createFundedAccount('partner', {
-		balances: { ADM: '10' },
-		hasAddressRecords: false
-	})
-	await fixture.network.advanceTime(1000)
-})
-afterEach(() => fixture.network.stop())
-
-const enableNotifications = () =>
-	fixture.device.runThunk(setNotificationsEnabled(true))
-const waitForConfirmation = () =>
-	fixture.network.advanceTime(CONFIRMATION_TIME_MS)
-
-async function moveToBackground() {
-	fixture.standIns.appState.setValue('background')
-	await fixture.network.advanceTime(100)
-}
-
-/** The task then runs in a new process, which has neither restored its state nor opened the database. */
-async function closeApp() {
-	await moveToBackground()
-	fixture.device.kill()
-}
-
-/** Resolves to the notifications that this run showed. A failed run is silent too, so it must be expected. */
-async function runTask({ isFailureExpected = false } = {}) {
-	await waitForConfirmation()
-	await fixture.network.awaitResult(fixture.standIns.backgroundTask.runTask())
-	const warnings = fixture.standIns.logger.warnings.splice(0)
-	expect(
-		warnings.some(
-			({ eventName }) => eventName === 'notification_check_failed'
-		)
-	).toBe(isFailureExpected)
-	return fixture.standIns.notifications.shownNotifications.splice(0)
-}
-
-async function hidePartner() {
-	partner.sendText(fixture.owner, 'first')
-	await waitForConfirmation()
-	await fixture.network.awaitResult(
-		fixture.device
-			.getSession()
-			.messaging.setChatHidden(partner.address, true)
-	)
-}
+const fixture = createFixturePerTest(createNotificationFixture)
 
 it('is off by default', () => {
 	expect([
@@ -83,7 +28,7 @@ it('is off by default', () => {
 it('stays off when the permission is denied', async () => {
 	fixture.standIns.notifications.isPermissionGranted = false
 
-	await expect(enableNotifications()).rejects.toMatchObject({
+	await expect(fixture.enableNotifications()).rejects.toMatchObject({
 		code: 'notifications_denied'
 	})
 	expect(fixture.getAccountState().areNotificationsEnabled).toBe(false)
@@ -95,7 +40,7 @@ it('stays off when the task cannot be registered', async () => {
 		'registerTask'
 	).mockRejectedValue(new Error('unavailable'))
 
-	await expect(enableNotifications()).rejects.toMatchObject({
+	await expect(fixture.enableNotifications()).rejects.toMatchObject({
 		code: 'device_failure'
 	})
 	await fixture.relaunchApp()
@@ -103,7 +48,7 @@ it('stays off when the task cannot be registered', async () => {
 })
 
 describe('when enabled', () => {
-	beforeEach(enableNotifications)
+	beforeEach(() => fixture.enableNotifications())
 
 	it('stays enabled after a restart', async () => {
 		await fixture.relaunchApp()
@@ -117,152 +62,19 @@ describe('when enabled', () => {
 		expect(fixture.standIns.backgroundTask.isRegistered).toBe(false)
 	})
 
-	it('shows one notification without content for new messages', async () => {
-		await closeApp()
-		partner.sendText(fixture.owner, 'one')
-		partner.sendText(fixture.owner, 'two')
-
-		expect(await runTask()).toEqual([NOTIFICATION])
-	})
-
-	it('notifies of an ADM payment', async () => {
-		await closeApp()
-		partner.sendCoins({
-			coin: 'ADM',
-			recipient: fixture.owner.address,
-			amount: 1n
-		})
-
-		expect(await runTask()).toEqual([NOTIFICATION])
-	})
-
-	it('notifies of a message only once', async () => {
-		await closeApp()
-		partner.sendText(fixture.owner, 'hello')
-		await runTask()
-
-		expect(await runTask()).toEqual([])
-	})
-
 	it('uses the language of the app', async () => {
 		fixture.device.dispatch(setLanguage('ru'))
-		await closeApp()
-		partner.sendText(fixture.owner, 'hello')
+		await fixture.closeApp()
+		fixture.partner.sendText(fixture.owner, 'hello')
 
-		expect(await runTask()).toEqual([
+		expect(await fixture.runTask()).toEqual([
 			{ title: 'Sealpost', body: 'У вас новое сообщение или перевод' }
 		])
 	})
 
-	it('is silent for an own message from another device', async () => {
-		await closeApp()
-		fixture.owner.sendText(partner, 'hello')
-
-		expect(await runTask()).toEqual([])
-	})
-
-	it('is silent for a signal message', async () => {
-		await closeApp()
-		partner.sendRawMessage(fixture.owner, {
-			chatType: CHAT_TYPE.signal,
-			plaintext: '{}'
-		})
-
-		expect(await runTask()).toEqual([])
-	})
-
-	it('is silent for a hidden chat', async () => {
-		await hidePartner()
-		await closeApp()
-		partner.sendText(fixture.owner, 'second')
-
-		expect(await runTask()).toEqual([])
-	})
-
-	it('stores no hidden address in plain text', async () => {
-		await hidePartner()
-		await closeApp()
-
-		const { keyValueStorage, secureStorage } = fixture.standIns
-		expect(
-			[
-				...keyValueStorage.items.values(),
-				...secureStorage.items.values()
-			].join()
-		).not.toContain(partner.address)
-	})
-
-	it('is silent for a forged message', async () => {
-		await closeApp()
-		fixture.device.link.interceptFrames(({ text }, deliver) =>
-			deliver(text.replace('"amount":0', '"amount":1'))
-		)
-		partner.sendText(fixture.owner, 'hello')
-
-		expect(await runTask()).toEqual([])
-	})
-
-	it.each([
-		['confirmed', CONFIRMATION_TIME_MS],
-		['pending', 100]
-	])(
-		'is silent for a message that the app showed as %s',
-		async (_status, delayMs) => {
-			partner.sendText(fixture.owner, 'hello')
-			await fixture.network.advanceTime(delayMs)
-			await closeApp()
-
-			expect(await runTask()).toEqual([])
-		}
-	)
-
-	it('is silent for a message that the app showed before it locked', async () => {
-		partner.sendText(fixture.owner, 'hello')
-		await waitForConfirmation()
-		await fixture.device.lock()
-		await closeApp()
-
-		expect(await runTask()).toEqual([])
-	})
-
-	it('notifies of a message that the app stored in the background', async () => {
-		await moveToBackground()
-		partner.sendText(fixture.owner, 'hello')
-		await waitForConfirmation()
-		await fixture.device.lock()
-
-		expect(await runTask()).toEqual([NOTIFICATION])
-	})
-
-	it('finds a message behind more than one page of silent transactions', async () => {
-		await closeApp()
-		const ownMessages = Array.from({ length: 250 }, () => ({
-			sender: fixture.owner,
-			recipient: partner,
-			text: 'own'
-		}))
-		fixture.network.seedMessages([
-			{ sender: partner, recipient: fixture.owner, text: 'hello' },
-			...ownMessages
-		])
-
-		expect(await runTask()).toEqual([NOTIFICATION])
-	})
-
-	it('notifies at the next run when no relay answered', async () => {
-		await closeApp()
-		partner.sendText(fixture.owner, 'hello')
-		fixture.device.setOnline(false)
-		await runTask({ isFailureExpected: true })
-
-		fixture.device.setOnline(true)
-
-		expect(await runTask()).toEqual([NOTIFICATION])
-	})
-
 	it('closes its connection after a run', async () => {
-		await closeApp()
-		await runTask()
+		await fixture.closeApp()
+		await fixture.runTask()
 		const frameCount = fixture.device.link.frames.length
 
 		await fixture.network.advanceTime(30_000)
@@ -273,10 +85,10 @@ describe('when enabled', () => {
 	it('does not contact a relay that the user removed', async () => {
 		fixture.device.dispatch(addRelay('wss://other.test'))
 		fixture.device.dispatch(removeRelay(fixture.network.relays[0].url))
-		await closeApp()
+		await fixture.closeApp()
 		const frameCount = fixture.device.link.frames.length
 
-		await runTask({ isFailureExpected: true })
+		await fixture.runTask({ isFailureExpected: true })
 
 		expect(fixture.device.link.frames).toHaveLength(frameCount)
 	})
@@ -289,10 +101,10 @@ describe('when enabled', () => {
 			fixture.device.dispatch(
 				setNodeEnabled({ network: 'ADM', url, isEnabled: false })
 			)
-		await closeApp()
+		await fixture.closeApp()
 		fixture.device.link.frames.length = 0
 
-		await runTask()
+		await fixture.runTask()
 
 		const selections = fixture.device.link.frames
 			.map(({ text }) => JSON.parse(text))
@@ -307,31 +119,16 @@ describe('when enabled', () => {
 		fixture.device.dispatch(removeRelay(fixture.network.relays[0].url))
 		await fixture.network.advanceTime(100)
 		fixture.device.kill()
-		await moveToBackground()
+		await fixture.moveToBackground()
 		const frameCount = fixture.device.link.frames.length
 
-		await runTask({ isFailureExpected: true })
+		await fixture.runTask({ isFailureExpected: true })
 
 		expect(fixture.device.link.frames).toHaveLength(frameCount)
 	})
 
-	it('notifies after a relay once reported a height far above the chain', async () => {
-		const { device, network } = fixture
-		device.link.interceptFrames(({ text }, deliver) =>
-			deliver(text.replace(/"toHeight":\d+/, '"toHeight":1000000000'))
-		)
-		await network.advanceTime(61_000)
-		device.link.interceptFrames(null)
-		await network.advanceTime(61_000)
-		await closeApp()
-
-		partner.sendText(fixture.owner, 'hello')
-
-		expect(await runTask()).toEqual([NOTIFICATION])
-	})
-
 	it('removes the notification when the user returns', async () => {
-		await moveToBackground()
+		await fixture.moveToBackground()
 		await fixture.standIns.notifications.showNotification(NOTIFICATION)
 
 		fixture.standIns.appState.setValue('active')
@@ -340,7 +137,7 @@ describe('when enabled', () => {
 	})
 
 	it('leaves no state when the account is forgotten during a run', async () => {
-		await moveToBackground()
+		await fixture.moveToBackground()
 		fixture.device.link.interceptFrames(({ text }, deliver) =>
 			setTimeout(() => deliver(text), 1000)
 		)

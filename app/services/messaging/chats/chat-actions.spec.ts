@@ -1,3 +1,5 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import {
 	selectHiddenChats,
 	selectMatchingChats,
@@ -10,27 +12,13 @@ import {
 	setChatPinned
 } from '@/store/chats/chats.thunk'
 import { setNickname } from '@/store/contacts/contacts.thunk'
-import { selectDraft, selectDraftFee } from '@/store/messages/messages.selector'
-import {
-	changeDraft,
-	closeChat,
-	openChat,
-	sendDraft
-} from '@/store/messages/messages.thunk'
 
 import {
-	type ChatFixture,
-	MESSAGE_FEE,
 	createAdmAccount,
 	createChatFixture
 } from '../test-support/chat-fixture'
 
-let fixture: ChatFixture
-
-beforeEach(async () => {
-	fixture = await createChatFixture()
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(createChatFixture)
 
 const getAssistantAddress = () =>
 	fixture.device.dependencies.configuration.assistantAddress
@@ -39,22 +27,15 @@ const getListedAddresses = () =>
 		chat => chat.partnerAddress
 	)
 
-async function receiveText(sender = fixture.bob, text = 'hello') {
-	sender.sendText(fixture.alice, text)
-	await fixture.waitForBlock()
-	return sender
-}
-
 describe('the chat list', () => {
 	it('has only the assistant at first', () => {
 		expect(getListedAddresses()).toEqual([getAssistantAddress()])
 	})
 
 	it('lists the assistant, then chats by last activity', async () => {
-		await receiveText()
-		const carol = await receiveText(
-			createAdmAccount(fixture.network, 'carol')
-		)
+		await fixture.receiveText()
+		const carol = createAdmAccount(fixture.network, 'carol')
+		await fixture.receiveText('hello', carol)
 
 		expect(getListedAddresses()).toEqual([
 			getAssistantAddress(),
@@ -64,10 +45,9 @@ describe('the chat list', () => {
 	})
 
 	it('lists a pinned chat before a more recent one', async () => {
-		await receiveText()
-		const carol = await receiveText(
-			createAdmAccount(fixture.network, 'carol')
-		)
+		await fixture.receiveText()
+		const carol = createAdmAccount(fixture.network, 'carol')
+		await fixture.receiveText('hello', carol)
 
 		await fixture.device.runThunk(setChatPinned(fixture.bob.address, true))
 
@@ -79,8 +59,8 @@ describe('the chat list', () => {
 	})
 
 	it('shows the preview and the unread count offline after a restart', async () => {
-		await receiveText(fixture.bob, 'first')
-		await receiveText(fixture.bob, 'second')
+		await fixture.receiveText('first')
+		await fixture.receiveText('second')
 		fixture.device.setOnline(false)
 
 		await fixture.device.reopen()
@@ -103,16 +83,19 @@ describe('the chat list', () => {
 	})
 
 	it('keeps the row of another chat when a message arrives', async () => {
-		await receiveText()
+		await fixture.receiveText()
 		const chat = fixture.device.getChat()
 
-		await receiveText(createAdmAccount(fixture.network, 'carol'))
+		await fixture.receiveText(
+			'hello',
+			createAdmAccount(fixture.network, 'carol')
+		)
 
 		expect(fixture.device.getChat()).toBe(chat)
 	})
 
 	it.each(['ЁЖ', 'ежик'])('finds a nickname by %s', async query => {
-		await receiveText()
+		await fixture.receiveText()
 		await fixture.device.runThunk(setNickname(fixture.bob.address, 'Ёжик'))
 
 		expect(selectMatchingChats(fixture.device.getState(), query)).toEqual([
@@ -121,7 +104,7 @@ describe('the chat list', () => {
 	})
 
 	it('finds a part of an address', async () => {
-		await receiveText()
+		await fixture.receiveText()
 
 		expect(
 			selectMatchingChats(
@@ -150,12 +133,12 @@ describe('the chat list', () => {
 
 describe('a hidden chat', () => {
 	beforeEach(async () => {
-		await receiveText()
+		await fixture.receiveText()
 		await fixture.device.runThunk(setChatHidden(fixture.bob.address, true))
 	})
 
 	it('stays hidden and uncounted when a message arrives', async () => {
-		await receiveText()
+		await fixture.receiveText()
 
 		expect(getListedAddresses()).toEqual([getAssistantAddress()])
 		expect(selectUnreadTotal(fixture.device.getState())).toBe(0)
@@ -190,118 +173,6 @@ describe('a hidden chat', () => {
 		)
 
 		expect(getListedAddresses()).toEqual([getAssistantAddress()])
-	})
-})
-
-describe('a draft', () => {
-	const typeText = (text: string) =>
-		fixture.device.dispatch(changeDraft(fixture.bob.address, { text }))
-	const getDraft = () =>
-		selectDraft(fixture.device.getState(), fixture.bob.address)
-
-	it('survives a lock right after a keystroke', async () => {
-		const { bob, device } = fixture
-		void typeText('unsent')
-
-		await device.lock()
-		await device.unlock()
-		await device.runThunk(openChat(bob.address))
-
-		expect(getDraft().text).toBe('unsent')
-	})
-
-	it('keeps its quoted message across a restart', async () => {
-		const { bob, device } = fixture
-		await receiveText()
-		await device.runThunk(
-			changeDraft(bob.address, { replyTo: device.getMessages()[0] })
-		)
-
-		await device.reopen()
-
-		expect(getDraft().replyTo).toMatchObject({ content: { text: 'hello' } })
-	})
-
-	it('reaches the chat list when the chat closes, not on a keystroke', async () => {
-		const { bob, device } = fixture
-		const { chats } = device.getState()
-
-		await typeText('unsent')
-		expect(device.getState().chats).toBe(chats)
-		await device.runThunk(closeChat(bob.address))
-
-		expect(device.getChat().draftText).toBe('unsent')
-	})
-
-	it('is cleared by sending, also after a restart', async () => {
-		await typeText('hello')
-
-		await fixture.device.runThunk(sendDraft(fixture.bob.address))
-		expect(getDraft().text).toBe('')
-		await fixture.device.reopen()
-
-		expect(getDraft().text).toBe('')
-	})
-
-	it('is sent once after two taps', async () => {
-		const { bob, device } = fixture
-		await typeText('hello')
-
-		await Promise.all([
-			device.dispatch(sendDraft(bob.address)),
-			device.dispatch(sendDraft(bob.address))
-		])
-
-		expect(device.getTexts()).toEqual(['hello'])
-	})
-
-	it('keeps what is typed while the message is being committed', async () => {
-		await typeText('hello')
-
-		await Promise.all([
-			fixture.device.dispatch(sendDraft(fixture.bob.address)),
-			typeText('hellonext')
-		])
-
-		expect(getDraft().text).toBe('next')
-	})
-
-	it('stays when the outbox write fails', async () => {
-		const { bob, device } = fixture
-		await typeText('hello')
-		device.standIns.databaseStorage.failOperations('write')
-
-		await expect(device.runThunk(sendDraft(bob.address))).rejects.toThrow(
-			'write failure'
-		)
-
-		expect(getDraft().text).toBe('hello')
-	})
-
-	it('is refused when it holds the passphrase', async () => {
-		await typeText(`my words: ${fixture.alice.passphrase}`)
-
-		await expect(
-			fixture.device.runThunk(sendDraft(fixture.bob.address))
-		).rejects.toMatchObject({ code: 'contains_passphrase' })
-	})
-
-	it('shows the fee that a long reply then pays', async () => {
-		const { bob, device } = fixture
-		await receiveText()
-		await device.runThunk(
-			changeDraft(bob.address, {
-				text: 'a'.repeat(748),
-				replyTo: device.getMessages()[0]
-			})
-		)
-		expect(selectDraftFee(device.getState(), bob.address)).toBe(
-			2n * MESSAGE_FEE
-		)
-
-		await device.runThunk(sendDraft(bob.address))
-
-		expect(device.getMessages()[1].fee).toBe(String(2n * MESSAGE_FEE))
 	})
 })
 

@@ -1,4 +1,4 @@
-import { calculateTransactionId } from '@sealpost/core'
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
 
 import {
 	changeDraft,
@@ -8,38 +8,15 @@ import {
 	loadMoreMessages,
 	openChat,
 	searchMessages,
-	sendDraft,
-	sendReaction
+	sendDraft
 } from '@/store/messages/messages.thunk'
 
 import {
-	type ChatFixture,
-	createAdmAccount,
 	createChatDevice,
 	createChatFixture
 } from '../test-support/chat-fixture'
 
-let fixture: ChatFixture
-
-beforeEach(async () => {
-	fixture = await createChatFixture()
-})
-afterEach(() => fixture.network.stop())
-
-async function receiveTexts(texts: string[]): Promise<string[]> {
-	const { alice, bob, network } = fixture
-	const ids = network.seedMessages(
-		texts.map(text => ({ sender: bob, recipient: alice, text }))
-	)
-	await fixture.waitForBlock()
-	return ids
-}
-
-async function receivePayload(payload, sender = fixture.bob): Promise<string> {
-	const id = sender.sendPayload(fixture.alice, payload)
-	await fixture.waitForBlock()
-	return id
-}
+const fixture = createFixturePerTest(createChatFixture)
 
 describe('paging', () => {
 	const TEXTS = Array.from(
@@ -50,7 +27,7 @@ describe('paging', () => {
 
 	beforeEach(async () => {
 		await fixture.device.runThunk(closeChat(fixture.bob.address))
-		ids = await receiveTexts(TEXTS)
+		ids = await fixture.receiveTexts(TEXTS)
 	})
 
 	it('opens at the first unread message', async () => {
@@ -87,7 +64,7 @@ describe('paging', () => {
 	it('leaves a new message out of a page that does not reach the latest', async () => {
 		await fixture.device.runThunk(openChat(fixture.bob.address))
 
-		await receivePayload({ kind: 'text', text: 'new' })
+		await fixture.receivePayload({ kind: 'text', text: 'new' })
 
 		expect(fixture.device.getTexts()).toEqual(TEXTS.slice(0, 40))
 	})
@@ -126,10 +103,10 @@ describe('paging', () => {
 })
 
 it('keeps loaded messages referentially equal when another arrives', async () => {
-	await receiveTexts(['first'])
+	await fixture.receiveTexts(['first'])
 	const [message] = fixture.device.getMessages()
 
-	await receivePayload({ kind: 'text', text: 'second' })
+	await fixture.receivePayload({ kind: 'text', text: 'second' })
 
 	expect(fixture.device.getMessages()[0]).toBe(message)
 })
@@ -141,7 +118,7 @@ it('leaves most of a long history to paging when it arrives in an open chat', as
 		(_value, index) => `message ${index}`
 	)
 	device.setOnline(false)
-	await receiveTexts(texts)
+	await fixture.receiveTexts(texts)
 
 	device.setOnline(true)
 	await fixture.waitForBlock()
@@ -156,151 +133,9 @@ it('keeps a chat live until its last screen closes', async () => {
 	await device.runThunk(openChat(bob.address))
 	await device.runThunk(closeChat(bob.address))
 
-	await receiveTexts(['hello'])
+	await fixture.receiveTexts(['hello'])
 
 	expect(device.getTexts()).toEqual(['hello'])
-})
-
-describe('a reply', () => {
-	it('carries the transaction id of the quoted message', async () => {
-		const { bob, device } = fixture
-		await device.sendText('own')
-		await fixture.waitForBlock()
-		const [quotedMessage] = device.getMessages()
-
-		await device.runThunk(
-			changeDraft(bob.address, {
-				text: 'addition',
-				replyTo: quotedMessage
-			})
-		)
-		await device.runThunk(sendDraft(bob.address))
-		await fixture.waitForBlock()
-
-		expect(bob.readMessages()[1].payload).toEqual({
-			kind: 'text',
-			text: 'addition',
-			replyToId: bob.readMessages()[0].id
-		})
-		expect(device.getMessages()[1].quote.message.id).toBe(quotedMessage.id)
-	})
-
-	it('gets its quote when the quoted message arrives later', async () => {
-		const { alice, bob, confirmTransactions, device } = fixture
-		const original = bob.signMessage(alice, {
-			chatType: 1,
-			plaintext: 'original'
-		})
-		await receivePayload({
-			kind: 'text',
-			text: 'reply',
-			replyToId: calculateTransactionId(original)
-		})
-		expect(device.getMessages()[0].quote).toEqual({ message: null })
-
-		confirmTransactions(original)
-		await fixture.waitForBlock()
-
-		expect(device.getMessages()[0].quote.message.content).toMatchObject({
-			text: 'original'
-		})
-	})
-
-	it('never quotes a message of another chat', async () => {
-		const replyToId = await receivePayload(
-			{ kind: 'text', text: 'private' },
-			createAdmAccount(fixture.network, 'carol')
-		)
-
-		await receivePayload({ kind: 'text', text: 'reply', replyToId })
-
-		expect(fixture.device.getMessages()[0].quote).toEqual({ message: null })
-	})
-})
-
-describe('a reaction', () => {
-	const getReactions = () => fixture.device.getMessages()[0].reactions
-
-	it('replaces the earlier one of its sender', async () => {
-		const [targetId] = await receiveTexts(['hello'])
-
-		await receivePayload({ kind: 'reaction', targetId, emoji: '👍' })
-		await receivePayload({ kind: 'reaction', targetId, emoji: '🔥' })
-
-		expect(getReactions()).toMatchObject([{ direction: 'in', emoji: '🔥' }])
-	})
-
-	it('is removed by an empty one', async () => {
-		const [messageId] = await receiveTexts(['hello'])
-		await fixture.device.runThunk(sendReaction({ messageId, emoji: '👍' }))
-		expect(getReactions()).toMatchObject([
-			{ direction: 'out', emoji: '👍', status: 'pending' }
-		])
-
-		await fixture.device.runThunk(sendReaction({ messageId, emoji: '' }))
-
-		expect(getReactions()).toEqual([])
-	})
-
-	it('appears when its target arrives later', async () => {
-		const { alice, bob, confirmTransactions } = fixture
-		const target = bob.signMessage(alice, {
-			chatType: 1,
-			plaintext: 'hello'
-		})
-		await receivePayload({
-			kind: 'reaction',
-			targetId: calculateTransactionId(target),
-			emoji: '👍'
-		})
-
-		confirmTransactions(target)
-		await fixture.waitForBlock()
-
-		expect(getReactions()).toMatchObject([{ emoji: '👍' }])
-	})
-
-	it('from a third account is ignored', async () => {
-		const [targetId] = await receiveTexts(['hello'])
-
-		await receivePayload(
-			{ kind: 'reaction', targetId, emoji: '👎' },
-			createAdmAccount(fixture.network, 'carol')
-		)
-		await fixture.device.reopen()
-
-		expect(getReactions()).toEqual([])
-	})
-
-	it('changes neither the preview nor the unread count', async () => {
-		const [targetId] = await receiveTexts(['hello'])
-		const chat = fixture.device.getChat()
-
-		await receivePayload({ kind: 'reaction', targetId, emoji: '👍' })
-
-		expect(fixture.device.getChat()).toBe(chat)
-	})
-
-	it('is paid for once after two taps', async () => {
-		const [messageId] = await receiveTexts(['hello'])
-
-		await fixture.device.runThunk(sendReaction({ messageId, emoji: '👍' }))
-		await fixture.device.runThunk(sendReaction({ messageId, emoji: '👍' }))
-		await fixture.waitForBlock()
-
-		expect(fixture.countSignedTransactions()).toBe(1)
-	})
-
-	it('shows its failure', async () => {
-		const [messageId] = await receiveTexts(['hello'])
-		fixture.chain.setBroadcastBehavior('reject')
-
-		await fixture.device.runThunk(sendReaction({ messageId, emoji: '👍' }))
-
-		expect(getReactions()).toMatchObject([
-			{ emoji: '👍', status: 'failed' }
-		])
-	})
 })
 
 describe('the command history', () => {

@@ -1,6 +1,8 @@
 import { bytesToHex } from '@noble/hashes/utils.js'
 import { calculateSafetyCode } from '@sealpost/core'
 
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import { startChat } from '@/store/chats/chats.thunk'
 import { selectContact } from '@/store/contacts/contacts.selector'
 import {
@@ -12,17 +14,11 @@ import {
 } from '@/store/contacts/contacts.thunk'
 
 import {
-	type ChatFixture,
 	createChatDevice,
 	createChatFixture
 } from '../test-support/chat-fixture'
 
-let fixture: ChatFixture
-
-beforeEach(async () => {
-	fixture = await createChatFixture()
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(createChatFixture)
 
 const getContact = (address = fixture.bob.address) =>
 	selectContact(fixture.device.getState(), address)

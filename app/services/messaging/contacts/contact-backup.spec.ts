@@ -1,3 +1,5 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import {
 	selectChangedNicknameCount,
 	selectContact,
@@ -7,19 +9,13 @@ import { backUpContacts, setNickname } from '@/store/contacts/contacts.thunk'
 
 import {
 	type ChatDevice,
-	type ChatFixture,
 	createChatDevice,
 	createChatFixture
 } from '../test-support/chat-fixture'
 
 const CAROL_ADDRESS = 'U123456789'
 
-let fixture: ChatFixture
-
-beforeEach(async () => {
-	fixture = await createChatFixture()
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(createChatFixture)
 
 const getNickname = (device: ChatDevice, address = fixture.bob.address) =>
 	selectContact(device.getState(), address)?.nickname

@@ -1,16 +1,12 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import {
-	type ChatFixture,
 	ONE_ADM,
 	TIMEOUT_MS,
 	createChatFixture
 } from '../test-support/chat-fixture'
 
-let fixture: ChatFixture
-
-beforeEach(async () => {
-	fixture = await createChatFixture()
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(createChatFixture)
 
 it('fails a message 5 minutes after its broadcast', async () => {
 	const { chain, device, network } = fixture

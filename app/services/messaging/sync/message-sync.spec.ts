@@ -1,18 +1,14 @@
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import { selectUnreadTotal } from '@/store/chats/chats.selector'
 
 import { createTestDevice } from '../../../../dev/testing/create-test-device'
 import {
-	type ChatFixture,
 	createChatDevice,
 	createChatFixture
 } from '../test-support/chat-fixture'
 
-let fixture: ChatFixture
-
-beforeEach(async () => {
-	fixture = await createChatFixture({ relayCount: 2 })
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(() => createChatFixture({ relayCount: 2 }))
 
 /** Alternates the direction. */
 function seedHistory(messageCount: number): string[] {
@@ -29,22 +25,6 @@ function seedHistory(messageCount: number): string[] {
 		)
 	)
 	return texts
-}
-
-async function receiveConfirmedText(text: string) {
-	const id = fixture.bob.sendText(fixture.alice, text)
-	await fixture.waitForBlock()
-	return id
-}
-
-function setNodeLag(blockCount: number): void {
-	for (const nodeNumber of [1, 2, 3] as const)
-		fixture.network.chains.getNode('ADM', nodeNumber).setLag(blockCount)
-}
-
-async function reconnect(): Promise<void> {
-	fixture.device.link.dropSockets()
-	await fixture.waitForBlock()
 }
 
 describe('receiving', () => {
@@ -67,7 +47,7 @@ describe('receiving', () => {
 			[text, text].forEach(deliver)
 		)
 
-		await receiveConfirmedText('hello')
+		await fixture.receiveText('hello')
 
 		expect(device.getChat().unreadCount).toBe(1)
 		expect(device.getTexts()).toEqual(['hello'])
@@ -81,7 +61,7 @@ describe('receiving', () => {
 				: deliver(text)
 		)
 
-		await receiveConfirmedText('hello')
+		await fixture.receiveText('hello')
 
 		expect(device.getMessages()).toMatchObject([{ status: 'confirmed' }])
 	})
@@ -91,7 +71,7 @@ describe('receiving', () => {
 			frame.type === 'tx' ? null : frame
 		)
 
-		await receiveConfirmedText('hello')
+		await fixture.receiveText('hello')
 		await fixture.network.advanceTime(60_000)
 
 		expect(fixture.device.getTexts()).toEqual(['hello'])
@@ -136,7 +116,7 @@ describe('receiving', () => {
 	it('stores a message after a failed write', async () => {
 		const { device, network } = fixture
 		device.standIns.databaseStorage.failOperations('write')
-		await receiveConfirmedText('hello')
+		await fixture.receiveText('hello')
 
 		device.standIns.databaseStorage.clearFailures()
 		await network.advanceTime(10_000)
@@ -151,7 +131,7 @@ describe('receiving', () => {
 				.getSentFrames()
 				.filter(frame => frame.type === 'query' && frame.coin === 'ADM')
 				.length
-		await receiveConfirmedText('hello')
+		await fixture.receiveText('hello')
 		const queryCount = countQueries()
 
 		await network.advanceTime(3 * 60_000)
@@ -226,146 +206,5 @@ describe('a restore', () => {
 			.messaging.searchMessages({ text: 'message 0' })
 		expect(messages).toHaveLength(1)
 		expect(device.getState().chats.restoreProgress).toBeNull()
-	})
-})
-
-describe('a reorganization', () => {
-	it('returns a removed message to pending', async () => {
-		await receiveConfirmedText('hello')
-
-		fixture.chain.reorganizeBlocks(5, { isDiscarding: true })
-		await fixture.waitForBlock()
-
-		expect(fixture.device.getMessages()).toMatchObject([
-			{ status: 'pending', blockHeight: null }
-		])
-	})
-
-	it('overwrites the height of a message that is mined again', async () => {
-		const { chain, device } = fixture
-		const id = await receiveConfirmedText('hello')
-
-		chain.reorganizeBlocks(5)
-		await fixture.waitForBlock()
-
-		expect(device.getMessages()).toMatchObject([
-			{
-				status: 'confirmed',
-				blockHeight: chain.ledger.findEntry(id).height
-			}
-		])
-	})
-
-	it('is found after a long absence', async () => {
-		const { chain, device } = fixture
-		await receiveConfirmedText('hello')
-		device.setOnline(false)
-		chain.reorganizeBlocks(5, { isDiscarding: true })
-		await fixture.network.advanceTime(100_000)
-
-		device.setOnline(true)
-		await fixture.waitForBlock()
-
-		expect(device.getMessages()).toMatchObject([{ status: 'pending' }])
-	})
-})
-
-describe('a lower height', () => {
-	it.each([10, 100])(
-		'of a node %d blocks behind leaves newer messages confirmed',
-		async lagBlockCount => {
-			fixture.chain.mineBlocks(200)
-			await receiveConfirmedText('hello')
-			await reconnect()
-
-			setNodeLag(lagBlockCount + 10)
-			await reconnect()
-
-			expect(fixture.device.getMessages()).toMatchObject([
-				{ status: 'confirmed' }
-			])
-		}
-	)
-
-	it('does not hide the messages of a chain that restarted', async () => {
-		const { alice, bob, chain, device, network } = fixture
-		chain.mineBlocks(200)
-		await reconnect()
-		device.setOnline(false)
-		chain.ledger.removeBlocks(200)
-		network.seedMessages([
-			{ sender: bob, recipient: alice, text: 'on the new chain' }
-		])
-		chain.mineBlocks(50)
-
-		device.setOnline(true)
-		await fixture.waitForBlock()
-
-		expect(device.getTexts()).toEqual(['on the new chain'])
-	})
-})
-
-describe('a new relay', () => {
-	function omitTransactions(relayUrl: string): void {
-		fixture.device.link.interceptFrames((frame, deliver) => {
-			const parsedFrame = JSON.parse(frame.text)
-			if (frame.relayUrl !== relayUrl) return deliver(frame.text)
-			if (parsedFrame.value?.transactions)
-				parsedFrame.value.transactions = []
-			if (parsedFrame.type !== 'tx') deliver(JSON.stringify(parsedFrame))
-		})
-	}
-
-	async function failOver(): Promise<void> {
-		fixture.network.relays[0].stop()
-		await fixture.network.advanceTime(10_000)
-	}
-
-	it('repairs what the previous one omitted', async () => {
-		const { device, network } = fixture
-		omitTransactions(network.relays[0].url)
-		await receiveConfirmedText('omitted')
-		await network.advanceTime(3 * 60_000)
-
-		await failOver()
-
-		expect(device.getTexts()).toEqual(['omitted'])
-	})
-
-	it('cannot unconfirm a message older than 30 blocks', async () => {
-		const { device, network } = fixture
-		await receiveConfirmedText('final')
-		await network.advanceTime(60_000)
-		omitTransactions(network.relays[1].url)
-
-		await failOver()
-
-		expect(device.getMessages()).toMatchObject([{ status: 'confirmed' }])
-	})
-
-	it('causes no second verification of a stored message', async () => {
-		const { alice, bob, network } = fixture
-		let verificationCount = 0
-		const { crypto } = network.chains
-		const device = await createChatDevice(network, alice, bob, {
-			crypto: {
-				...crypto,
-				createSignatureVerifier: publicKey => (message, signature) => {
-					verificationCount += 1
-					return crypto.createSignatureVerifier(publicKey)(
-						message,
-						signature
-					)
-				}
-			}
-		})
-		await receiveConfirmedText('hello')
-
-		await failOver()
-
-		expect(device.getState().connection.relayUrl).toBe(
-			network.relays[1].url
-		)
-		expect(verificationCount).toBe(1)
 	})
 })

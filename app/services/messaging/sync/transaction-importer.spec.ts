@@ -6,22 +6,18 @@ import {
 	signAdmTransfer
 } from '@sealpost/core'
 
+import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
+
 import { startChat } from '@/store/chats/chats.thunk'
 
 import vectors from '../../../../core/fixtures/adamant.json'
 import {
-	type ChatFixture,
 	ONE_ADM,
 	createChatDevice,
 	createChatFixture
 } from '../test-support/chat-fixture'
 
-let fixture: ChatFixture
-
-beforeEach(async () => {
-	fixture = await createChatFixture()
-})
-afterEach(() => fixture.network.stop())
+const fixture = createFixturePerTest(createChatFixture)
 
 function signUndecryptableMessage(amount: bigint) {
 	const { alice, bob } = fixture

@@ -1,4 +1,9 @@
-import type { AdmTransaction, ClientFrame, RelayFrame } from '@sealpost/core'
+import type {
+	AdmTransaction,
+	ClientFrame,
+	OutgoingMessagePayload,
+	RelayFrame
+} from '@sealpost/core'
 
 import type { DatabaseTransaction } from '@/services/database/database.service'
 
@@ -132,13 +137,36 @@ export async function createChatFixture(
 	const bob = createAdmAccount(network, 'bob')
 	const device = await createChatDevice(network, alice, bob)
 	const chain = network.chains.ADM
+	const waitForBlock = () => network.advanceTime(CONFIRMATION_TIME_MS)
+
+	/** Resolves to the transaction id once the message is confirmed. */
+	async function receivePayload(
+		payload: OutgoingMessagePayload,
+		sender = bob
+	) {
+		const id = sender.sendPayload(alice, payload)
+		await waitForBlock()
+		return id
+	}
+
 	return {
 		network,
 		chain,
 		alice,
 		bob,
 		device,
-		waitForBlock: () => network.advanceTime(CONFIRMATION_TIME_MS),
+		waitForBlock,
+		receivePayload,
+		receiveText: (text = 'hello', sender = bob) =>
+			receivePayload({ kind: 'text', text }, sender),
+		/** Mines Bob's `texts` without passing them through the pool. */
+		async receiveTexts(texts: string[]): Promise<string[]> {
+			const ids = network.seedMessages(
+				texts.map(text => ({ sender: bob, recipient: alice, text }))
+			)
+			await waitForBlock()
+			return ids
+		},
 		/** Mines `transactions` without the node's checks. */
 		confirmTransactions: (...transactions: AdmTransaction[]) =>
 			chain.confirmEntries(transactions.map(createAdmEntry)),

@@ -1,0 +1,137 @@
+import { toChecksumAddress } from '@sealpost/core'
+
+import { setUpForm } from '../test-support/transfer-scenarios'
+import { createNetworkPerTest, toAddress } from '../test-support/wallet-user'
+
+const network = createNetworkPerTest()
+const GWEI = 1_000_000_000n
+
+describe('warnings', () => {
+	it('warns about the own address but allows it', async () => {
+		const { alice, quote } = await setUpForm(network, 'ETH')
+
+		expect(
+			await quote({ recipient: toAddress(alice.account, 'ETH') })
+		).toMatchObject({ id: expect.any(String), warnings: ['own_address'] })
+	})
+
+	it('warns about an address that resembles an earlier recipient', async () => {
+		const { alice, bob, draft, quote } = await setUpForm(network, 'ETH')
+		const address = bob.getCoinAddress('ETH')
+		await alice.send(draft)
+
+		const text = toChecksumAddress(
+			address.slice(0, 6) + '1'.repeat(32) + address.slice(-4)
+		)
+
+		expect(
+			(await quote({ recipient: { kind: 'address', text } })).warnings
+		).toEqual(['similar_address'])
+	})
+
+	it('warns about a repeat of a pending payment', async () => {
+		const { alice, draft, quote } = await setUpForm(network, 'ETH')
+
+		await alice.send(draft)
+
+		expect((await quote()).warnings).toEqual(['repeated_payment'])
+	})
+
+	it('warns when the fee is large relative to the amount', async () => {
+		const { quote } = await setUpForm(network, 'BTC')
+
+		expect((await quote({ amountText: '0.000006' })).warnings).toEqual([
+			'high_fee'
+		])
+	})
+
+	it('warns above 25 gwei', async () => {
+		const { quote } = await setUpForm(network, 'USDT', {
+			USDT: '1',
+			ETH: '1'
+		})
+		network.chains.ETH.setBaseFee(13n * GWEI)
+
+		expect((await quote()).warnings).toEqual(['high_fee'])
+	})
+})
+
+describe('a faulty relay', () => {
+	it.each(['BTC', 'DOGE'])('cannot understate an input of %s', async coin => {
+		const { alice, quote } = await setUpForm(network, coin, {
+			[coin]: '100'
+		})
+		alice.forgeResults({
+			unspent_outputs: result => ({
+				...result,
+				outputs: result.outputs.map(output => ({
+					...output,
+					amount: '5000000000'
+				}))
+			})
+		})
+
+		expect(await quote({ amountText: '2' })).toMatchObject({
+			id: null,
+			blocker: 'invalid_relay_data'
+		})
+	})
+
+	it('cannot double the balance by repeating an output', async () => {
+		const { alice, quote } = await setUpForm(network, 'BTC')
+		alice.forgeResults({
+			unspent_outputs: result => ({
+				...result,
+				outputs: [...result.outputs, ...result.outputs]
+			})
+		})
+
+		expect(await quote({ amountText: '1.5' })).toMatchObject({
+			availableAmount: '100000000',
+			fieldErrors: { amount: { code: 'insufficient_balance' } }
+		})
+	})
+
+	it('cannot raise the BTC fee rate above 1,000 sat/vB', async () => {
+		const { alice, quote } = await setUpForm(network, 'BTC')
+		alice.forgeResults({
+			fee_rate: () => ({ satoshisPerKilobyte: '1000001' })
+		})
+
+		expect(await quote()).toMatchObject({
+			id: null,
+			blocker: 'fee_out_of_bounds'
+		})
+	})
+
+	it('cannot lower the BTC fee rate below 1 sat/vB', async () => {
+		const { alice, quote } = await setUpForm(network, 'BTC')
+		alice.forgeResults({ fee_rate: () => ({ satoshisPerKilobyte: '0' }) })
+
+		expect((await quote()).fee).toBe('141')
+	})
+
+	it('cannot raise the gas limit above 1,000,000', async () => {
+		const { alice, quote } = await setUpForm(network, 'ETH')
+		alice.forgeResults({
+			gas_fee: result => ({ ...result, gasEstimate: '900000' })
+		})
+
+		expect(await quote()).toMatchObject({
+			id: null,
+			blocker: 'fee_out_of_bounds'
+		})
+	})
+
+	it('cannot make a transfer wait behind an invented pending nonce', async () => {
+		const { alice, quote } = await setUpForm(network, 'ETH')
+		alice.forgeResults({
+			nonce: ({ latest }) => ({ latest, pending: latest + 3 })
+		})
+
+		expect(await quote()).toMatchObject({
+			id: null,
+			blocker: 'foreign_pending_transaction'
+		})
+	})
+})
