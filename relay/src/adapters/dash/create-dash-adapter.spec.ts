@@ -1,7 +1,6 @@
 import { decodeUtxoTransaction } from '@sealpost/core'
 
 import { listIntegers } from '../coins/iterate'
-import { describeCorruptReplies } from '../coins/test-support/corrupt-replies'
 import {
 	RpcFailure,
 	createHash,
@@ -9,12 +8,14 @@ import {
 	useStubNode
 } from '../coins/test-support/stub-node'
 import {
+	describeRawBlockContract,
+	describeUtxoAdapterContract
+} from '../utxo/test-support/utxo-adapter-contract'
+import {
 	BLOCK_HASH,
 	BLOCK_TIME,
 	COINBASE_TRANSACTION,
-	PREVIOUS_HASH,
 	createRawBlock,
-	describeMinedPayment,
 	getPayment
 } from '../utxo/test-support/utxo-vectors'
 
@@ -66,21 +67,21 @@ const node = useStubNode('DASH', () => ({
 const readTransaction = async () =>
 	(await node.sendQuery('transaction', { id })).transaction
 
-describe('status', () => {
-	it('reports the height', async () => {
-		expect(await node.getStatus()).toEqual({ height: 100 })
-	})
+describeUtxoAdapterContract(node, payment, {
+	serveOtherGenesisHash() {
+		node.routes.getblockhash = createHash(1)
+	},
+	removePayment() {
+		node.routes.getrawtransaction = NOT_FOUND
+	},
+	cursorAboveTip: `101-${id}`,
+	extraOperations: { status: () => node.getStatus() }
+})
+describeRawBlockContract(node, payment)
 
+describe('status', () => {
 	it('rejects a test network', async () => {
 		node.routes.getblockchaininfo.chain = 'test'
-
-		await expect(node.getStatus()).rejects.toMatchObject({
-			kind: 'wrong_network'
-		})
-	})
-
-	it('rejects the main chain of another coin', async () => {
-		node.routes.getblockhash = createHash(1)
 
 		await expect(node.getStatus()).rejects.toMatchObject({
 			kind: 'wrong_network'
@@ -124,12 +125,6 @@ describe('address reads', () => {
 })
 
 describe('transaction', () => {
-	it('has its inputs, outputs, fee and block', async () => {
-		expect(await readTransaction()).toEqual(
-			describeMinedPayment(payment, 90)
-		)
-	})
-
 	it('has its sender but no fee on a node without the spent index', async () => {
 		node.routes.getrawtransaction = {
 			...createTransaction(rawTx, 90),
@@ -149,12 +144,6 @@ describe('transaction', () => {
 			height: null,
 			blockHash: null
 		})
-	})
-
-	it('is null when the node does not know it', async () => {
-		node.routes.getrawtransaction = NOT_FOUND
-
-		expect(await readTransaction()).toBeNull()
 	})
 
 	it('is not null on a node without the transaction index', async () => {
@@ -180,12 +169,6 @@ describe('transaction', () => {
 		await expect(
 			node.sendQuery('transaction', { id: largeId })
 		).rejects.toMatchObject({ kind: 'malformed_reply' })
-	})
-
-	it('has its signed bytes', async () => {
-		expect(await node.sendQuery('raw_transaction', { id })).toEqual({
-			rawTx
-		})
 	})
 })
 
@@ -226,12 +209,6 @@ describe('history', () => {
 				cursor: `3-${createHash(1)}`
 			})
 		).toEqual(listIds(3).reverse())
-	})
-
-	it('fails on a node that has not reached the cursor', async () => {
-		await expect(
-			node.sendQuery('history', { address, cursor: `101-${id}` })
-		).rejects.toMatchObject({ kind: 'unavailable' })
 	})
 
 	it('fails when the node lacks a confirmed transaction that it lists', async () => {
@@ -277,32 +254,4 @@ describe('broadcast', () => {
 			kind: 'unavailable'
 		})
 	})
-})
-
-describe('block', () => {
-	it('is read in two requests', async () => {
-		expect(await node.getBlock(90)).toMatchObject({
-			hash: BLOCK_HASH,
-			previousHash: PREVIOUS_HASH,
-			transactions: [{ inputs: [] }, { id, inputs: [{ address }] }]
-		})
-		expect(node.stub.requests).toHaveLength(2)
-	})
-
-	it('is unavailable above the tip', async () => {
-		await expect(node.getBlock(101)).rejects.toMatchObject({
-			kind: 'unavailable'
-		})
-	})
-})
-
-describeCorruptReplies(node, {
-	status: () => node.getStatus(),
-	block: () => node.getBlock(90),
-	broadcast: () => node.broadcast(rawTx),
-	balance: () => node.sendQuery('balance', { address }),
-	unspent_outputs: () => node.sendQuery('unspent_outputs', { address }),
-	history: () => node.sendQuery('history', { address }),
-	transaction: () => node.sendQuery('transaction', { id }),
-	raw_transaction: () => node.sendQuery('raw_transaction', { id })
 })

@@ -1,7 +1,6 @@
 import { LosslessNumber } from 'lossless-json'
 
 import { listIntegers } from '../coins/iterate'
-import { describeCorruptReplies } from '../coins/test-support/corrupt-replies'
 import {
 	StatusReply,
 	createHash,
@@ -9,12 +8,14 @@ import {
 	useStubNode
 } from '../coins/test-support/stub-node'
 import {
+	describeRawBlockContract,
+	describeUtxoAdapterContract
+} from '../utxo/test-support/utxo-adapter-contract'
+import {
 	BLOCK_HASH,
 	BLOCK_TIME,
 	COINBASE_TRANSACTION,
-	PREVIOUS_HASH,
 	createRawBlock,
-	describeMinedPayment,
 	getPayment,
 	getScriptHex
 } from '../utxo/test-support/utxo-vectors'
@@ -57,6 +58,7 @@ const node = useStubNode('BTC', () => ({
 	'/blocks/tip/height': '100',
 	'/block-height/0': GENESIS_HASH,
 	'/block-height/90': BLOCK_HASH,
+	'/block-height/101': new StatusReply(404, 'Block not found'),
 	[`/block/${BLOCK_HASH}/raw`]: Buffer.from(
 		createRawBlock([COINBASE_TRANSACTION, rawTx]),
 		'hex'
@@ -82,19 +84,19 @@ const node = useStubNode('BTC', () => ({
 const countRequests = url =>
 	node.stub.requests.filter(request => request.url === url).length
 
-describe('status', () => {
-	it('reports the height', async () => {
-		expect(await node.getStatus()).toEqual({ height: 100 })
-	})
-
-	it('rejects another genesis hash', async () => {
+describeUtxoAdapterContract(node, payment, {
+	serveOtherGenesisHash() {
 		node.routes['/block-height/0'] = createHash(1)
+	},
+	removePayment() {
+		node.routes[`/tx/${id}`] = NOT_FOUND
+	},
+	cursorAboveTip: `101-${id}`,
+	extraOperations: { fee_rate: () => node.sendQuery('fee_rate') }
+})
+describeRawBlockContract(node, payment)
 
-		await expect(node.getStatus()).rejects.toMatchObject({
-			kind: 'wrong_network'
-		})
-	})
-
+describe('status', () => {
 	it('reads the genesis hash once while the node stays online', async () => {
 		await node.getStatus()
 		await node.getStatus()
@@ -150,23 +152,9 @@ describe('address reads', () => {
 			}
 		])
 	})
-
-	it('refuses an invalid address without a request', async () => {
-		await expect(
-			node.sendQuery('balance', { address: 'bc1invalid' })
-		).rejects.toMatchObject({ kind: 'refused' })
-		expect(node.stub.requests).toEqual([])
-	})
 })
 
 describe('transaction', () => {
-	it('has its inputs, outputs, fee and block', async () => {
-		expect(await node.sendQuery('transaction', { id })).toEqual({
-			transaction: describeMinedPayment(payment, 90),
-			height: 100
-		})
-	})
-
 	it('has no inputs and no fee for a coinbase', async () => {
 		node.routes[`/tx/${id}`].vin = [
 			{
@@ -182,26 +170,12 @@ describe('transaction', () => {
 		).toMatchObject({ inputs: [], fee: null })
 	})
 
-	it('is null when the node does not know it', async () => {
-		node.routes[`/tx/${id}`] = NOT_FOUND
-
-		expect(
-			(await node.sendQuery('transaction', { id })).transaction
-		).toBeNull()
-	})
-
 	it("is not null for a proxy's 404", async () => {
 		delete node.routes[`/tx/${id}`]
 
 		await expect(
 			node.sendQuery('transaction', { id })
 		).rejects.toMatchObject({ kind: 'unavailable' })
-	})
-
-	it('has its signed bytes', async () => {
-		expect(await node.sendQuery('raw_transaction', { id })).toEqual({
-			rawTx
-		})
 	})
 
 	it('is rejected when the bytes have another id', async () => {
@@ -235,12 +209,6 @@ describe('history', () => {
 			createHash(999),
 			...confirmedIds
 		])
-	})
-
-	it('fails on a node that has not reached the cursor', async () => {
-		await expect(
-			node.sendQuery('history', { address, cursor: `101-${id}` })
-		).rejects.toMatchObject({ kind: 'unavailable' })
 	})
 
 	it("restarts when a reorganization has removed the cursor's transaction", async () => {
@@ -355,37 +323,4 @@ describe('broadcast', () => {
 			kind: 'malformed_reply'
 		})
 	})
-})
-
-describe('block', () => {
-	it('is read in two requests', async () => {
-		expect(await node.getBlock(90)).toMatchObject({
-			hash: BLOCK_HASH,
-			previousHash: PREVIOUS_HASH,
-			transactions: [{ inputs: [] }, { id, inputs: [{ address }] }]
-		})
-		expect(node.stub.requests).toHaveLength(2)
-	})
-
-	it('is unavailable above the tip', async () => {
-		node.routes['/block-height/101'] = new StatusReply(
-			404,
-			'Block not found'
-		)
-
-		await expect(node.getBlock(101)).rejects.toMatchObject({
-			kind: 'unavailable'
-		})
-	})
-})
-
-describeCorruptReplies(node, {
-	block: () => node.getBlock(90),
-	broadcast: () => node.broadcast(rawTx),
-	balance: () => node.sendQuery('balance', { address }),
-	unspent_outputs: () => node.sendQuery('unspent_outputs', { address }),
-	history: () => node.sendQuery('history', { address }),
-	transaction: () => node.sendQuery('transaction', { id }),
-	raw_transaction: () => node.sendQuery('raw_transaction', { id }),
-	fee_rate: () => node.sendQuery('fee_rate')
 })

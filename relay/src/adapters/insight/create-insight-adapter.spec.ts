@@ -2,13 +2,13 @@ import { formatAmount } from '@sealpost/core'
 import { LosslessNumber } from 'lossless-json'
 
 import { listIntegers } from '../coins/iterate'
-import { describeCorruptReplies } from '../coins/test-support/corrupt-replies'
 import {
 	StatusReply,
 	createHash,
 	listHistoryIds,
 	useStubNode
 } from '../coins/test-support/stub-node'
+import { describeUtxoAdapterContract } from '../utxo/test-support/utxo-adapter-contract'
 import {
 	BLOCK_HASH,
 	BLOCK_TIME,
@@ -26,7 +26,7 @@ const { id, rawTx, sender: address } = payment
 const HISTORY_PATH = `/api/addrs/${address}/txs`
 const NOT_FOUND = new StatusReply(404, 'Not found')
 
-/** The form of the older versions, which has no height. */
+/** The form of the older versions, which has no height: the adapter derives it from `confirmations`. */
 const createTransaction = (txid, height) => ({
 	txid,
 	vin: payment.inputs.map(input => ({
@@ -88,18 +88,14 @@ const node = useStubNode('DOGE', () => ({
 const readTransaction = async () =>
 	(await node.sendQuery('transaction', { id })).transaction
 
-describe('status', () => {
-	it('reports the height', async () => {
-		expect(await node.getStatus()).toEqual({ height: TIP_HEIGHT })
-	})
-
-	it('rejects another genesis hash', async () => {
+describeUtxoAdapterContract(node, payment, {
+	serveOtherGenesisHash() {
 		node.routes['/api/block-index/0'] = { blockHash: createHash(1) }
-
-		await expect(node.getStatus()).rejects.toMatchObject({
-			kind: 'wrong_network'
-		})
-	})
+	},
+	removePayment() {
+		node.routes[`/api/tx/${id}`] = NOT_FOUND
+	},
+	cursorAboveTip: '5-101'
 })
 
 describe('address reads', () => {
@@ -151,12 +147,6 @@ describe('address reads', () => {
 })
 
 describe('transaction', () => {
-	it('has a height derived from its confirmations', async () => {
-		expect(await readTransaction()).toEqual(
-			describeMinedPayment(payment, 90)
-		)
-	})
-
 	it('has the height that a newer version reports', async () => {
 		node.routes[`/api/tx/${id}`].blockheight = 89
 
@@ -176,18 +166,6 @@ describe('transaction', () => {
 		node.routes[`/api/tx/${id}`].vin = [{ coinbase: '03ab', n: 0 }]
 
 		expect((await readTransaction()).inputs).toEqual([])
-	})
-
-	it('is null when the node does not know it', async () => {
-		node.routes[`/api/tx/${id}`] = NOT_FOUND
-
-		expect(await readTransaction()).toBeNull()
-	})
-
-	it('has its signed bytes', async () => {
-		expect(await node.sendQuery('raw_transaction', { id })).toEqual({
-			rawTx
-		})
 	})
 })
 
@@ -257,12 +235,6 @@ describe('history', () => {
 		serveRows([null, {}, ...createDroppedRows(1), rows[0]])
 
 		expect(await listHistoryIds(node, { address })).toEqual([ids[0]])
-	})
-
-	it('fails on a node that has not reached the cursor', async () => {
-		await expect(
-			node.sendQuery('history', { address, cursor: '5-101' })
-		).rejects.toMatchObject({ kind: 'unavailable' })
 	})
 
 	it.each(['', '-1-5', '5-5&to=9999', '1e9-5'])(
@@ -340,14 +312,4 @@ describe('block', () => {
 			kind: 'malformed_reply'
 		})
 	})
-})
-
-describeCorruptReplies(node, {
-	block: () => node.getBlock(90),
-	broadcast: () => node.broadcast(rawTx),
-	balance: () => node.sendQuery('balance', { address }),
-	unspent_outputs: () => node.sendQuery('unspent_outputs', { address }),
-	history: () => node.sendQuery('history', { address }),
-	transaction: () => node.sendQuery('transaction', { id }),
-	raw_transaction: () => node.sendQuery('raw_transaction', { id })
 })
