@@ -12,6 +12,7 @@ import type { Observable } from '@/types/subscription.type'
 import { createNodeTracker } from '@/services/nodes/node-tracker'
 import type { SessionScope } from '@/services/session/session-scope'
 
+import { createBroadcastMonitor } from './create-broadcast-monitor'
 import { createNetworkClock } from './network-clock'
 import type {
 	ConnectionEvent,
@@ -24,16 +25,21 @@ import {
 	createRelayConnection
 } from './relay-connection'
 import { createRelayEventEmitter } from './relay-event-emitter'
+import { type RelayRanking, createRelayRanking } from './relay-ranking'
 import { createRelayRequests } from './relay-requests'
 import { startNodeRepair } from './start-node-repair'
 
 /** How often networks without a feed are read, and a relay without an ADM node is left. */
 const SUPERVISION_INTERVAL_MS = 10_000
+/** 12 ADM blocks. Intervals are counted instead of time, which also passes while the app is suspended. */
+const MAX_STALLED_INTERVAL_COUNT = 6
 
 export interface RelayClientOptions {
 	dependencies: RelayDependencies
 	scope: SessionScope
 	preferences: Observable<NodePreferences>
+	/** By default, the client starts without a known fault. */
+	ranking?: RelayRanking
 	emitEvent(event: ConnectionEvent): void
 }
 
@@ -50,16 +56,20 @@ export function createRelayClient({
 	dependencies,
 	scope,
 	preferences,
+	ranking = createRelayRanking(dependencies.clock),
 	emitEvent
 }: RelayClientOptions): ManagedRelayClient {
 	const events = createRelayEventEmitter()
 	const subscriptions = new Map<string, ClientFrame>()
 	const blockHeights = new Map<Network, number>()
 	const getRelayUrls = (): readonly string[] =>
-		preferences.getValue().relayUrls
+		ranking.sortRelayUrls(preferences.getValue().relayUrls)
+	const hasOtherRelay = (): boolean => getRelayUrls().length > 1
 	const createTracker = () => createNodeTracker(() => preferences.getValue())
 	let nodes = createTracker()
 	let activeUrls: Partial<Record<Network, string>> = {}
+	/** Supervision intervals since the ADM height last rose. */
+	let stalledIntervalCount = 0
 
 	const connection = createRelayConnection({
 		dependencies,
@@ -84,6 +94,22 @@ export function createRelayClient({
 		isNetworkReachable,
 		repairNodes
 	})
+
+	const broadcastTransaction = createBroadcastMonitor(scope, {
+		addListener: events.addListener,
+		broadcastTransaction: requests.broadcastTransaction,
+		getRelayUrl: connection.getRelayUrl,
+		sendQuery: requests.sendQuery,
+		hasOtherRelay,
+		leaveRelay
+	})
+
+	/** Replaces a relay that answers but does not deliver, if `ranking` has an alternative. */
+	function leaveRelay(): void {
+		const relayUrl = connection.getRelayUrl()
+		if (relayUrl !== null && ranking.demoteRelay(relayUrl, getRelayUrls()))
+			connection.restart()
+	}
 
 	function emitResync(networks: readonly Network[]): void {
 		for (const network of networks.filter(isNetworkReachable))
@@ -139,6 +165,7 @@ export function createRelayClient({
 			nodes = createTracker()
 			activeUrls = {}
 			blockHeights.clear()
+			stalledIntervalCount = 0
 			requests.handleDisconnection()
 			networkClock.handleDisconnection()
 		}
@@ -152,6 +179,7 @@ export function createRelayClient({
 	function handleBlock(network: Network, height: number): void {
 		const isReorganization = height <= (blockHeights.get(network) ?? -1)
 		blockHeights.set(network, height)
+		if (network === 'ADM' && !isReorganization) stalledIntervalCount = 0
 		events.emit('block', { network, height })
 		if (isReorganization) emitResync([network])
 	}
@@ -187,11 +215,13 @@ export function createRelayClient({
 		scope.scheduleTimeout(superviseNetworks, SUPERVISION_INTERVAL_MS)
 		if (!isConnected()) return
 		const shouldTryOtherRelay =
-			getRelayUrls().length > 1 &&
+			hasOtherRelay() &&
 			(nodes.hasEnabledNode('ADM') || !nodes.hasFeed('ADM'))
 		if (!isNetworkReachable('ADM') && shouldTryOtherRelay)
-			connection.failOver()
-		else emitResync(NETWORKS.filter(network => !nodes.hasFeed(network)))
+			return connection.failOver()
+		emitResync(NETWORKS.filter(network => !nodes.hasFeed(network)))
+		if (nodes.hasFeed('ADM')) stalledIntervalCount += 1
+		if (stalledIntervalCount > MAX_STALLED_INTERVAL_COUNT) leaveRelay()
 	}
 
 	async function refreshNodeHealth(network: Network): Promise<void> {
@@ -212,11 +242,12 @@ export function createRelayClient({
 	}
 
 	function observePreferences(): void {
-		let relayUrls = getRelayUrls()
+		let { relayUrls } = preferences.getValue()
 		const unsubscribe = preferences.subscribe(nextPreferences => {
 			const hasRelayListChanged =
 				nextPreferences.relayUrls.join(' ') !== relayUrls.join(' ')
 			relayUrls = nextPreferences.relayUrls
+			if (hasRelayListChanged) ranking.clearFaults()
 			if (
 				hasRelayListChanged &&
 				connection.getRelayUrl() !== relayUrls[0]
@@ -255,7 +286,7 @@ export function createRelayClient({
 		isNetworkReachable,
 		getRelayUrl: connection.getRelayUrl,
 		sendQuery: nodeRepair.observeQueries(requests.sendQuery),
-		broadcastTransaction: requests.broadcastTransaction,
+		broadcastTransaction,
 		registerPublicKey: requests.registerPublicKey,
 		getNetworkTimeMs: networkClock.getNetworkTimeMs,
 		addListener: events.addListener

@@ -14,6 +14,10 @@ import {
 	type ManagedRelayClient,
 	createRelayClient
 } from '@/services/relay/relay-client.service'
+import {
+	type RelayRanking,
+	createRelayRanking
+} from '@/services/relay/relay-ranking'
 import type { ServiceEvent, ServiceHost } from '@/services/service-host.type'
 import { createWalletService } from '@/services/wallets/wallets.service'
 import type { WalletService } from '@/services/wallets/wallets.type'
@@ -44,7 +48,8 @@ export interface SessionManager {
 async function createSession(
 	dependencies: AppDependencies,
 	host: ServiceHost,
-	keys: AccountKeys
+	keys: AccountKeys,
+	ranking: RelayRanking
 ): Promise<Session> {
 	const database = await openDatabase(dependencies.databaseStorage, keys.seed)
 	const scope = createSessionScope(dependencies)
@@ -55,6 +60,7 @@ async function createSession(
 		dependencies,
 		scope,
 		preferences: host.nodePreferences,
+		ranking,
 		emitEvent
 	})
 	const { appState, clock, configuration, crypto, fetch, logger } =
@@ -88,6 +94,7 @@ export function createSessionManager(
 ): SessionManager {
 	// Opening waits for closing, so that one database connection exists at a time.
 	const mutex = new Mutex()
+	const relayRanking = createRelayRanking(dependencies.clock)
 	let session: Session | null = null
 
 	async function stopSession(): Promise<void> {
@@ -106,7 +113,7 @@ export function createSessionManager(
 
 	async function startSession(keys: AccountKeys): Promise<void> {
 		await stopSession()
-		session = await createSession(dependencies, host, keys)
+		session = await createSession(dependencies, host, keys, relayRanking)
 		host.emitEvent({
 			type: 'session/opened',
 			payload: {

@@ -19,10 +19,11 @@ export interface AttemptBroadcaster {
 	/** Broadcasts a just committed attempt in the background, and applies the outcome. */
 	broadcastAttempt(attempt: Attempt, networkTimeMs: number): void
 	/**
-	 * Repeats the bytes of attempts that no pool has shown, which cannot duplicate
-	 * a message. Resolves to the network time of the next repeat, or `Infinity`.
+	 * Repeats the bytes of attempts that no pool has shown or that another relay
+	 * received, which cannot duplicate a message. Resolves to the network time of
+	 * the next repeat, or `Infinity`.
 	 */
-	repeatUnseenAttempts(
+	repeatAttempts(
 		pendingMessages: readonly StoredMessage[],
 		networkTimeMs: number
 	): Promise<number>
@@ -46,7 +47,12 @@ export function createAttemptBroadcaster({
 	/** By transaction id. `isRepeated` voids the first outcome, since a repeat may have succeeded. */
 	const broadcasts = new Map<
 		string,
-		{ timeMs: number; isAccepted: boolean; isRepeated: boolean }
+		{
+			timeMs: number
+			relayUrl: string | null
+			isAccepted: boolean
+			isRepeated: boolean
+		}
 	>()
 
 	async function sendBytes({
@@ -98,7 +104,10 @@ export function createAttemptBroadcaster({
 				'expired' || networkTimeMs >= (message.deadlineMs ?? 0)
 		if (isExpired) return Infinity
 		const broadcast = broadcasts.get(attempt.transactionId)
-		if (!broadcast) return networkTimeMs
+		// A relay can invent both the acknowledgement and the pool report.
+		if (!broadcast || broadcast.relayUrl !== relay.getRelayUrl())
+			return networkTimeMs
+		if (message.outbox?.stage === 'seen') return Infinity
 		if (isDirectTransfer(message))
 			return broadcast.timeMs + DIRECT_TRANSFER_REBROADCAST_INTERVAL_MS
 		return broadcast.isAccepted
@@ -110,6 +119,7 @@ export function createAttemptBroadcaster({
 		broadcastAttempt(attempt, networkTimeMs) {
 			broadcasts.set(attempt.transactionId, {
 				timeMs: networkTimeMs,
+				relayUrl: relay.getRelayUrl(),
 				isAccepted: false,
 				isRepeated: false
 			})
@@ -125,9 +135,10 @@ export function createAttemptBroadcaster({
 				)
 			})
 		},
-		async repeatUnseenAttempts(pendingMessages, networkTimeMs) {
+		async repeatAttempts(pendingMessages, networkTimeMs) {
 			const messages = pendingMessages.filter(
-				message => message.outbox?.stage === 'broadcast'
+				({ outbox }) =>
+					outbox?.stage === 'broadcast' || outbox?.stage === 'seen'
 			)
 			const transactionIds = messages.flatMap(
 				message => message.signed?.transactionId ?? []
@@ -149,6 +160,7 @@ export function createAttemptBroadcaster({
 				) {
 					broadcasts.set(attempt.transactionId, {
 						timeMs: networkTimeMs,
+						relayUrl: relay.getRelayUrl(),
 						isAccepted: false,
 						isRepeated: true
 					})

@@ -28,7 +28,7 @@ export function startOutboxSender(
 		context,
 		'send_messages',
 		async (pendingMessages, networkTimeMs) => {
-			const nextRepeatTimeMs = await broadcaster.repeatUnseenAttempts(
+			const nextRepeatTimeMs = await broadcaster.repeatAttempts(
 				pendingMessages,
 				networkTimeMs
 			)
