@@ -35,15 +35,37 @@ export async function renderApp(network, options) {
 	return device
 }
 
-/** Presses the button and lets the work that needs no time finish. */
-export async function pressButton(name) {
-	fireEvent.press(await screen.findByRole('button', { name }))
-	await act(() => jest.advanceTimersByTimeAsync(0))
+const runDueWork = () => act(() => jest.advanceTimersByTimeAsync(0))
+
+export const findButton = name => screen.findByRole('button', { name })
+
+export const findHeading = name => screen.findByRole('heading', { name })
+
+/** Presses the element and lets the work that needs no time finish. */
+export async function pressControl(role, name, state = {}) {
+	fireEvent.press(await screen.findByRole(role, { name, ...state }))
+	await runDueWork()
+}
+
+export const pressButton = name => pressControl('button', name)
+
+export const pressEnabledButton = name =>
+	pressControl('button', name, { disabled: false })
+
+export async function fillField(label, text) {
+	fireEvent.changeText(screen.getByLabelText(label), text)
+	await runDueWork()
 }
 
 /** Types `pin` on the visible pad and lets its check finish. */
 export async function enterPin(pin = TEST_PIN) {
 	for (const digit of pin)
 		fireEvent.press(await screen.findByLabelText(digit))
-	await act(() => jest.advanceTimersByTimeAsync(0))
+	await runDueWork()
+}
+
+/** Waits for the scanner to open and presents a QR code with the content `text`. */
+export async function scanCode(network, { standIns: { camera } }, text) {
+	await network.waitUntil(camera.isPreviewMounted)
+	await act(async () => camera.scanCode(text))
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 
 import {
 	enterPin,
+	findHeading,
 	pressButton,
 	renderApp,
 	setUpNetwork
@@ -18,7 +19,6 @@ let network
 let device
 setUpNetwork(startedNetwork => (network = startedNetwork))
 
-const findHeading = name => screen.findByRole('heading', { name })
 const getShownWords = () =>
 	screen.getAllByTestId('passphrase-word').map(text => text.props.children)
 const getCell = number => screen.getByLabelText(`Word ${number}`)

@@ -1,3 +1,4 @@
+import { formatPaymentUri } from '@sealpost/core'
 import {
 	fireEvent,
 	fireEventAsync,
@@ -49,3 +50,11 @@ export async function sendMessage(text) {
 export async function openMessageActions(name) {
 	fireEvent(await findMessage(name), 'longPress')
 }
+
+export const createContactUri = ({ address, publicKey }, fields = {}) =>
+	formatPaymentUri({
+		coin: 'ADM',
+		address,
+		publicKey: Buffer.from(publicKey).toString('hex'),
+		...fields
+	})

@@ -1,0 +1,118 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import {
+	enterPin,
+	fillField,
+	pressButton,
+	pressEnabledButton,
+	setUpNetwork
+} from '@/test-support/render-app'
+
+import { TEST_PIN } from '../../../../dev/development.config'
+
+import { openChatForm, openForm } from './test-support/transfer-screens'
+
+let network
+setUpNetwork(startedNetwork => (network = startedNetwork))
+
+async function openReview() {
+	const app = await openForm(network, 'BTC')
+	await pressEnabledButton('Confirm')
+	await screen.findByText('Enter your PIN to send')
+	return app
+}
+
+describe('review', () => {
+	it('returns to the wallet with a pending transfer', async () => {
+		await openReview()
+		network.chains.BTC.pauseMining()
+
+		await enterPin()
+
+		expect(await screen.findByText('−0.25 BTC')).toBeOnTheScreen()
+		expect(screen.getByText('Pending')).toBeOnTheScreen()
+	})
+
+	it('sends once when the last digit is tapped twice', async () => {
+		await openReview()
+		await enterPin(TEST_PIN.slice(0, -1))
+		const lastKey = screen.getByRole('button', { name: TEST_PIN.at(-1) })
+
+		await act(async () => {
+			fireEvent.press(lastKey)
+			fireEvent.press(lastKey)
+		})
+
+		await screen.findByText('−0.25 BTC')
+		await network.advanceTime(3000)
+		expect(network.chains.BTC.receivedBroadcasts).toHaveLength(1)
+	})
+
+	it('sends nothing with a wrong PIN', async () => {
+		await openReview()
+
+		await enterPin('000000')
+
+		expect(
+			await screen.findByText('Wrong PIN. 4 tries left')
+		).toBeOnTheScreen()
+		expect(network.chains.BTC.receivedBroadcasts).toEqual([])
+	})
+
+	it('keeps the form after a rejection', async () => {
+		await openReview()
+		network.chains.BTC.setBroadcastBehavior('reject')
+
+		await enterPin()
+		await screen.findByText('The network refused it')
+		await pressButton('Back')
+
+		expect(await screen.findByLabelText('Amount')).toHaveDisplayValue(
+			'0.25'
+		)
+	})
+
+	it('disables the PIN pad offline', async () => {
+		const { device } = await openReview()
+
+		act(() => device.setOnline(false))
+
+		await waitFor(() =>
+			expect(screen.getByRole('button', { name: '1' })).toBeDisabled()
+		)
+	})
+})
+
+describe('transfer details', () => {
+	it('cancels a pending transfer', async () => {
+		const { bob } = await openReview()
+		network.chains.BTC.pauseMining()
+		await enterPin()
+		fireEvent.press(await screen.findByText('−0.25 BTC'))
+
+		await pressButton('Cancel transfer')
+		await enterPin()
+		await screen.findByText('Cancelling')
+		network.chains.BTC.resumeMining()
+
+		expect(await screen.findByText('Cancelled')).toBeOnTheScreen()
+		expect(bob.getBalance('BTC')).toBe(0n)
+	})
+
+	it('warns before it sends a failed ADM transfer again', async () => {
+		const { bob } = await openChatForm(network)
+		network.chains.ADM.setBroadcastBehavior('reject', 1)
+		await fillField('Amount', '2')
+		await pressEnabledButton('Confirm')
+		await enterPin()
+		fireEvent.press(await screen.findByText('Failed'))
+
+		await pressButton('Send again')
+		expect(
+			screen.getByText('The first transfer may still arrive')
+		).toBeOnTheScreen()
+		await enterPin()
+
+		await waitFor(() => expect(bob.getBalance('ADM')).toBe(299_900_000n))
+	})
+})
