@@ -13,11 +13,16 @@ export * from './find-coins'
 export * from './format-amount'
 export * from './signed-transaction.type'
 export * from './transaction-id'
-export * from './utxo/decode-utxo-transaction'
+export {
+	type DecodedUtxoTransaction,
+	decodeUtxoTransaction,
+	summarizeUtxoTransaction
+} from './utxo/decode-utxo-transaction'
 export { formatOutpoint } from './utxo/list-candidates'
 export * from './utxo/plan-utxo-replacement'
 export * from './utxo/plan-utxo-transfer'
 export * from './utxo/sign-utxo-transaction'
 export { decodeUtxoAddress, getScriptAddress } from './utxo/utxo-address'
 export * from './utxo/utxo.type'
+export * from './utxo/verify-input-signature'
 export * from './utxo/verify-unspent-output'

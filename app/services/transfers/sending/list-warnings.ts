@@ -43,9 +43,9 @@ function canStillArrive(
 		// Below the confirmation threshold, a reorganization can execute the call again.
 		case 'reverted':
 			return record.tracking === 'active'
-		// The signatures of a conflicting UTXO transaction are not verified, so a relay can invent one.
+		// The conflicting transaction is authentic, but its inclusion is only the relay's claim.
 		case 'conflict':
-			return record.network !== 'ETH'
+			return true
 		default:
 			return false
 	}

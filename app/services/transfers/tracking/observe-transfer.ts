@@ -12,6 +12,7 @@ import {
 	type Observation,
 	lookUpTransaction
 } from './observation'
+import { verifyUtxoConflict } from './verify-utxo-conflict'
 
 async function readSpendKeys(
 	{ rawTransactions }: TransferContext,
@@ -31,7 +32,7 @@ async function findConflict(
 	context: TransferContext,
 	record: CoinRecord
 ): Promise<LookupResult | null> {
-	const { conflictHash } = record
+	const { conflictHash, network } = record
 	if (
 		conflictHash === null ||
 		record.attempts.some(({ hash }) => hash === conflictHash)
@@ -39,14 +40,18 @@ async function findConflict(
 		return null
 	const { transaction, tipHeight } = await lookUpTransaction(
 		context.relay,
-		record.network,
+		network,
 		conflictHash
 	)
 	if (!transaction) return null
 	const spendKeys = await readSpendKeys(context, record, conflictHash)
-	return conflictsWithEveryAttempt(record, spendKeys)
-		? { transaction, tipHeight }
-		: null
+	if (!conflictsWithEveryAttempt(record, spendKeys)) return null
+	// An Ethereum spend key names the sender, which is recovered from the signature.
+	const isAuthentic =
+		network === 'ETH' ||
+		record.origin !== 'signed' ||
+		(await verifyUtxoConflict(context, record, { network, conflictHash }))
+	return isAuthentic ? { transaction, tipHeight } : null
 }
 
 export async function observeTransfer(

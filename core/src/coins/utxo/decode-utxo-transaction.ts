@@ -17,7 +17,7 @@ import { getInputAddress } from './get-input-address'
 import { getScriptAddress } from './utxo-address'
 import type { Outpoint } from './utxo.type'
 
-export interface DecodedUtxoInput extends Outpoint {
+interface DecodedUtxoInput extends Outpoint {
 	sequence: number
 	/**
 	 * Inferred from the public key in the scriptSig or witness. The id does not
@@ -34,7 +34,7 @@ export interface DecodedUtxoTransaction {
 	outputs: { address: string | null; amount: bigint }[]
 }
 
-interface TransactionFields {
+export interface TransactionFields {
 	inputs: packed.UnwrapCoder<typeof RawInput>[]
 	outputs: packed.UnwrapCoder<typeof RawOutput>[]
 	witnesses?: Uint8Array[][]
@@ -47,7 +47,7 @@ const COINBASE_OUTPUT_INDEX = 0xffffffff
 const DASH_SPECIAL_VERSION = 3
 
 /** DIP-2. The input count can be 0, which the Bitcoin format reads as a SegWit marker. */
-const dashTransactionCoder = packed.struct({
+export const dashTransactionCoder = packed.struct({
 	version: packed.U16LE,
 	type: packed.U16LE,
 	inputs: BTCArray(RawInput),
@@ -75,7 +75,10 @@ function readBitcoinFields(bytes: Uint8Array): TransactionFields {
 	return { inputs, outputs, witnesses, hashedBytes }
 }
 
-function readFields(network: UtxoNetwork, rawTx: string): TransactionFields {
+export function readFields(
+	network: UtxoNetwork,
+	rawTx: string
+): TransactionFields {
 	try {
 		const bytes = hexToBytes(rawTx)
 		if (network === 'BTC') return readBitcoinFields(bytes)

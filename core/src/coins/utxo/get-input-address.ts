@@ -5,7 +5,7 @@ import type { UtxoNetwork } from '../coin.constant'
 
 import { getScriptAddress } from './utxo-address'
 
-function readStack(scriptSig: Uint8Array): unknown[] {
+export function readStack(scriptSig: Uint8Array): unknown[] {
 	try {
 		return Script.decode(scriptSig)
 	} catch {
