@@ -91,6 +91,21 @@ module.exports = defineConfig(
 			'no-restricted-globals': ['error', '__DEV__', 'window', 'document']
 		}
 	},
+	{
+		files: ['app/**/*.tsx'],
+		ignores: [...TEST_FILES, '**/App{Pressable,TextInput}.tsx'],
+		rules: {
+			'no-restricted-syntax': [
+				'error',
+				{
+					selector:
+						'JSXOpeningElement[name.name=/^(Pressable|TextInput)$/]',
+					message:
+						'Use AppPressable or AppTextInput, which postpone the auto-lock.'
+				}
+			]
+		}
+	},
 	restrictImports(['index.ts'], ['dev', 'relay']),
 	restrictImports(['core/**'], ['dev', 'relay', 'app', 'node', 'react']),
 	restrictImports(['relay/**'], ['dev', 'app', 'react']),

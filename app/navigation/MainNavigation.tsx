@@ -64,7 +64,7 @@ const MainNavigation: FC<MainNavigationProps> = ({
 
 	function handleStateChange(state: NavigationState | undefined): void {
 		savedState.current = state
-		// TalkBack and switch access activate a control without a touch event.
+		// The system's back button and gesture navigate without a touch event.
 		reportActivity()
 	}
 

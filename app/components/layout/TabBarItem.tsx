@@ -1,8 +1,9 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
+import AppPressable from '@/components/ui/AppPressable'
 import AppText from '@/components/ui/AppText'
 import CountBadge from '@/components/ui/CountBadge'
 
@@ -32,7 +33,7 @@ const TabBarItem: FC<TabBarItemProps> = ({
 	const hasUnread = unreadCount > 0
 
 	return (
-		<Pressable
+		<AppPressable
 			role='tab'
 			accessibilityValue={{
 				text: hasUnread
@@ -74,7 +75,7 @@ const TabBarItem: FC<TabBarItemProps> = ({
 					</AppText>
 				</>
 			)}
-		</Pressable>
+		</AppPressable>
 	)
 }
 

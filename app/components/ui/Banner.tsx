@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { FC } from 'react'
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useTheme } from '@/hooks/useTheme'
 
 import { SPACING, TONES, type Tone } from '@/config/theme.config'
 
+import AppPressable from './AppPressable'
 import AppText from './AppText'
 import FadeInView from './FadeInView'
 import Icon from './Icon'
@@ -37,7 +38,7 @@ const Banner: FC<BannerProps> = ({
 
 	return (
 		<FadeInView offset={-SPACING.md}>
-			<Pressable
+			<AppPressable
 				role={onPress ? 'button' : 'status'}
 				onPress={onPress && (() => onPress())}
 				style={({ pressed }) => [
@@ -79,7 +80,7 @@ const Banner: FC<BannerProps> = ({
 						/>
 					</View>
 				)}
-			</Pressable>
+			</AppPressable>
 		</FadeInView>
 	)
 }

@@ -1,6 +1,5 @@
 import type { FC, ReactNode } from 'react'
 import {
-	Pressable,
 	type StyleProp,
 	View,
 	type ViewProps,
@@ -10,6 +9,8 @@ import {
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import { DURATIONS_MS } from '@/config/theme.config'
+
+import AppPressable from './AppPressable'
 
 interface ListRowProps extends ViewProps {
 	leading?: ReactNode
@@ -60,7 +61,7 @@ const ListRow: FC<ListRowProps> = ({
 		)
 	}
 	return (
-		<Pressable
+		<AppPressable
 			role='button'
 			disabled={isDisabled}
 			onPress={onPress && (() => onPress())}
@@ -74,7 +75,7 @@ const ListRow: FC<ListRowProps> = ({
 			{...viewProps}
 		>
 			{content}
-		</Pressable>
+		</AppPressable>
 	)
 }
 

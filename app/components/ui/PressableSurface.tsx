@@ -1,10 +1,5 @@
 import { type FC, type ReactNode, useState } from 'react'
-import {
-	Pressable,
-	type PressableProps,
-	type StyleProp,
-	type ViewStyle
-} from 'react-native'
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native'
 import Animated, {
 	useAnimatedStyle,
 	useReducedMotion,
@@ -14,6 +9,8 @@ import Animated, {
 import { useTheme } from '@/hooks/useTheme'
 
 import { type ColorToken, DURATIONS_MS } from '@/config/theme.config'
+
+import AppPressable from './AppPressable'
 
 interface PressableSurfaceProps extends Omit<
 	PressableProps,
@@ -28,7 +25,7 @@ interface PressableSurfaceProps extends Omit<
 
 const PRESSED_SCALE = 0.97
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable)
+const AnimatedPressable = Animated.createAnimatedComponent(AppPressable)
 
 /** The base of every button: it changes its fill and scales down while pressed. */
 const PressableSurface: FC<PressableSurfaceProps> = ({

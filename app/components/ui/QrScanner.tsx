@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, Modal, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import AppSwitcherCover from '@/components/layout/AppSwitcherCover'
+
 import { useDependencies } from '@/hooks/useDependencies'
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused'
 
@@ -116,6 +118,7 @@ const ScannerView: FC<Omit<QrScannerProps, 'isOpen'>> = ({
 				</AppText>
 			</View>
 			<ToastViewport bottomOffset={insets.bottom} />
+			<AppSwitcherCover />
 		</Modal>
 	)
 }

@@ -1,11 +1,12 @@
 import type { FC } from 'react'
-import { Pressable } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { useHaptics } from '@/hooks/useHaptics'
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import { DISABLED_OPACITY, DURATIONS_MS, SPACING } from '@/config/theme.config'
+
+import AppPressable from './AppPressable'
 
 interface SwitchProps {
 	/** Read by screen readers. */
@@ -44,7 +45,7 @@ const Switch: FC<SwitchProps> = ({
 	}
 
 	return (
-		<Pressable
+		<AppPressable
 			role='switch'
 			aria-label={label}
 			aria-checked={isOn}
@@ -61,7 +62,7 @@ const Switch: FC<SwitchProps> = ({
 			<Animated.View
 				style={[styles.thumb, isOn && styles.onThumb, thumbStyle]}
 			/>
-		</Pressable>
+		</AppPressable>
 	)
 }
 

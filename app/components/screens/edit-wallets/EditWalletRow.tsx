@@ -2,9 +2,10 @@ import { COINS, type Coin } from '@sealpost/core'
 import GripVertical from 'lucide-react-native/icons/grip-vertical'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
 
+import AppPressable from '@/components/ui/AppPressable'
 import AppText from '@/components/ui/AppText'
 import CoinLogo from '@/components/ui/CoinLogo'
 import Icon from '@/components/ui/Icon'
@@ -61,7 +62,7 @@ const EditWalletRow: FC<EditWalletRowProps> = ({
 	}
 
 	const handle = (
-		<Pressable
+		<AppPressable
 			role='button'
 			aria-label={t('edit.reorder', { name })}
 			accessibilityActions={[
@@ -81,7 +82,7 @@ const EditWalletRow: FC<EditWalletRowProps> = ({
 			<View style={!isVisible && styles.hiddenLogo}>
 				<CoinLogo coin={coin} size={32} />
 			</View>
-		</Pressable>
+		</AppPressable>
 	)
 
 	return (

@@ -1,11 +1,8 @@
 import type { FC, PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-	Pressable,
-	type StyleProp,
-	StyleSheet,
-	type ViewStyle
-} from 'react-native'
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+
+import AppPressable from '@/components/ui/AppPressable'
 
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { useTheme } from '@/hooks/useTheme'
@@ -86,7 +83,7 @@ const MessageFrame: FC<MessageFrameProps> = ({
 	]
 
 	return (
-		<Pressable
+		<AppPressable
 			role='article'
 			aria-label={label}
 			accessibilityActions={readerActions.map(({ name, label }) => ({
@@ -117,7 +114,7 @@ const MessageFrame: FC<MessageFrameProps> = ({
 				/>
 			)}
 			{children}
-		</Pressable>
+		</AppPressable>
 	)
 }
 

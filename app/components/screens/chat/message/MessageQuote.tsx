@@ -1,8 +1,9 @@
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import PreviewText from '@/components/screens/chats/PreviewText'
+import AppPressable from '@/components/ui/AppPressable'
 import AppText from '@/components/ui/AppText'
 
 import { useTheme } from '@/hooks/useTheme'
@@ -28,7 +29,7 @@ const QuotedMessage: FC<QuoteProps<MessageSummary>> = ({
 	const { showMessage } = useChatActions()
 
 	return (
-		<Pressable
+		<AppPressable
 			role='button'
 			onPress={() => showMessage(message.id)}
 			style={styles.button}
@@ -41,7 +42,7 @@ const QuotedMessage: FC<QuoteProps<MessageSummary>> = ({
 				{useSenderName(message)}
 			</AppText>
 			<PreviewText message={message} color={palette.text} />
-		</Pressable>
+		</AppPressable>
 	)
 }
 
