@@ -23,6 +23,7 @@ import type { MainParamList } from './param-list.type'
 import { resolveLink } from './resolve-link'
 import { useNavigationTheme } from './useNavigationTheme'
 import type { PendingLink } from './usePendingLink'
+import { useStaleDraftCleanup } from './useStaleDraftCleanup'
 import { WALLET_ROUTES } from './wallet.routes'
 
 const MAIN_ROUTES = {
@@ -48,6 +49,7 @@ const MainNavigation: FC<MainNavigationProps> = ({
 	const navigation = useNavigationContainerRef<MainParamList>()
 	const reportActivity = useContext(ActivityContext)
 	const [isReady, setIsReady] = useState(false)
+	useStaleDraftCleanup(savedState.current !== undefined)
 
 	// A toast can name a chat, so it must not stay above the Unlock screen.
 	useEffect(() => hideToast, [hideToast])
@@ -62,6 +64,12 @@ const MainNavigation: FC<MainNavigationProps> = ({
 		else navigation.dispatch(StackActions.push(target, { uri: url }))
 	}, [clearUrl, isReady, navigation, showToast, t, url])
 
+	function handleReady(): void {
+		// The initial state is not reported as a change, and drafts depend on its route keys.
+		savedState.current = navigation.getRootState()
+		setIsReady(true)
+	}
+
 	function handleStateChange(state: NavigationState | undefined): void {
 		savedState.current = state
 		// The system's back button and gesture navigate without a touch event.
@@ -74,7 +82,7 @@ const MainNavigation: FC<MainNavigationProps> = ({
 			theme={useNavigationTheme()}
 			initialState={savedState.current}
 			onStateChange={handleStateChange}
-			onReady={() => setIsReady(true)}
+			onReady={handleReady}
 		>
 			<SlowConnectionProvider>
 				<SheetHost>

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { Network } from '@sealpost/core'
 
 import type { OnboardingParamList, SettingsParamList } from './account.routes'
 import type { ChatParamList } from './chat.routes'
@@ -13,7 +14,7 @@ export type TabParamList = {
 /** The routes of an unlocked account. Parameters outlive a lock, so they hold no secret. */
 export type MainParamList = {
 	Tabs: NavigatorScreenParams<TabParamList> | undefined
-	Nodes: undefined
+	Nodes: { network: Network } | undefined
 } & ChatParamList &
 	WalletParamList &
 	SettingsParamList

@@ -16,35 +16,44 @@ export interface FormDraftService {
 	readDraft(form: FormInstance): Promise<FormValues | null>
 	saveDraft(form: FormInstance, values: FormValues): Promise<void>
 	deleteDraft(form: FormInstance): Promise<void>
+	deleteAllDrafts(): Promise<void>
 }
+
+/** The value of the primary key `form_name`. It includes `key`, since a link can open a form twice. */
+const formatDraftId = ({ name, key }: FormInstance): string => `${name}:${key}`
 
 export function createFormDraftService(database: Database): FormDraftService {
 	return {
-		async readDraft({ name, key }) {
+		async readDraft(form) {
 			const [row] = await database.runRead(sql =>
 				sql.selectRows<{ values_json: string }>(
-					'SELECT values_json FROM form_drafts WHERE form_name = ? AND instance_key = ?',
-					[name, key]
+					'SELECT values_json FROM form_drafts WHERE form_name = ?',
+					[formatDraftId(form)]
 				)
 			)
 			return row
 				? formValuesSchema.parse(JSON.parse(row.values_json))
 				: null
 		},
-		async saveDraft({ name, key }, values) {
+		async saveDraft(form, values) {
 			await database.runTransaction(transaction =>
 				transaction.runStatement(
 					'INSERT OR REPLACE INTO form_drafts (form_name, instance_key, values_json) VALUES (?, ?, ?)',
-					[name, key, JSON.stringify(values)]
+					[formatDraftId(form), form.key, JSON.stringify(values)]
 				)
 			)
 		},
-		async deleteDraft({ name, key }) {
+		async deleteDraft(form) {
 			await database.runTransaction(transaction =>
 				transaction.runStatement(
-					'DELETE FROM form_drafts WHERE form_name = ? AND instance_key = ?',
-					[name, key]
+					'DELETE FROM form_drafts WHERE form_name = ?',
+					[formatDraftId(form)]
 				)
+			)
+		},
+		async deleteAllDrafts() {
+			await database.runTransaction(transaction =>
+				transaction.runStatement('DELETE FROM form_drafts')
 			)
 		}
 	}

@@ -17,3 +17,7 @@ export const saveFormDraft = createSessionThunk(
 export const deleteFormDraft = createSessionThunk(
 	({ session }, form: FormInstance) => session.formDrafts.deleteDraft(form)
 )
+
+export const deleteAllFormDrafts = createSessionThunk(({ session }) =>
+	session.formDrafts.deleteAllDrafts()
+)

@@ -12,6 +12,7 @@ import SettingsRow from '@/components/ui/SettingsRow'
 
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { usePartner } from '@/hooks/usePartner'
+import { useSheetDraft } from '@/hooks/useSheetDraft'
 import { useAppDispatch } from '@/hooks/useStore'
 
 import { setBotKind } from '@/store/contacts/contacts.thunk'
@@ -26,8 +27,8 @@ const ContactSettings: FC<{ address: string }> = ({ address }) => {
 	const navigation = useAppNavigation()
 	const showError = useErrorToast()
 	const { nickname, botKind, isKnownBot, isVerified } = usePartner(address)
-	const [openSheet, setOpenSheet] = useState<'nickname' | 'kind' | null>(null)
-	const closeSheet = () => setOpenSheet(null)
+	const nicknameSheet = useSheetDraft('nickname')
+	const [isKindSheetOpen, setIsKindSheetOpen] = useState(false)
 
 	return (
 		<>
@@ -36,7 +37,7 @@ const ContactSettings: FC<{ address: string }> = ({ address }) => {
 					icon={Pencil}
 					title={t('nickname.label')}
 					value={nickname ?? t('options.noNickname')}
-					onPress={() => setOpenSheet('nickname')}
+					onPress={() => nicknameSheet.openSheet(nickname ?? '')}
 				/>
 				{!isKnownBot && (
 					<SettingsRow
@@ -58,20 +59,24 @@ const ContactSettings: FC<{ address: string }> = ({ address }) => {
 					title={t('options.kind')}
 					value={t(`options.kinds.${botKind ?? 'person'}`)}
 					onPress={
-						isKnownBot ? undefined : () => setOpenSheet('kind')
+						isKnownBot ? undefined : () => setIsKindSheetOpen(true)
 					}
 				/>
 			</Card>
 			<BottomSheet
 				title={t('options.rename')}
-				isOpen={openSheet === 'nickname'}
-				onClose={closeSheet}
+				isOpen={nicknameSheet.isOpen}
+				onClose={nicknameSheet.closeSheet}
 			>
-				<NicknameForm address={address} onSaved={closeSheet} />
+				<NicknameForm
+					address={address}
+					draft={nicknameSheet.fieldDraft}
+					onSaved={nicknameSheet.closeSheet}
+				/>
 			</BottomSheet>
 			<OptionSheet
 				title={t('options.kind')}
-				isOpen={openSheet === 'kind'}
+				isOpen={isKindSheetOpen}
 				options={BOT_KINDS.map(kind => ({
 					value: kind,
 					label: t(`options.kinds.${kind ?? 'person'}`),
@@ -81,7 +86,7 @@ const ContactSettings: FC<{ address: string }> = ({ address }) => {
 				onSelect={kind =>
 					dispatch(setBotKind(address, kind)).catch(showError)
 				}
-				onClose={closeSheet}
+				onClose={() => setIsKindSheetOpen(false)}
 			/>
 		</>
 	)

@@ -1,4 +1,4 @@
-import { type FC, useCallback, useState } from 'react'
+import { type FC, useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native'
 
@@ -19,6 +19,7 @@ import SearchResultRow from './SearchResultRow'
 import SearchStatus from './SearchStatus'
 import { type ChatListItem, useChatListItems } from './useChatListItems'
 import { useMessageSearch } from './useMessageSearch'
+import { useSearchText } from './useSearchText'
 
 /** `onLongPress` must be stable, or every row re-renders with the list. */
 const ChatList: FC<{ onLongPress(address: string): void }> = ({
@@ -27,7 +28,7 @@ const ChatList: FC<{ onLongPress(address: string): void }> = ({
 	const { t } = useTranslation('chats')
 
 	const navigation = useAppNavigation()
-	const [searchText, setSearchText] = useState('')
+	const [searchText, setSearchText] = useSearchText()
 	const query = searchText.trim()
 	const search = useMessageSearch(query)
 	const items = useChatListItems(query, search.messages)

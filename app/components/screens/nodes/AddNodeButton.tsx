@@ -1,11 +1,12 @@
 import type { Network } from '@sealpost/core'
 import Plus from 'lucide-react-native/icons/plus'
-import { type FC, useState } from 'react'
+import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import BottomSheet from '@/components/ui/BottomSheet'
 import Button from '@/components/ui/Button'
 
+import { useSheetDraft } from '@/hooks/useSheetDraft'
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore'
 import { useToast } from '@/hooks/useToast'
 
@@ -28,10 +29,10 @@ const AddNodeButton: FC<{ network: Network; nodes: NodeItem[] }> = ({
 	const customNodeCount = useAppSelector(
 		state => state.nodes.customNodes.length
 	)
-	const [isFormOpen, setIsFormOpen] = useState(false)
+	const sheet = useSheetDraft('node-url')
 
 	function openForm(): void {
-		if (customNodeCount < MAX_CUSTOM_NODE_COUNT) setIsFormOpen(true)
+		if (customNodeCount < MAX_CUSTOM_NODE_COUNT) sheet.openSheet('')
 		else
 			showToast({
 				status: 'error',
@@ -41,7 +42,7 @@ const AddNodeButton: FC<{ network: Network; nodes: NodeItem[] }> = ({
 
 	function addNode(url: string): void {
 		dispatch(addCustomNode({ network, url }))
-		setIsFormOpen(false)
+		sheet.closeSheet()
 	}
 
 	return (
@@ -53,14 +54,15 @@ const AddNodeButton: FC<{ network: Network; nodes: NodeItem[] }> = ({
 				onPress={openForm}
 			/>
 			<BottomSheet
-				isOpen={isFormOpen}
-				onClose={() => setIsFormOpen(false)}
+				isOpen={sheet.isOpen}
+				onClose={sheet.closeSheet}
 				title={t('addNodeTitle', { network: t(`networks.${network}`) })}
 			>
 				<ServerUrlForm
 					kind='node'
 					protocols={NODE_PROTOCOLS}
 					existingUrls={nodes.map(node => node.url)}
+					draft={sheet.fieldDraft}
 					onAdd={addNode}
 				/>
 			</BottomSheet>

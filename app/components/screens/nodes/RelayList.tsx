@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
-import { type FC, useState } from 'react'
+import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import AppText from '@/components/ui/AppText'
@@ -11,6 +11,7 @@ import ListRow from '@/components/ui/ListRow'
 import SettingsRow from '@/components/ui/SettingsRow'
 
 import { useDependencies } from '@/hooks/useDependencies'
+import { useSheetDraft } from '@/hooks/useSheetDraft'
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore'
 import { useToast } from '@/hooks/useToast'
 
@@ -32,7 +33,7 @@ const RelayList: FC = () => {
 	)
 	const connectedUrl = useAppSelector(state => state.connection.relayUrl)
 	// Nothing works without a relay, so an empty list asks for one at once.
-	const [isFormOpen, setIsFormOpen] = useState(relayUrls.length === 0)
+	const sheet = useSheetDraft('relay-url', relayUrls.length === 0)
 
 	function removeUrl(url: string): void {
 		dispatch(removeRelay(url))
@@ -47,7 +48,7 @@ const RelayList: FC = () => {
 
 	function addUrl(url: string): void {
 		dispatch(addRelay(url))
-		setIsFormOpen(false)
+		sheet.closeSheet()
 	}
 
 	return (
@@ -77,21 +78,22 @@ const RelayList: FC = () => {
 				<SettingsRow
 					icon={Plus}
 					title={t('relays.add')}
-					onPress={() => setIsFormOpen(true)}
+					onPress={() => sheet.openSheet('')}
 				/>
 			</Card>
 			<AppText variant='detail' color='textHint'>
 				{t('relays.explanation')}
 			</AppText>
 			<BottomSheet
-				isOpen={isFormOpen}
-				onClose={() => setIsFormOpen(false)}
+				isOpen={sheet.isOpen}
+				onClose={sheet.closeSheet}
 				title={t('relays.add')}
 			>
 				<ServerUrlForm
 					kind='relay'
 					protocols={configuration.relayProtocols}
 					existingUrls={relayUrls}
+					draft={sheet.fieldDraft}
 					onAdd={addUrl}
 				/>
 			</BottomSheet>

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next'
 import Button from '@/components/ui/Button'
 import TextField from '@/components/ui/TextField'
 
+import type { FieldDraft } from '@/hooks/useSheetDraft'
+
 import {
 	type ServerUrlIssue,
 	type ServerUrlRules,
@@ -14,6 +16,7 @@ import {
 
 interface ServerUrlFormProps extends ServerUrlRules {
 	kind: 'node' | 'relay'
+	draft: FieldDraft
 	onAdd(url: string): void
 }
 
@@ -21,11 +24,12 @@ const ServerUrlForm: FC<ServerUrlFormProps> = ({
 	kind,
 	protocols,
 	existingUrls,
+	draft,
 	onAdd
 }) => {
 	const { t } = useTranslation('nodes')
 	const { control, handleSubmit } = useForm({
-		defaultValues: { url: '' },
+		values: { url: draft.initialText },
 		resolver: zodResolver(
 			createServerUrlSchema({ protocols, existingUrls })
 		)
@@ -33,6 +37,11 @@ const ServerUrlForm: FC<ServerUrlFormProps> = ({
 	const { field, fieldState } = useController({ control, name: 'url' })
 	const issue = fieldState.error?.message as ServerUrlIssue | undefined
 	const submitForm = handleSubmit(({ url }) => onAdd(url))
+
+	function changeText(text: string): void {
+		field.onChange(text)
+		draft.saveText(text)
+	}
 
 	return (
 		<>
@@ -46,7 +55,7 @@ const ServerUrlForm: FC<ServerUrlFormProps> = ({
 				isMono
 				autoFocus
 				value={field.value}
-				onChangeText={field.onChange}
+				onChangeText={changeText}
 				onBlur={field.onBlur}
 				onSubmitEditing={() => submitForm()}
 			/>
