@@ -1,0 +1,143 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+import {
+	renderChat,
+	renderChatList
+} from '@/components/screens/chats/test-support/chat-screens'
+
+import { lockAccount } from '@/store/account/account.thunk'
+import { setAutoLockMinutes } from '@/store/settings/settings.slice'
+
+import { enterPin, pressButton, setUpNetwork } from '@/test-support/render-app'
+
+let network
+setUpNetwork(startedNetwork => (network = startedNetwork))
+
+async function pressControl(role, name) {
+	fireEvent.press(await screen.findByRole(role, { name }))
+	await network.advanceTime(0)
+}
+
+async function typeText(label, text) {
+	fireEvent.changeText(await screen.findByLabelText(label), text)
+	await network.advanceTime(0)
+}
+
+async function lockAndUnlock(device) {
+	await act(() => device.dispatch(lockAccount()))
+	await enterPin()
+}
+
+async function renderNicknameSheet() {
+	const { device } = await renderChat(network)
+	await pressButton('Chat options')
+	await pressButton(/^Nickname/)
+	return device
+}
+
+async function renderNodes() {
+	const { device } = await renderChatList(network)
+	await pressControl('tab', 'Settings')
+	await pressButton(/^Nodes/)
+	return device
+}
+
+describe('after a lock', () => {
+	it('restores the search text', async () => {
+		const { device } = await renderChatList(network)
+		await typeText('Search chats', 'alice')
+
+		await lockAndUnlock(device)
+
+		expect(await screen.findByDisplayValue('alice')).toBeOnTheScreen()
+	})
+
+	it('opens the nickname sheet with its text', async () => {
+		const device = await renderNicknameSheet()
+		await typeText('Nickname', 'Robe')
+
+		await lockAndUnlock(device)
+
+		expect(await screen.findByDisplayValue('Robe')).toBeOnTheScreen()
+	})
+
+	it('leaves a dismissed sheet closed', async () => {
+		const device = await renderNicknameSheet()
+		await typeText('Nickname', 'Robe')
+		await pressButton('Close')
+
+		await lockAndUnlock(device)
+
+		await screen.findByRole('button', { name: /^Nickname/ })
+		expect(screen.queryByDisplayValue('Robe')).toBeNull()
+	})
+
+	it('adds a typed node to the network that was selected', async () => {
+		const device = await renderNodes()
+		await pressControl('radio', 'Ethereum')
+		await pressButton('Add custom node')
+		await typeText('Node URL', 'eth-custom.stand-in.test')
+
+		await lockAndUnlock(device)
+		await pressButton('Add')
+
+		expect(device.getState().nodes.customNodes).toEqual([
+			{ network: 'ETH', url: 'https://eth-custom.stand-in.test' }
+		])
+	})
+
+	it('opens the relay sheet with its text', async () => {
+		const device = await renderNodes()
+		await pressButton('Add relay')
+		await typeText('Relay URL', 'wss://relay.exa')
+
+		await lockAndUnlock(device)
+
+		expect(
+			await screen.findByDisplayValue('wss://relay.exa')
+		).toBeOnTheScreen()
+	})
+
+	it('restores a form that a link covered with the same form', async () => {
+		const { device, bob } = await renderChatList(network)
+		await pressButton('New chat')
+		await typeText('Nickname', 'First')
+		await act(async () =>
+			device.standIns.links.receiveUrl(`adm:${bob.address}`)
+		)
+		await typeText('Nickname', 'Second')
+
+		await lockAndUnlock(device)
+
+		expect(
+			await screen.findByDisplayValue('First', {
+				includeHiddenElements: true
+			})
+		).toBeTruthy()
+	})
+})
+
+it('postpones the auto-lock on a press without a touch, as a screen reader sends it', async () => {
+	const { device } = await renderChat(network)
+	await act(async () => device.dispatch(setAutoLockMinutes(1)))
+	await pressButton('Chat options')
+
+	await network.advanceTime(40_000)
+	await pressControl('switch', /^Pin/)
+	await network.advanceTime(40_000)
+
+	expect(device.getState().account.status).toBe('unlocked')
+})
+
+it('covers the QR scanner in the app switcher', async () => {
+	const { device } = await renderChatList(network)
+	await pressButton('New chat')
+	await pressButton(/^Scan QR/)
+	await network.waitUntil(device.standIns.camera.isPreviewMounted)
+
+	await act(async () => device.standIns.appState.setValue('inactive'))
+
+	expect(screen.getByLabelText('Scan QR')).toContainElement(
+		screen.getAllByTestId('brand-cover')[0]
+	)
+})
