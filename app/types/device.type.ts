@@ -5,7 +5,7 @@ import type { Unsubscribe } from './subscription.type'
 export interface Clock {
 	/** Unix time on the device. It can be wrong and can jump. */
 	getWallTimeMs(): number
-	/** Never decreases. It restarts with the process and may pause while the device sleeps. */
+	/** Never decreases, and runs while the device sleeps. Values of different processes are not comparable. */
 	getMonotonicTimeMs(): number
 	scheduleTimeout(callback: () => void, delayMs: number): Unsubscribe
 }

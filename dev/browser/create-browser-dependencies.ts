@@ -41,7 +41,7 @@ export async function createBrowserDependencies(
 		keyValueStorage: createBrowserStorage(profile, 'key-value'),
 		databaseStorage: await createBrowserDatabaseStorage(profile),
 		crypto: createBrowserCryptoProvider(),
-		clock: createClock(),
+		clock: createClock(() => performance.now()),
 		logger: createLogger(console),
 		connectivity: createBrowserConnectivity(),
 		appState: createAppState(),

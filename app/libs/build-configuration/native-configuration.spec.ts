@@ -97,6 +97,26 @@ it('declares no iOS usage of contacts, location, microphone or photos', () => {
 	])
 })
 
+it.each(['android', 'apple'])('links the native clock on %s', platform => {
+	const output = execFileSync(
+		process.execPath,
+		[
+			require.resolve('expo/bin/autolinking'),
+			'resolve',
+			'--platform',
+			platform,
+			'--json'
+		],
+		{ cwd: PROJECT_DIRECTORY }
+	)
+
+	const linkedModule = JSON.parse(output).modules.find(
+		({ packageName }) => packageName === 'monotonic-clock'
+	)
+
+	expect(JSON.stringify(linkedModule)).toContain('MonotonicClockModule')
+})
+
 it('has no push entitlement', () => {
 	expect(ios.entitlements).not.toHaveProperty('aps-environment')
 })

@@ -4,7 +4,7 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 it('keeps the monotonic time when the system time changes', () => {
-	const clock = createClock()
+	const clock = createClock(() => performance.now())
 	const monotonicTimeMs = clock.getMonotonicTimeMs()
 
 	jest.setSystemTime(1000)
@@ -16,7 +16,7 @@ it('keeps the monotonic time when the system time changes', () => {
 })
 
 it('runs only the timeouts that were not cancelled', () => {
-	const clock = createClock()
+	const clock = createClock(() => performance.now())
 	const calls = []
 	clock.scheduleTimeout(() => calls.push('kept'), 10)
 	clock.scheduleTimeout(() => calls.push('cancelled'), 10)()

@@ -1,9 +1,9 @@
 import type { Clock } from '@/types/device.type'
 
-export function createClock(): Clock {
+export function createClock(getMonotonicTimeMs: () => number): Clock {
 	return {
 		getWallTimeMs: () => Date.now(),
-		getMonotonicTimeMs: () => performance.now(),
+		getMonotonicTimeMs,
 		scheduleTimeout(callback, delayMs) {
 			const timeoutId = setTimeout(callback, delayMs)
 			return () => clearTimeout(timeoutId)

@@ -20,6 +20,7 @@ import { createDatabaseStorage } from './database.adapter'
 import { createHaptics } from './haptics.adapter'
 import { createLinks } from './links.adapter'
 import { createLogger } from './logger.adapter'
+import { getMonotonicTimeMs } from './monotonic-time.adapter'
 import { createNotifications } from './notifications.adapter'
 import { getRandomBytes } from './random.adapter'
 import { createScreenCapture } from './screen-capture.adapter'
@@ -42,7 +43,7 @@ export function createDeviceDependencies(
 		keyValueStorage: AsyncStorage,
 		databaseStorage: createDatabaseStorage(),
 		crypto: { ...createCryptoProvider(QuickCrypto), getRandomBytes },
-		clock: createClock(),
+		clock: createClock(getMonotonicTimeMs),
 		logger,
 		connectivity: createConnectivity(appState, logger),
 		appState,

@@ -15,10 +15,10 @@ beforeEach(() => {
 
 const getStatus = () => fixture.getAccountState().status
 
-/** Sleep advances the wall clock while the monotonic clock and the timers pause. */
-function changeWallClockInBackground(offsetMs: number) {
+function sleepInBackground(durationMs, wallTimeOffsetMs = 0) {
 	fixture.standIns.appState.setValue('background')
-	fixture.standIns.clock.setWallTimeOffset(offsetMs)
+	fixture.standIns.clock.simulateSleep(durationMs)
+	fixture.standIns.clock.setWallTimeOffset(wallTimeOffsetMs)
 	fixture.standIns.appState.setValue('active')
 }
 
@@ -76,29 +76,40 @@ it.each([HOUR_MS, -HOUR_MS])(
 )
 
 it('is locked as soon as it returns from a long sleep', () => {
-	changeWallClockInBackground(60_000)
+	sleepInBackground(60_000)
 
 	expect(getStatus()).toBe('locked')
 })
 
 it('adds a short sleep to the inactivity', async () => {
-	changeWallClockInBackground(45_000)
+	sleepInBackground(45_000)
 	const earlierStatus = getStatus()
 	await fixture.network.advanceTime(15_000)
 
 	expect([earlierStatus, getStatus()]).toEqual(['unlocked', 'locked'])
 })
 
-it('locks when the clock was set back in the background', () => {
-	changeWallClockInBackground(-HOUR_MS)
+it('locks when the clock was set back by the time that it slept', () => {
+	sleepInBackground(HOUR_MS, -HOUR_MS)
 
 	expect(getStatus()).toBe('locked')
 })
 
-it('tolerates a small clock correction in the background', () => {
-	changeWallClockInBackground(-1000)
+it.each([HOUR_MS, -HOUR_MS])(
+	'ignores a clock change of %i ms in the background',
+	offsetMs => {
+		sleepInBackground(1000, offsetMs)
 
-	expect(getStatus()).toBe('unlocked')
+		expect(getStatus()).toBe('unlocked')
+	}
+)
+
+it('locks on the first touch after a sleep that no app state change reported', () => {
+	fixture.standIns.clock.simulateSleep(HOUR_MS)
+
+	fixture.device.dispatch(recordActivity())
+
+	expect(getStatus()).toBe('locked')
 })
 
 it('ignores activity that precedes the return to the foreground', async () => {

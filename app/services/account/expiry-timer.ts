@@ -1,9 +1,5 @@
 import type { AppDependencies } from '@/types/dependencies.type'
-import type { AppState } from '@/types/device.type'
 import type { Unsubscribe } from '@/types/subscription.type'
-
-// Automatic time synchronization moves the wall clock by less than this.
-const CLOCK_TOLERANCE_MS = 2000
 
 interface ExpiryOptions {
 	getDurationMs(): number
@@ -20,22 +16,20 @@ export interface ExpiryTimer {
 }
 
 /**
- * A timeout that also counts time in which the process was suspended.
- *
- * The foreground uses only the monotonic clock. That clock may pause while the
- * device sleeps, so time in the background also counts by the wall clock, and
- * a wall clock that was set back expires the timer.
+ * A timeout that also counts time in which the process was suspended. The
+ * system pauses timers then, so each change of the app state checks the
+ * monotonic clock. The wall clock has no effect.
  */
 export function startExpiryTimer(
 	{ clock, appState }: Pick<AppDependencies, 'clock' | 'appState'>,
 	{ getDurationMs, onExpire }: ExpiryOptions
 ): ExpiryTimer {
-	const getClockOffsetMs = (): number =>
-		clock.getWallTimeMs() - clock.getMonotonicTimeMs()
 	let startTimeMs = clock.getMonotonicTimeMs()
-	let backgroundOffsetMs: number | null = null
 	let cancelTimeout: Unsubscribe | undefined
 	let isFinished = false
+
+	const getRemainingMs = (): number =>
+		startTimeMs + getDurationMs() - clock.getMonotonicTimeMs()
 
 	function cancelTimer(): void {
 		isFinished = true
@@ -43,19 +37,9 @@ export function startExpiryTimer(
 		unsubscribeFromAppState()
 	}
 
-	function getSleepTimeMs(): number {
-		if (backgroundOffsetMs === null) return 0
-		const differenceMs = getClockOffsetMs() - backgroundOffsetMs
-		return differenceMs < -CLOCK_TOLERANCE_MS
-			? Infinity
-			: Math.max(0, differenceMs)
-	}
-
 	function checkExpiry(): void {
 		if (isFinished) return
-		const elapsedMs =
-			clock.getMonotonicTimeMs() - startTimeMs + getSleepTimeMs()
-		const remainingMs = getDurationMs() - elapsedMs
+		const remainingMs = getRemainingMs()
 		if (remainingMs > 0) {
 			cancelTimeout?.()
 			cancelTimeout = clock.scheduleTimeout(
@@ -68,23 +52,14 @@ export function startExpiryTimer(
 		}
 	}
 
-	function handleAppState(state: AppState): void {
-		if (state === 'active') {
-			startTimeMs -= getSleepTimeMs()
-			backgroundOffsetMs = null
-		} else {
-			backgroundOffsetMs ??= getClockOffsetMs()
-		}
-		checkExpiry()
-	}
-
-	const unsubscribeFromAppState = appState.subscribe(handleAppState)
-	handleAppState(appState.getValue())
+	const unsubscribeFromAppState = appState.subscribe(checkExpiry)
+	checkExpiry()
 
 	return {
 		postponeExpiry() {
 			// A touch can arrive before the return to the foreground is reported.
-			if (backgroundOffsetMs === null)
+			if (getRemainingMs() <= 0) checkExpiry()
+			else if (appState.getValue() === 'active')
 				startTimeMs = clock.getMonotonicTimeMs()
 		},
 		checkExpiry,

@@ -55,7 +55,7 @@ it('clears the clipboard when the system refuses to read it', async () => {
 
 it('clears the secret on return from a suspension', async () => {
 	fixture.standIns.appState.setValue('background')
-	fixture.standIns.clock.setWallTimeOffset(60_000)
+	fixture.standIns.clock.simulateSleep(60_000)
 
 	fixture.standIns.appState.setValue('active')
 	await fixture.network.advanceTime(0)

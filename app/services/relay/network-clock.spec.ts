@@ -17,8 +17,8 @@ it('extrapolates the time of the last pong', async () => {
 })
 
 it('asks the relay again after the device slept', async () => {
-	const { client, socket } = createConnectedClient()
-	jest.setSystemTime(Date.now() + 3_600_000)
+	const { client, socket, clock } = createConnectedClient()
+	clock.simulateSleep(3_600_000)
 
 	const networkTime = client.getNetworkTimeMs()
 	socket.receiveFrame({
@@ -30,8 +30,8 @@ it('asks the relay again after the device slept', async () => {
 })
 
 it('rejects instead of using the device clock when the relay has no time', async () => {
-	const { client, socket } = createConnectedClient()
-	jest.setSystemTime(Date.now() + 3_600_000)
+	const { client, socket, clock } = createConnectedClient()
+	clock.simulateSleep(3_600_000)
 
 	const networkTime = client.getNetworkTimeMs()
 	socket.receiveFrame({ type: 'pong', networkTimeMs: null })

@@ -10,13 +10,13 @@ import { RelayError } from './relay.error'
 // A node accepts a message from 0.5 s ahead of its time to 6 s behind it.
 const MAX_LATENCY_CORRECTION_MS = 400
 const MAX_ROUND_TRIP_MS = 2000
-const MAX_CLOCK_DIFFERENCE_MS = 1000
+// Longer than the ping interval, so only a suspended process has an older sample.
+const MAX_SAMPLE_AGE_MS = 40_000
 
 interface TimeSample {
 	networkTimeMs: number
 	roundTripMs: number
 	monotonicTimeMs: number
-	wallTimeMs: number
 }
 
 export interface NetworkClock {
@@ -34,20 +34,12 @@ export function createNetworkClock(
 	const pongs = createPendingReplies<void>(scope)
 	let sample: TimeSample | null = null
 
-	/** The two clocks diverge when the device sleeps or its time is changed. */
-	function isAccurate({
+	const isAccurate = ({
 		roundTripMs,
-		monotonicTimeMs,
-		wallTimeMs
-	}: TimeSample): boolean {
-		const monotonicElapsedMs = clock.getMonotonicTimeMs() - monotonicTimeMs
-		const wallElapsedMs = clock.getWallTimeMs() - wallTimeMs
-		return (
-			roundTripMs <= MAX_ROUND_TRIP_MS &&
-			Math.abs(wallElapsedMs - monotonicElapsedMs) <=
-				MAX_CLOCK_DIFFERENCE_MS
-		)
-	}
+		monotonicTimeMs
+	}: TimeSample): boolean =>
+		roundTripMs <= MAX_ROUND_TRIP_MS &&
+		clock.getMonotonicTimeMs() - monotonicTimeMs <= MAX_SAMPLE_AGE_MS
 
 	return {
 		async getNetworkTimeMs() {
@@ -81,8 +73,7 @@ export function createNetworkClock(
 									MAX_LATENCY_CORRECTION_MS
 								),
 							roundTripMs,
-							monotonicTimeMs: clock.getMonotonicTimeMs(),
-							wallTimeMs: clock.getWallTimeMs()
+							monotonicTimeMs: clock.getMonotonicTimeMs()
 						}
 			pongs.resolveReply('pong')
 		},
