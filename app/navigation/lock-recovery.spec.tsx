@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import {
 	renderChat,
@@ -8,20 +8,16 @@ import {
 import { lockAccount } from '@/store/account/account.thunk'
 import { setAutoLockMinutes } from '@/store/settings/settings.slice'
 
-import { enterPin, pressButton, setUpNetwork } from '@/test-support/render-app'
+import {
+	enterPin,
+	fillField,
+	pressButton,
+	pressControl,
+	setUpNetwork
+} from '@/test-support/render-app'
 
 let network
 setUpNetwork(startedNetwork => (network = startedNetwork))
-
-async function pressControl(role, name) {
-	fireEvent.press(await screen.findByRole(role, { name }))
-	await network.advanceTime(0)
-}
-
-async function typeText(label, text) {
-	fireEvent.changeText(await screen.findByLabelText(label), text)
-	await network.advanceTime(0)
-}
 
 async function lockAndUnlock(device) {
 	await act(() => device.dispatch(lockAccount()))
@@ -45,7 +41,7 @@ async function renderNodes() {
 describe('after a lock', () => {
 	it('restores the search text', async () => {
 		const { device } = await renderChatList(network)
-		await typeText('Search chats', 'alice')
+		await fillField('Search chats', 'alice')
 
 		await lockAndUnlock(device)
 
@@ -54,7 +50,7 @@ describe('after a lock', () => {
 
 	it('opens the nickname sheet with its text', async () => {
 		const device = await renderNicknameSheet()
-		await typeText('Nickname', 'Robe')
+		await fillField('Nickname', 'Robe')
 
 		await lockAndUnlock(device)
 
@@ -63,7 +59,7 @@ describe('after a lock', () => {
 
 	it('leaves a dismissed sheet closed', async () => {
 		const device = await renderNicknameSheet()
-		await typeText('Nickname', 'Robe')
+		await fillField('Nickname', 'Robe')
 		await pressButton('Close')
 
 		await lockAndUnlock(device)
@@ -76,7 +72,7 @@ describe('after a lock', () => {
 		const device = await renderNodes()
 		await pressControl('radio', 'Ethereum')
 		await pressButton('Add custom node')
-		await typeText('Node URL', 'eth-custom.stand-in.test')
+		await fillField('Node URL', 'eth-custom.stand-in.test')
 
 		await lockAndUnlock(device)
 		await pressButton('Add')
@@ -89,7 +85,7 @@ describe('after a lock', () => {
 	it('opens the relay sheet with its text', async () => {
 		const device = await renderNodes()
 		await pressButton('Add relay')
-		await typeText('Relay URL', 'wss://relay.exa')
+		await fillField('Relay URL', 'wss://relay.exa')
 
 		await lockAndUnlock(device)
 
@@ -101,11 +97,11 @@ describe('after a lock', () => {
 	it('restores a form that a link covered with the same form', async () => {
 		const { device, bob } = await renderChatList(network)
 		await pressButton('New chat')
-		await typeText('Nickname', 'First')
+		await fillField('Nickname', 'First')
 		await act(async () =>
 			device.standIns.links.receiveUrl(`adm:${bob.address}`)
 		)
-		await typeText('Nickname', 'Second')
+		await fillField('Nickname', 'Second')
 
 		await lockAndUnlock(device)
 
@@ -115,6 +111,21 @@ describe('after a lock', () => {
 			})
 		).toBeTruthy()
 	})
+})
+
+it('deletes the draft of a screen that the user leaves', async () => {
+	const { device } = await renderChatList(network)
+	await pressButton('New chat')
+	await fillField('Nickname', 'Robe')
+
+	await pressButton('Close')
+
+	const rows = await device
+		.getSession()
+		.context.database.runRead(sql =>
+			sql.selectRows('SELECT values_json FROM form_drafts')
+		)
+	expect(rows).toEqual([])
 })
 
 it('postpones the auto-lock on a press without a touch, as a screen reader sends it', async () => {
