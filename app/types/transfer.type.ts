@@ -54,6 +54,8 @@ export interface Transfer {
 	replacement: ReplacementKind | null
 	/** Whether to offer Speed up and Cancel. */
 	isReplaceable: boolean
+	/** A pending Ethereum transfer that waits for the nonce of a rejected one: offer Unblock. */
+	isBlocked?: true
 	/** A failed ADM transfer: offer `sendTransferAgain`, with a warning that the first may still arrive. */
 	canSendAgain: boolean
 }
@@ -100,6 +102,8 @@ export type TransferErrorCode =
 	| 'invalid_relay_data'
 	/** The address has a pending Ethereum transaction that this device did not send. */
 	| 'foreign_pending_transaction'
+	/** A blocked Ethereum payment has to be unblocked or cancelled first. */
+	| 'blocked_transfer'
 	/** The amount needs more inputs than one transaction can hold. */
 	| 'transaction_too_large'
 	/** The reviewed values no longer hold; quote and review again. */
@@ -155,12 +159,16 @@ export interface TransferQuote {
 	warnings: TransferWarning[]
 }
 
+/** `unblock` replaces the rejected transaction that a blocked transfer waits for with an empty one. */
+export type ReplacementAction = ReplacementKind | 'unblock'
+
 export interface ReplacementQuote {
 	/** Pass it to `submitTransfer`. */
 	id: string
-	kind: ReplacementKind
+	kind: ReplacementAction
 	feeCoin: Coin
-	previousFee: string
+	/** `null` for `unblock`, whose fee is additional. */
+	previousFee: string | null
 	fee: string
 	claimFee: string | null
 	isFeeHigh: boolean

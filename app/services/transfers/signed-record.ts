@@ -28,6 +28,14 @@ export function listReservedSpendKeys(record: SignedRecord): string[] {
 		.flatMap(attempt => attempt.spendKeys)
 }
 
+/** The current plan of each Ethereum transfer, or the original one when all were rejected. */
+export function listEthereumPlans(records: readonly SignedRecord[]) {
+	return records.flatMap(record => {
+		const plan = (findCurrentAttempt(record) ?? record.attempts[0])?.plan
+		return plan?.family === 'ethereum' ? [{ ...plan, record }] : []
+	})
+}
+
 /** An exchanger follows only the hash that was announced first. */
 export function isReplaceable(record: SignedRecord): boolean {
 	const supportsReplacement =

@@ -1,12 +1,8 @@
-import type {
-	Coin,
-	DerivationScheme,
-	Rate,
-	ReplacementKind
-} from '@sealpost/core'
+import type { Coin, DerivationScheme, Rate } from '@sealpost/core'
 
 import type { Unsubscribe } from '@/types/subscription.type'
 import type {
+	ReplacementAction,
 	ReplacementQuote,
 	SubmittedTransfer,
 	Transfer,
@@ -84,7 +80,7 @@ export interface WalletService {
 	quoteTransfer(draft: TransferDraft): Promise<TransferQuote>
 	quoteReplacement(
 		transferId: string,
-		kind: ReplacementKind
+		kind: ReplacementAction
 	): Promise<ReplacementQuote>
 	/** The caller checks the PIN first. Repeated calls with one `quoteId` send once. */
 	submitTransfer(quoteId: string): Promise<SubmittedTransfer>

@@ -1,6 +1,6 @@
-import type { Coin, ReplacementKind } from '@sealpost/core'
+import type { Coin } from '@sealpost/core'
 
-import type { TransferDraft } from '@/types/transfer.type'
+import type { ReplacementAction, TransferDraft } from '@/types/transfer.type'
 
 import { type SessionThunkApi, createSessionThunk } from '@/store/thunk'
 
@@ -73,7 +73,7 @@ export const quoteTransfer = createSessionThunk(
 )
 
 export const quoteReplacement = createSessionThunk(
-	({ session }, transferId: string, kind: ReplacementKind) =>
+	({ session }, transferId: string, kind: ReplacementAction) =>
 		session.wallets.quoteReplacement(transferId, kind)
 )
 

@@ -38,6 +38,7 @@ const BlockerNotice: FC<{ transfer: QuotedTransfer }> = ({
 					/>
 				</FailureNotice>
 			)
+		case 'blocked_transfer':
 		case 'partner_address_missing':
 		case 'partner_key_missing':
 		case 'transaction_too_large':

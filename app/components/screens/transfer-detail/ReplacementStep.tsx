@@ -1,4 +1,3 @@
-import type { ReplacementKind } from '@sealpost/core'
 import { type FC, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -19,7 +18,7 @@ import type { Submission } from '@/components/wallet/useSubmission'
 import { useAppDispatch } from '@/hooks/useStore'
 import { useToast } from '@/hooks/useToast'
 
-import type { ReplacementQuote } from '@/types/transfer.type'
+import type { ReplacementAction, ReplacementQuote } from '@/types/transfer.type'
 
 import {
 	quoteReplacement,
@@ -28,13 +27,13 @@ import {
 
 interface ReplacementStepProps {
 	transferId: string
-	kind: ReplacementKind
+	kind: ReplacementAction
 	submission: Submission
 	/** Called after a success, and when the user leaves a failure. */
 	onFinish(): void
 }
 
-/** Speeds up or cancels a pending transfer: the new fee, then the PIN. */
+/** Speeds up, cancels or unblocks a pending transfer: the new fee, then the PIN. */
 const ReplacementStep: FC<ReplacementStepProps> = ({
 	transferId,
 	kind,
@@ -82,11 +81,13 @@ const ReplacementStep: FC<ReplacementStepProps> = ({
 				{t(`replacement.${quote.kind}.message`)}
 			</AppText>
 			<Card>
-				<AmountRow
-					label={t('replacement.previousFee')}
-					coin={quote.feeCoin}
-					amount={quote.previousFee}
-				/>
+				{quote.previousFee !== null && (
+					<AmountRow
+						label={t('replacement.previousFee')}
+						coin={quote.feeCoin}
+						amount={quote.previousFee}
+					/>
+				)}
 				{quote.claimFee !== null && (
 					<AmountRow
 						label={t('send:summary.claimFee')}
@@ -95,7 +96,11 @@ const ReplacementStep: FC<ReplacementStepProps> = ({
 					/>
 				)}
 				<AmountRow
-					label={t('replacement.fee')}
+					label={t(
+						kind === 'unblock'
+							? 'replacement.unblock.fee'
+							: 'replacement.fee'
+					)}
 					coin={quote.feeCoin}
 					amount={quote.fee}
 					isTotal

@@ -1,5 +1,5 @@
-import type { ReplacementKind } from '@sealpost/core'
 import Ban from 'lucide-react-native/icons/ban'
+import Play from 'lucide-react-native/icons/play'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Zap from 'lucide-react-native/icons/zap'
 import type { FC } from 'react'
@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next'
 import Button from '@/components/ui/Button'
 import ButtonRow from '@/components/ui/ButtonRow'
 
-import type { Transfer } from '@/types/transfer.type'
+import type { ReplacementAction, Transfer } from '@/types/transfer.type'
 
-export type TransferAction = ReplacementKind | 'send_again'
+export type TransferAction = ReplacementAction | 'send_again'
 
 interface TransferActionsProps {
 	transfer: Transfer
@@ -29,15 +29,23 @@ const TransferActions: FC<TransferActionsProps> = ({ transfer, onSelect }) => {
 			/>
 		)
 	}
-	if (!transfer.isReplaceable) return null
+	if (!transfer.isReplaceable && !transfer.isBlocked) return null
 	return (
 		<ButtonRow>
-			<Button
-				label={t('replacement.speed_up.action')}
-				icon={Zap}
-				onPress={() => onSelect('speed_up')}
-			/>
-			{transfer.replacement !== 'cancel' && (
+			{transfer.isBlocked ? (
+				<Button
+					label={t('replacement.unblock.action')}
+					icon={Play}
+					onPress={() => onSelect('unblock')}
+				/>
+			) : (
+				<Button
+					label={t('replacement.speed_up.action')}
+					icon={Zap}
+					onPress={() => onSelect('speed_up')}
+				/>
+			)}
+			{transfer.isReplaceable && transfer.replacement !== 'cancel' && (
 				<Button
 					label={t('replacement.cancel.action')}
 					icon={Ban}

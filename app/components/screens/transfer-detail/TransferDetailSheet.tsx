@@ -66,6 +66,7 @@ const TransferDetailSheet: FC<TransferDetailSheetProps> = ({
 		details: describeTransfer(transfer).title,
 		speed_up: t('replacement.speed_up.title'),
 		cancel: t('replacement.cancel.title'),
+		unblock: t('replacement.unblock.title'),
 		send_again: t('sendAgain.action')
 	}
 
@@ -86,7 +87,9 @@ const TransferDetailSheet: FC<TransferDetailSheetProps> = ({
 					)}
 				</>
 			)}
-			{(step === 'speed_up' || step === 'cancel') && (
+			{(step === 'speed_up' ||
+				step === 'cancel' ||
+				step === 'unblock') && (
 				<ReplacementStep
 					transferId={transfer.id}
 					kind={step}

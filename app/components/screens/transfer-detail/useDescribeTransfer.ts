@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import Ban from 'lucide-react-native/icons/ban'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import CirclePause from 'lucide-react-native/icons/circle-pause'
 import Clock from 'lucide-react-native/icons/clock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useTranslation } from 'react-i18next'
@@ -20,7 +21,7 @@ export interface TransferDescription {
 	statusLabel: string
 	tone: Tone
 	icon: LucideIcon
-	/** Why the transfer failed. */
+	/** Why the transfer failed or is blocked. */
 	explanation: string | null
 	/** A doubt about a transfer that has not failed. */
 	warning: string | null
@@ -33,6 +34,7 @@ export interface TransferDescription {
 const APPEARANCES = {
 	pending: { tone: 'warning', icon: Clock },
 	cancelling: { tone: 'warning', icon: Clock },
+	blocked: { tone: 'warning', icon: CirclePause },
 	confirmed: { tone: 'success', icon: CircleCheck },
 	failed: { tone: 'error', icon: CircleAlert },
 	not_found: { tone: 'error', icon: CircleAlert },
@@ -42,7 +44,13 @@ const APPEARANCES = {
 
 type StatusKey = keyof typeof APPEARANCES
 
-function getStatusKey({ status, failure, replacement }: Transfer): StatusKey {
+function getStatusKey({
+	status,
+	failure,
+	replacement,
+	isBlocked
+}: Transfer): StatusKey {
+	if (isBlocked) return 'blocked'
 	if (status === 'pending' && replacement === 'cancel') return 'cancelling'
 	switch (failure?.code) {
 		case 'mismatch':
@@ -70,7 +78,18 @@ export function useDescribeTransfer(): (
 	const { t } = useTranslation('wallets')
 	const { formatFullCoins } = useCoinFormatters()
 
-	function explainFailure({ failure, coin }: Transfer): string | null {
+	function explainStatus({
+		failure,
+		coin,
+		isBlocked,
+		replacement
+	}: Transfer): string | null {
+		if (isBlocked)
+			return t(
+				replacement === 'cancel'
+					? 'transfer.blockedCancellation'
+					: 'transfer.blocked'
+			)
 		if (!failure) return null
 		if (failure.code !== 'mismatch')
 			return t(`transfer.failures.${failure.code}`)
@@ -93,7 +112,7 @@ export function useDescribeTransfer(): (
 			statusLabel: hasProgress
 				? t('transfer.progress', { confirmationCount, threshold })
 				: t(`transfer.statuses.${statusKey}`),
-			explanation: explainFailure(transfer),
+			explanation: explainStatus(transfer),
 			warning: hasWarning ? t('transfer.timeWarning') : null,
 			progress: hasProgress ? { confirmationCount, threshold } : null,
 			isMismatch: statusKey === 'mismatch'

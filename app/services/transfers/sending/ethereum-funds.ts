@@ -7,11 +7,8 @@ import {
 
 import { RelayError } from '@/services/relay/relay.error'
 
-import {
-	findCurrentAttempt,
-	holdsSpendKeys,
-	isRejected
-} from '../signed-record'
+import { listBlockedRecords } from '../list-blocked-records'
+import { holdsSpendKeys, isRejected, listEthereumPlans } from '../signed-record'
 import { listUnsettledPayments } from '../storage/transfer-queries'
 import type { SignedRecord } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
@@ -23,15 +20,10 @@ import type { SendContext } from './send-context'
 export interface EthereumFunds {
 	availableAmount: bigint
 	availableEther: bigint
+	/** The transfers that wait for the nonce of a rejected one. */
+	blockedRecords: SignedRecord[]
 	/** Throws `foreign_pending_transaction`. */
 	getNextNonce(): number
-}
-
-function listPlans(records: readonly SignedRecord[]) {
-	return records.flatMap(record => {
-		const plan = (findCurrentAttempt(record) ?? record.attempts[0])?.plan
-		return plan?.family === 'ethereum' ? [{ ...plan, record }] : []
-	})
 }
 
 function subtractAll(balance: string, amounts: readonly bigint[]): bigint {
@@ -77,7 +69,7 @@ export async function readEthereumFunds(
 		listUnsettledPayments(sql, 'ETH', address)
 	)
 	const records = payments.filter(record => record.origin === 'signed')
-	const usedPlans = listPlans(records.filter(holdsSpendKeys))
+	const usedPlans = listEthereumPlans(records.filter(holdsSpendKeys))
 	const unminedPlans = usedPlans.filter(
 		({ nonce, record }) =>
 			nonce >= nonces.latest && record.id !== replacedId
@@ -95,15 +87,16 @@ export async function readEthereumFunds(
 				? availableEther
 				: subtractAll(balance, tokenAmounts),
 		availableEther,
+		blockedRecords: listBlockedRecords(records, nonces.pending),
 		getNextNonce: () =>
 			chooseNonce(nonces, {
 				usedNonces: usedPlans.map(({ nonce }) => nonce),
 				minedNonces: usedPlans
 					.filter(({ record }) => record.height !== null)
 					.map(({ nonce }) => nonce),
-				rejectedNonces: listPlans(records.filter(isRejected)).map(
-					({ nonce }) => nonce
-				)
+				rejectedNonces: listEthereumPlans(
+					records.filter(isRejected)
+				).map(({ nonce }) => nonce)
 			})
 	}
 }

@@ -6,7 +6,7 @@ import {
 	reduceGasFee
 } from '@sealpost/core'
 
-import type { SigningPlan } from '../transfer-record.type'
+import type { SignedRecord, SigningPlan } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
 
 import { catchShortfall } from './catch-shortfall'
@@ -32,13 +32,23 @@ async function planGas(
 	)
 }
 
+/** A new transfer takes the missing nonce, and would execute the blocked payments without the user's consent. */
+function assertNoBlockedPayment(blockedRecords: readonly SignedRecord[]): void {
+	if (blockedRecords.some(({ replacement }) => replacement !== 'cancel'))
+		throw new TransferError(
+			'blocked_transfer',
+			'a pending payment waits for the nonce of a rejected transfer'
+		)
+}
+
 export async function priceEthereumTransfer(
 	context: SendContext,
 	request: PricingRequest
 ): Promise<Pricing> {
 	const { coin, ownAddress, toAddress, amount } = request
-	const { availableAmount, availableEther, getNextNonce } =
+	const { availableAmount, availableEther, blockedRecords, getNextNonce } =
 		await readEthereumFunds(context, coin, ownAddress)
+	assertNoBlockedPayment(blockedRecords)
 	const isCovered = amount !== null && amount <= availableAmount
 	const unpriced = {
 		availableAmount,

@@ -27,6 +27,7 @@ import {
 import type { Order } from './order.type'
 import { quoteReplacement } from './quote-replacement'
 import { quoteTransfer } from './quote-transfer'
+import { quoteUnblocking } from './quote-unblocking'
 import { createSendContext } from './send-context'
 
 /** The form can quote again while the user reviews an earlier quote. */
@@ -145,10 +146,10 @@ export function createSendService(
 		},
 		async quoteReplacement(transferId, kind) {
 			const countsAtStart = { ...commitCounts }
-			const { quote, order } = await quoteReplacement(
-				context,
-				transferId,
-				kind
+			const { quote, order } = await (
+				kind === 'unblock'
+					? quoteUnblocking(context, transferId)
+					: quoteReplacement(context, transferId, kind)
 			).catch(rethrowAsTransferError)
 			return {
 				...quote,

@@ -26,6 +26,9 @@ export function convertToTransfer(record: TransferRecord): Transfer {
 		hasTimeWarning: record.hasTimeWarning,
 		replacement: record.replacement,
 		isReplaceable: record.origin === 'signed' && isReplaceable(record),
+		...(record.isBlocked &&
+			record.status === 'pending' &&
+			record.height === null && { isBlocked: true }),
 		canSendAgain: record.origin === 'adm' && record.canSendAgain
 	}
 }

@@ -11,6 +11,7 @@ import {
 	createCheckScheduler
 } from './check-scheduler'
 import { checkTransfer } from './check-transfer'
+import { markBlockedTransfers } from './mark-blocked-transfers'
 
 type RecordReference = Pick<CoinRecord, 'id' | 'network'>
 
@@ -50,6 +51,8 @@ export function createTransferTracker(
 		} = await checkTransfer(context, id)
 		conflictingRecords.forEach(requestCheck)
 		if (record && hasInclusionChanged) onBalanceChange(record.coin)
+		if (record?.origin === 'signed' && record.network === 'ETH')
+			await markBlockedTransfers(context, record.walletAddress)
 		if (!record?.tracking) return 'never'
 		// Ethereum has five blocks a minute, too many for a transfer that is already confirmed.
 		const followsBlocks =
