@@ -11,18 +11,32 @@ const FIRST_POLL_DELAY_MS = 2000
 /** Exceeds the block interval of Ethereum, so the timer only covers a lost `block` frame. */
 const BLOCK_POLL_DELAY_MS = 20_000
 const MAX_POLL_DELAY_MS = 5 * 60_000
+/** Exceeds Ethereum's time to finality, and only covers the lost frames of a reorganization. */
+const FINALITY_POLL_DELAY_MS = 15 * 60_000
 /** Paces the old claims of a restore, which would otherwise flood the relay. */
 const BACKLOG_INTERVAL_MS = 1000
 /** The backlog waits while this many transfers are being polled. */
 const BACKLOG_PAUSE_COUNT = 20
 
+/** A confirmed transfer changes only when a block replaces its own or makes it final. */
+interface FinalityWait {
+	minedHeight: number
+	finalHeight: number
+}
+
 /** When a transfer needs its next check. */
-export type NextCheck = 'never' | 'after_delay' | 'after_block'
+export type NextCheck = 'never' | 'after_delay' | 'after_block' | FinalityWait
 
 interface Entry {
 	dueAtMs: number
 	delayMs: number
-	awaitsBlocks: boolean
+	nextCheck: NextCheck
+}
+
+function isDueAtHeight({ nextCheck }: Entry, height: number): boolean {
+	return typeof nextCheck === 'object'
+		? height <= nextCheck.minedHeight || height >= nextCheck.finalHeight
+		: nextCheck === 'after_block'
 }
 
 /** Checks the transfers of one network, one at a time. */
@@ -31,7 +45,7 @@ export interface CheckScheduler {
 	/** Resolves after the check, and rejects when it fails. */
 	runCheck(id: string): Promise<void>
 	resumeBacklog(): void
-	handleBlock(): void
+	handleBlock(height: number): void
 	/** Checks every transfer whose outcome is not final. */
 	handleResync(): void
 }
@@ -55,7 +69,7 @@ export function createCheckScheduler(
 		entries.set(id, {
 			dueAtMs: 0,
 			delayMs: FIRST_POLL_DELAY_MS,
-			awaitsBlocks: false
+			nextCheck: 'after_delay'
 		})
 	}
 
@@ -77,11 +91,12 @@ export function createCheckScheduler(
 		nextCheck: NextCheck
 	): void {
 		if (nextCheck === 'never') return void entries.delete(id)
-		const dueAtMs = clock.getMonotonicTimeMs() + delayMs
+		const pollDelayMs =
+			typeof nextCheck === 'object' ? FINALITY_POLL_DELAY_MS : delayMs
 		entries.set(id, {
-			dueAtMs,
+			dueAtMs: clock.getMonotonicTimeMs() + pollDelayMs,
 			delayMs: Math.min(delayMs * 2, MAX_POLL_DELAY_MS),
-			awaitsBlocks: nextCheck === 'after_block'
+			nextCheck
 		})
 	}
 
@@ -162,9 +177,9 @@ export function createCheckScheduler(
 			backlogDueAtMs ??= 0
 			task.requestRun()
 		},
-		handleBlock() {
+		handleBlock(height) {
 			for (const [id, entry] of entries) {
-				if (!entry.awaitsBlocks) continue
+				if (!isDueAtHeight(entry, height)) continue
 				entries.set(id, {
 					...entry,
 					dueAtMs: 0,

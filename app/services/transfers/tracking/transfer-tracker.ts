@@ -4,6 +4,7 @@ import type { CoinNetwork } from '@/types/wallet.type'
 
 import type { TransferContext } from '../transfer-context.type'
 import type { CoinRecord } from '../transfer-record.type'
+import { TRACKING_RULES } from '../transfer.constant'
 
 import {
 	type CheckScheduler,
@@ -54,7 +55,14 @@ export function createTransferTracker(
 		if (record?.origin === 'signed' && record.network === 'ETH')
 			await markBlockedTransfers(context, record.walletAddress)
 		if (!record?.tracking) return 'never'
-		// Ethereum has five blocks a minute, too many for a transfer that is already confirmed.
+		if (record.status === 'confirmed' && record.height !== null) {
+			const { finalityDepth } = TRACKING_RULES[record.network]
+			return {
+				minedHeight: record.height,
+				finalHeight: record.height + finalityDepth - 1
+			}
+		}
+		// Ethereum has five blocks a minute, too many for a transfer that has already failed.
 		const followsBlocks =
 			record.tracking === 'active' || record.network !== 'ETH'
 		return awaitsBlocks && followsBlocks ? 'after_block' : 'after_delay'
@@ -63,8 +71,9 @@ export function createTransferTracker(
 	return {
 		start() {
 			scope.addCleanup(
-				relay.addListener('block', ({ network }) => {
-					if (network !== 'ADM') schedulers[network].handleBlock()
+				relay.addListener('block', ({ height, network }) => {
+					if (network !== 'ADM')
+						schedulers[network].handleBlock(height)
 				})
 			)
 			scope.addCleanup(
