@@ -205,6 +205,41 @@ test('a sped-up transfer pays once', async ({ standIn, openDevice }) => {
 	expect(bob.getBalance('BTC')).toBe(toBaseUnits('0.25', 'BTC'))
 })
 
+test('a transfer behind a refused one waits until it is resumed', async ({
+	standIn,
+	openDevice
+}) => {
+	const { page, bob, wallet } = await openApp(
+		{ standIn, openDevice },
+		{ ADM: '1', ETH: '1' }
+	)
+	const chain = standIn.chains.ETH
+	chain.setBroadcastBehavior('stall', 1)
+	await wallet.openWallet('ETH')
+	for (const amount of ['0.1', '0.25']) {
+		await wallet.getButton('wallets:send').click()
+		await wallet.fillTransfer({
+			recipient: bob.getCoinAddress('ETH'),
+			amount
+		})
+		await wallet.confirmTransfer()
+	}
+	const [firstHash] = chain.pool.keys()
+	chain.pool.delete(firstHash)
+	chain.setBroadcastBehavior('reject', 1)
+	// Opening a transfer checks it at once.
+	await page.getByRole('button', { name: /0\.1 ETH/ }).click()
+	await expect(wallet.getSheet().getByText('Failed')).toBeVisible()
+	await wallet.closeSheet()
+
+	await page.getByRole('button', { name: /0\.25 ETH On hold/ }).click()
+	await wallet.getButton('wallets:replacement.unblock.action').click()
+	await enterPin(page)
+
+	await expect(wallet.getSheet().getByText('Confirmed')).toBeVisible()
+	expect(bob.getBalance('ETH')).toBe(toBaseUnits('0.25', 'ETH'))
+})
+
 test('a swap shows the quote and is paid out', async ({
 	standIn,
 	openDevice
