@@ -44,7 +44,7 @@ export interface ChainState<Item> {
 export type LocatedEntry<Item> =
 	ConfirmedEntry<Item> | { entry: Item; height: null; timeMs: null }
 
-/** What differs between the nodes of one chain. */
+/** What differs between the nodes of one chain. `createNode` answers the `transaction` query with `reportEntry`. */
 export interface NodeApi<Item> extends Pick<
 	NodeAdapter,
 	'queryHandlers' | 'registerPublicKey'

@@ -1,7 +1,7 @@
 import type { Network } from '@sealpost/core'
 import { type FeedListener, type NodeAdapter, NodeError } from '@sealpost/relay'
 
-import { locateInPool } from './chain-state'
+import { locateEntry, locateInPool } from './chain-state'
 import type { Chain } from './chain.type'
 
 /** A `stopped` node refuses connections; a `stalled` one accepts them and never answers. */
@@ -71,7 +71,17 @@ export function createNode<Item>(chain: Chain<Item>, url: string): StandInNode {
 		}
 	}
 
-	const queryHandlers = Object.entries(api.queryHandlers).map(
+	const queryHandlers: NodeAdapter['queryHandlers'] = {
+		...api.queryHandlers,
+		async transaction({ params: { id } }) {
+			const locatedEntry = locateEntry(chain, id, getHeight())
+			return {
+				transaction: locatedEntry && api.reportEntry(locatedEntry),
+				height: getHeight()
+			}
+		}
+	}
+	const servedHandlers = Object.entries(queryHandlers).map(
 		([methodName, handleQuery]) => [
 			methodName,
 			(request: never, signal: AbortSignal) =>
@@ -82,7 +92,7 @@ export function createNode<Item>(chain: Chain<Item>, url: string): StandInNode {
 	)
 
 	const adapter: NodeAdapter = {
-		queryHandlers: Object.fromEntries(queryHandlers),
+		queryHandlers: Object.fromEntries(servedHandlers),
 		getStatus: signal =>
 			serveRequest('getStatus', signal, () => ({
 				height: getHeight(),

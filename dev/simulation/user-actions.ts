@@ -44,6 +44,13 @@ export type UserAction = (
 	device: SimulatedDevice
 ) => ActionOption[]
 
+interface WeightedAction {
+	name: string
+	/** Relative among the actions that are available at a step. */
+	weight: number
+	listOptions: UserAction
+}
+
 function listPartners({ users }: Simulation, device: SimulatedDevice): User[] {
 	return users.filter(user => user !== device.user)
 }
@@ -134,25 +141,29 @@ async function sendPayment(
 
 function createPaymentAction(
 	coin: SimulatedCoin,
-	recipientKind: TransferRecipient['kind']
-): UserAction {
-	return (simulation, device) =>
-		listPartners(simulation, device).map(
-			partner => () =>
-				sendPayment(simulation, device, {
-					coin,
-					amount:
-						BASE_AMOUNTS[coin] +
-						BigInt(simulation.orders.allocateSequenceNumber()),
-					recipient:
-						recipientKind === 'partner'
-							? { kind: 'partner', address: partner.address }
-							: {
-									kind: 'address',
-									text: partner.getCoinAddress(coin)
-								}
-				})
-		)
+	recipientKind: TransferRecipient['kind'],
+	weight: number
+): WeightedAction {
+	const isInChat = recipientKind === 'partner'
+	const createRecipient = (partner: User): TransferRecipient =>
+		isInChat
+			? { kind: 'partner', address: partner.address }
+			: { kind: 'address', text: partner.getCoinAddress(coin) }
+	return {
+		name: `${coin} ${isInChat ? 'in chat' : 'to address'}`,
+		weight,
+		listOptions: (simulation, device) =>
+			listPartners(simulation, device).map(
+				partner => () =>
+					sendPayment(simulation, device, {
+						coin,
+						amount:
+							BASE_AMOUNTS[coin] +
+							BigInt(simulation.orders.allocateSequenceNumber()),
+						recipient: createRecipient(partner)
+					})
+			)
+	}
 }
 
 const listAdmResends: UserAction = ({ orders }, device) =>
@@ -203,55 +214,18 @@ function createReplacementAction(kind: ReplacementKind): UserAction {
 			})
 }
 
-/** `weight` is relative among the actions that are available at a step. */
-export const USER_ACTIONS: readonly {
-	name: string
-	weight: number
-	listOptions: UserAction
-}[] = [
+export const USER_ACTIONS: readonly WeightedAction[] = [
 	{ name: 'message', weight: 10, listOptions: listTexts },
 	{ name: 'reaction', weight: 3, listOptions: listReactions },
 	{ name: 'message retry', weight: 10, listOptions: listRetries },
-	{
-		name: 'ADM in chat',
-		weight: 2,
-		listOptions: createPaymentAction('ADM', 'partner')
-	},
-	{
-		name: 'ADM to address',
-		weight: 1,
-		listOptions: createPaymentAction('ADM', 'address')
-	},
-	{
-		name: 'BTC in chat',
-		weight: 2,
-		listOptions: createPaymentAction('BTC', 'partner')
-	},
-	{
-		name: 'BTC to address',
-		weight: 1,
-		listOptions: createPaymentAction('BTC', 'address')
-	},
-	{
-		name: 'ETH in chat',
-		weight: 1,
-		listOptions: createPaymentAction('ETH', 'partner')
-	},
-	{
-		name: 'ETH to address',
-		weight: 1,
-		listOptions: createPaymentAction('ETH', 'address')
-	},
-	{
-		name: 'USDT in chat',
-		weight: 1,
-		listOptions: createPaymentAction('USDT', 'partner')
-	},
-	{
-		name: 'USDT to address',
-		weight: 1,
-		listOptions: createPaymentAction('USDT', 'address')
-	},
+	createPaymentAction('ADM', 'partner', 2),
+	createPaymentAction('ADM', 'address', 1),
+	createPaymentAction('BTC', 'partner', 2),
+	createPaymentAction('BTC', 'address', 1),
+	createPaymentAction('ETH', 'partner', 1),
+	createPaymentAction('ETH', 'address', 1),
+	createPaymentAction('USDT', 'partner', 1),
+	createPaymentAction('USDT', 'address', 1),
 	{ name: 'ADM sent again', weight: 10, listOptions: listAdmResends },
 	{ name: 'coin sent again', weight: 3, listOptions: listCoinResends },
 	{

@@ -3,37 +3,21 @@ import initSqlJs from 'sql.js'
 import type { AppDependencies } from '@/types/dependencies.type'
 import type { AppState } from '@/types/device.type'
 
-import { createDevelopmentConfiguration } from '../development.config'
-import {
-	type ControllableValue,
-	createControllableValue
-} from '../device/controllable-value'
-import {
-	type MemoryBiometrics,
-	createMemoryBiometrics
-} from '../device/memory-biometrics'
-import { type MemoryCamera, createMemoryCamera } from '../device/memory-camera'
-import {
-	type MemoryBackgroundTask,
-	type MemoryNotifications,
-	createMemoryBackgroundTask,
-	createMemoryNotifications
+import type { ControllableValue } from '../device/controllable-value'
+import { createMemoryStandIns } from '../device/create-memory-stand-ins'
+import type { MemoryBiometrics } from '../device/memory-biometrics'
+import type { MemoryCamera } from '../device/memory-camera'
+import type {
+	MemoryBackgroundTask,
+	MemoryNotifications
 } from '../device/memory-notifications'
-import {
-	type MemoryStorage,
-	createMemoryStorage
-} from '../device/memory-storage'
-import {
-	type MemoryClipboard,
-	type MemoryLinks,
-	type MemoryScreenCapture,
-	type RecordingHaptics,
-	type RecordingLogger,
-	createMemoryClipboard,
-	createMemoryLinks,
-	createMemoryScreenCapture,
-	createRecordingHaptics,
-	createRecordingLogger
+import type { MemoryStorage } from '../device/memory-storage'
+import type {
+	MemoryClipboard,
+	MemoryLinks,
+	MemoryScreenCapture,
+	RecordingHaptics,
+	RecordingLogger
 } from '../device/memory-system'
 import { type OffsetClock, createOffsetClock } from '../device/offset-clock'
 import {
@@ -67,32 +51,16 @@ export async function createDeviceStandIns(
 	overrides: Partial<DeviceStandIns> = {}
 ): Promise<DeviceStandIns> {
 	return {
-		configuration: createDevelopmentConfiguration(['wss://relay-1.test']),
-		secureStorage: createMemoryStorage('secureStorage'),
-		keyValueStorage: createMemoryStorage('keyValueStorage'),
+		...createMemoryStandIns(),
 		databaseStorage: createSqlJsDatabaseStorage({
 			sqlJs: await initSqlJs()
 		}),
 		crypto: createTestCryptoProvider(),
 		clock: createOffsetClock(),
-		logger: createRecordingLogger(),
-		connectivity: createControllableValue(true),
-		appState: createControllableValue<AppState>('active'),
 		createSocket(_url, handlers) {
 			void Promise.resolve().then(handlers.onClose)
 			return { send: () => undefined, close: () => undefined }
 		},
-		fetch: () => Promise.reject(new TypeError('Network request failed')),
-		camera: createMemoryCamera(),
-		biometrics: createMemoryBiometrics(),
-		notifications: createMemoryNotifications(),
-		backgroundTask: createMemoryBackgroundTask(),
-		clipboard: createMemoryClipboard(),
-		haptics: createRecordingHaptics(),
-		screenCapture: createMemoryScreenCapture(),
-		links: createMemoryLinks(),
-		hideSplashScreen: () => undefined,
-		getDeviceLocale: () => 'en-US',
 		...overrides
 	}
 }

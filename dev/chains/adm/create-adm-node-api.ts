@@ -6,11 +6,7 @@ import {
 	deriveAdmAddress
 } from '@sealpost/core'
 
-import {
-	listUnconfirmedEntries,
-	locateEntry,
-	locateInPool
-} from '../chain-state'
+import { listUnconfirmedEntries, locateInPool } from '../chain-state'
 import type { ChainState, LocatedEntry, NodeApi } from '../chain.type'
 import { type Ledger, countEntriesUpTo } from '../ledger'
 
@@ -108,13 +104,6 @@ export function createAdmNodeApi(node: {
 				return {
 					confirmed: String(confirmed),
 					unconfirmed: String(unconfirmed > 0n ? unconfirmed : 0n),
-					height: getHeight()
-				}
-			},
-			async transaction({ params: { id } }) {
-				const locatedEntry = locateEntry(state, id, getHeight())
-				return {
-					transaction: locatedEntry && reportEntry(locatedEntry),
 					height: getHeight()
 				}
 			},

@@ -110,13 +110,6 @@ export function createEthereumNodeApi(node: {
 					height: getHeight()
 				}
 			},
-			async transaction({ params: { id } }) {
-				const locatedEntry = locateEntry(state, id, getHeight())
-				return {
-					transaction: locatedEntry && reportEntry(locatedEntry),
-					height: getHeight()
-				}
-			},
 			async history({ coin, params: { address, cursor } }) {
 				const { entries, nextCursor } = readHistoryPage(state, {
 					indexKey: getAccountKey(coin, address),

@@ -96,13 +96,6 @@ export function createUtxoNodeApi(node: {
 					height: getHeight()
 				}
 			},
-			async transaction({ params: { id } }) {
-				const locatedEntry = locateEntry(state, id, getHeight())
-				return {
-					transaction: locatedEntry && reportEntry(locatedEntry),
-					height: getHeight()
-				}
-			},
 			async history({ params: { address, cursor } }) {
 				const { entries, nextCursor } = readHistoryPage(state, {
 					indexKey: address,
