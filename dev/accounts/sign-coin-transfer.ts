@@ -1,15 +1,15 @@
 import {
-	COINS,
 	type Coin,
 	type CoinKey,
 	type SignedCoinTransaction,
-	type UtxoNetwork,
 	createTransferCall,
 	planGasFee,
 	planUtxoTransfer,
 	signEthereumTransaction,
 	signUtxoTransaction
 } from '@sealpost/core'
+
+import { getCoinNetwork } from '@/services/wallets/get-coin-network'
 
 import { locateEntry } from '../chains/chain-state'
 import type { StandInChains } from '../chains/create-stand-in-chains'
@@ -34,7 +34,7 @@ function signUtxoTransfer(
 ): SignedCoinTransaction {
 	const tipHeight = chain.ledger.getHeight()
 	const plan = planUtxoTransfer({
-		network: chain.network as UtxoNetwork,
+		network: chain.network,
 		ownAddress: key.address,
 		recipient,
 		amount,
@@ -77,8 +77,8 @@ export function signCoinTransfer(
 	chains: StandInChains,
 	transfer: CoinTransfer
 ): SignedCoinTransaction {
-	const { network } = COINS[transfer.coin]
+	const network = getCoinNetwork(transfer.coin)
 	return network === 'ETH'
 		? signEthereumTransfer(chains.ETH, transfer)
-		: signUtxoTransfer(chains[network as UtxoNetwork], transfer)
+		: signUtxoTransfer(chains[network], transfer)
 }

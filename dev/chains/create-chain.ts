@@ -26,10 +26,11 @@ export function createChain<Item extends Entry>(definition: {
 	const { ledger, pool } = state
 	const listeners = new Set<ChainListener<Item>>()
 	const receivedBroadcasts: string[] = []
-	let behaviorRule = {
-		behavior: 'accept' as BroadcastBehavior,
-		remainingCount: Infinity
-	}
+	let behaviorRule: { behavior: BroadcastBehavior; remainingCount: number } =
+		{
+			behavior: 'accept',
+			remainingCount: Infinity
+		}
 	let miningTimer: ReturnType<typeof setInterval> | undefined
 
 	function announceHeight(): void {

@@ -44,7 +44,7 @@ export interface ChainObserver {
 		| undefined
 }
 
-type Description = Omit<MinedTransaction, 'id' | 'height' | 'timeMs'>
+type TransactionDescription = Omit<MinedTransaction, 'id' | 'height' | 'timeMs'>
 
 function decryptPayload(
 	{ asset, recipientId, senderId }: AdmEntry,
@@ -65,7 +65,7 @@ function decryptPayload(
 function describeAdmEntry(
 	entry: AdmEntry,
 	users: readonly User[]
-): Description | null {
+): TransactionDescription | null {
 	const { recipientId, senderId, signature, timestamp } = entry
 	if (!recipientId) return null
 	const amount = BigInt(entry.amount)
@@ -91,7 +91,7 @@ function describePayment(
 	from: string,
 	to: string,
 	amount: string
-): Description {
+): TransactionDescription {
 	return {
 		coin,
 		from,
@@ -105,7 +105,7 @@ function describePayment(
 function describeBitcoinEntry({
 	inputs: [input],
 	outputs: [output]
-}: UtxoEntry): Description | null {
+}: UtxoEntry): TransactionDescription | null {
 	return input?.address && output?.address
 		? describePayment('BTC', input.address, output.address, output.amount)
 		: null
@@ -115,7 +115,7 @@ function describeEthereumEntry({
 	from,
 	receipt,
 	transfer
-}: EthereumEntry): Description | null {
+}: EthereumEntry): TransactionDescription | null {
 	return receipt?.isSuccessful
 		? describePayment(transfer.coin, from, transfer.to, transfer.amount)
 		: null
@@ -132,7 +132,7 @@ export function createChainObserver(
 
 	function observeChain<Item extends Entry>(
 		chain: Chain<Item>,
-		describeEntry: (entry: Item) => Description | null
+		describeEntry: (entry: Item) => TransactionDescription | null
 	): () => MinedTransaction[] {
 		const cache = new Map<ConfirmedEntry<Item>, MinedTransaction[]>()
 

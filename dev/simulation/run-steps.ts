@@ -17,7 +17,7 @@ const LONG_PAUSE_PROBABILITY = 0.015
 const UNLOCK_TIME_MS = 50
 
 /** A device that a fault has killed or locked stays so until a step chooses it. */
-async function pickUpDevice(
+async function resumeDevice(
 	{ network }: Simulation,
 	device: SimulatedDevice
 ): Promise<void> {
@@ -70,7 +70,7 @@ export async function runSteps(simulation: Simulation): Promise<void> {
 	for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
 		if (!random.drawBoolean(SAME_DEVICE_PROBABILITY))
 			device = random.drawItem(devices)
-		await pickUpDevice(simulation, device)
+		await resumeDevice(simulation, device)
 		for (
 			let count = random.drawInteger(0, MAX_FAULT_COUNT_PER_STEP);
 			count > 0;

@@ -4,7 +4,7 @@ import { entropyToMnemonic, wordlists } from 'bip39'
 export const PASSPHRASE_WORD_COUNT = 12
 export const PASSPHRASE_ENTROPY_BYTE_COUNT = 16
 
-/** The 2,048 English BIP-39 words, in alphabetical order. */
+/** The 2,048 English BIP-39 words, in alphabetical order. `bip39` types every word list as optional. */
 export const PASSPHRASE_WORDS = wordlists.english as string[]
 
 const WORD_SET: ReadonlySet<string> = new Set(PASSPHRASE_WORDS)

@@ -63,11 +63,16 @@ export function isSimilarAddress(request: {
 	knownAddresses: readonly string[]
 }): boolean {
 	const { network, address, knownAddresses } = request
-	if (knownAddresses.some(known => isSameAddress(network, known, address))) {
+	if (
+		knownAddresses.some(knownAddress =>
+			isSameAddress(network, knownAddress, address)
+		)
+	) {
 		return false
 	}
 	const abbreviation = abbreviateAddress(network, address)
 	return knownAddresses.some(
-		known => abbreviateAddress(network, known) === abbreviation
+		knownAddress =>
+			abbreviateAddress(network, knownAddress) === abbreviation
 	)
 }

@@ -41,4 +41,4 @@ export function isWithinAmountLimit(amount: bigint): boolean {
 }
 
 /** Longer text is refused before any arithmetic. Allows grouping and trailing zeros. */
-export const MAXIMUM_AMOUNT_LENGTH = 2 * AMOUNT_LIMIT_DIGIT_COUNT
+export const MAX_AMOUNT_LENGTH = 2 * AMOUNT_LIMIT_DIGIT_COUNT

@@ -1,5 +1,5 @@
+export * from './deduplicate-messages'
 export * from './get-text-direction'
-export * from './message-order'
 export * from './message-payload.type'
 export * from './message-text.type'
 export * from './normalize-search-text'

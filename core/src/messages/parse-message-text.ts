@@ -58,6 +58,7 @@ function convertBlockTokens(tokens: Token[], depth: number): TextBlock[] {
 			separator += token.raw
 			continue
 		}
+		// `Token` also admits tokens of extensions, and the lexer has none.
 		const block = convertBlockToken(token as MarkedToken, depth)
 		const previousBlock = blocks[blocks.length - 1]
 		if (block.kind === 'paragraph' && previousBlock?.kind === 'paragraph') {

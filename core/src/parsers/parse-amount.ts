@@ -1,6 +1,6 @@
 import { COINS, type Coin } from '../coins/coin.constant'
 import {
-	MAXIMUM_AMOUNT_LENGTH,
+	MAX_AMOUNT_LENGTH,
 	isWithinAmountLimit,
 	readDecimal,
 	scaleToInteger
@@ -64,8 +64,7 @@ function normalizeSeparators(text: string, locale: string): string {
 export function parseAmount({ text, coin, locale }: AmountInput): bigint {
 	const { decimals, minimumAmount } = COINS[coin]
 	const normalizedText = normalizeCharacters(text)
-	if (normalizedText.length > MAXIMUM_AMOUNT_LENGTH)
-		throw createFormatError(text)
+	if (normalizedText.length > MAX_AMOUNT_LENGTH) throw createFormatError(text)
 
 	const decimal = readDecimal(normalizeSeparators(normalizedText, locale))
 	const amount = scaleToInteger(decimal, decimals)

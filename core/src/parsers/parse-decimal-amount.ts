@@ -1,6 +1,6 @@
 import { COINS, type Coin } from '../coins/coin.constant'
 import {
-	MAXIMUM_AMOUNT_LENGTH,
+	MAX_AMOUNT_LENGTH,
 	isWithinAmountLimit,
 	readDecimal,
 	scaleToInteger
@@ -18,7 +18,7 @@ function createAmountError(text: string): InputError {
 
 function parseScaledNumber(text: string, exponent: number): bigint {
 	const isNumber =
-		text.length <= MAXIMUM_AMOUNT_LENGTH && DECIMAL_NUMBER.test(text)
+		text.length <= MAX_AMOUNT_LENGTH && DECIMAL_NUMBER.test(text)
 	const amount = isNumber ? scaleToInteger(readDecimal(text), exponent) : null
 	if (amount === null || !isWithinAmountLimit(amount)) {
 		throw createAmountError(text)

@@ -10,7 +10,7 @@ import type { PaymentUri } from './payment-uri.type'
 import { removeInvisibleCharacters } from './remove-invisible-characters'
 
 /** The capacity of the largest QR code. */
-const MAXIMUM_URI_LENGTH = 7089
+const MAX_URI_LENGTH = 7089
 /** Captures the scheme, the path and the query; a fragment is ignored. */
 const URI = /^([a-z]+):(?:\/\/)?([^?#]*)(?:\?([^#]*))?/i
 
@@ -61,8 +61,8 @@ function parseAdmQuery(query: string): UriParameters {
  * address. A share link has the host of any web client and is never fetched.
  */
 export function parsePaymentUri(text: string): PaymentUri {
-	if (text.length > MAXIMUM_URI_LENGTH) {
-		const message = `text length ${text.length} exceeds ${MAXIMUM_URI_LENGTH}`
+	if (text.length > MAX_URI_LENGTH) {
+		const message = `text length ${text.length} exceeds ${MAX_URI_LENGTH}`
 		throw new InputError('invalid_format', message)
 	}
 	const uri = removeInvisibleCharacters(text).trim()

@@ -9,7 +9,8 @@ import type { Partner } from '../../accounts/scripted-account'
 import { FIAT_PER_USD } from '../../chains/rate-table'
 
 import type { Exchanger } from './exchanger.type'
-import { formatCoins, formatNumber, parseTicker } from './format-reply'
+import { formatCoins, formatNumber } from './format-reply'
+import { parseTicker } from './parse-ticker'
 import { convertAmount, getFiatValue, quoteSwap } from './quote-swap'
 
 const INTRODUCTION =

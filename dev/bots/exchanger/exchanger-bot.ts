@@ -17,7 +17,8 @@ import { followMessages } from '../follow-messages'
 
 import { answerCommand } from './answer-command'
 import type { Deposit, Exchanger, ExchangerSettings } from './exchanger.type'
-import { formatCoins, parseTicker } from './format-reply'
+import { formatCoins } from './format-reply'
+import { parseTicker } from './parse-ticker'
 import { getFiatValue, getNetworkFee, quoteSwap } from './quote-swap'
 import { verifyDeposit } from './verify-deposit'
 

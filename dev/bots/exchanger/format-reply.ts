@@ -1,10 +1,4 @@
-import { type Coin, SUPPORTED_COINS, formatAmount } from '@sealpost/core'
-
-/** Ignores letter case and surrounding spaces, quotes and punctuation. */
-export function parseTicker(text: string): Coin | undefined {
-	const ticker = text.replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '').toUpperCase()
-	return SUPPORTED_COINS.find(coin => coin === ticker)
-}
+import { type Coin, formatAmount } from '@sealpost/core'
 
 /** Groups the integer digits of a decimal string with spaces, and optionally makes them bold. */
 export function formatNumber(text: string, isIntegerBold = false): string {

@@ -1,4 +1,4 @@
-import { COINS, type UtxoNetwork, isSameAddress } from '@sealpost/core'
+import { COINS, type Network, isSameAddress } from '@sealpost/core'
 
 import { findAddressRecord } from '../../accounts/scripted-account'
 import type { StandInChains } from '../../chains/create-stand-in-chains'
@@ -17,10 +17,10 @@ export type DepositVerdict =
 /** Who sent the deposit's transaction, and how much of the claimed coin it gave to `recipient`. */
 function readPayment(
 	chains: StandInChains,
+	network: Exclude<Network, 'ADM'>,
 	{ coin, hash }: Deposit,
 	recipient: string
 ): { senders: (string | null)[]; amount: bigint } {
-	const { network } = COINS[coin]
 	if (network === 'ETH') {
 		const { from, transfer, receipt } =
 			chains.ETH.ledger.findEntry(hash)!.entry
@@ -33,8 +33,7 @@ function readPayment(
 			amount: isPaid ? BigInt(transfer.amount) : 0n
 		}
 	}
-	const { inputs, outputs } =
-		chains[network as UtxoNetwork].ledger.findEntry(hash)!.entry
+	const { inputs, outputs } = chains[network].ledger.findEntry(hash)!.entry
 	return {
 		senders: inputs.map(({ address }) => address),
 		amount: sumOutputs(
@@ -69,6 +68,7 @@ export function verifyDeposit(
 
 	const { senders, amount } = readPayment(
 		chains,
+		network,
 		deposit,
 		account.getCoinAddress(deposit.coin)
 	)

@@ -26,6 +26,7 @@ const FUNDING_FEE = 1000n
 const SIGNATURE_BYTE_COUNT = 71
 
 export interface UtxoChain extends Chain<UtxoEntry> {
+	network: UtxoNetwork
 	/** The `fee_rate` estimate, in satoshis per kilobyte. */
 	getFeeRate(): bigint
 	setFeeRate(satoshisPerKilobyte: bigint): void
@@ -145,6 +146,7 @@ export function createUtxoChain(
 
 	return {
 		...chain,
+		network,
 		getFeeRate,
 		setFeeRate(satoshisPerKilobyte) {
 			feeRate = satoshisPerKilobyte

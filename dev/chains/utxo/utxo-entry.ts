@@ -28,7 +28,7 @@ export function calculateFee({ inputs, outputs }: UtxoEntry): bigint {
 	return sumOutputs(inputs) - sumOutputs(outputs)
 }
 
-function getChanges(
+function listBalanceChanges(
 	outputs: readonly UtxoOutput[],
 	sign: bigint
 ): BalanceChange[] {
@@ -44,7 +44,7 @@ export const utxoIndexer: EntryIndexer<UtxoEntry> = {
 		...[...inputs, ...outputs].flatMap(({ address }) => address ?? [])
 	],
 	getBalanceChanges: ({ inputs, outputs }) => [
-		...getChanges(inputs, -1n),
-		...getChanges(outputs, 1n)
+		...listBalanceChanges(inputs, -1n),
+		...listBalanceChanges(outputs, 1n)
 	]
 }

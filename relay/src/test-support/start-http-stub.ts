@@ -2,8 +2,8 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { text as readText } from 'node:stream/consumers'
 
-/** A loopback server that records each request before `respond` answers it. */
-export async function startHttpStub(respond, host = '127.0.0.1') {
+/** A loopback server that records each request before `sendResponse` answers it. */
+export async function startHttpStub(sendResponse, host = '127.0.0.1') {
 	const stub = { requests: [], connectionCount: 0 }
 	const server = createServer(async (request, response) => {
 		const { method, url, headers } = request
@@ -13,7 +13,7 @@ export async function startHttpStub(respond, host = '127.0.0.1') {
 			headers,
 			body: await readText(request)
 		})
-		respond(response, request)
+		sendResponse(response, request)
 	})
 	server.on('connection', () => (stub.connectionCount += 1))
 	await once(server.listen(0, host), 'listening')

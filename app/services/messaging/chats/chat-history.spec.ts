@@ -69,12 +69,20 @@ describe('paging', () => {
 		expect(fixture.device.getTexts()).toEqual(TEXTS.slice(0, 40))
 	})
 
-	it('jumps to the latest page and back to a message', async () => {
+	it('jumps to the latest page', async () => {
 		const { bob, device } = fixture
 		await device.runThunk(openChat(bob.address))
 
 		await device.runThunk(loadLatestMessages(bob.address))
+
 		expect(device.getTexts()).toEqual(TEXTS.slice(160))
+	})
+
+	it('jumps back from the latest page to a message', async () => {
+		const { bob, device } = fixture
+		await device.runThunk(openChat(bob.address))
+		await device.runThunk(loadLatestMessages(bob.address))
+
 		await device.runThunk(loadMessagesAround(bob.address, ids[50]))
 
 		expect(device.getTexts()).toContain('message 50')

@@ -1,4 +1,4 @@
-import { calculateTransactionId } from '@sealpost/core'
+import { CHAT_TYPE, calculateTransactionId } from '@sealpost/core'
 
 import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
 
@@ -42,7 +42,7 @@ describe('a reply', () => {
 	it('gets its quote when the quoted message arrives later', async () => {
 		const { alice, bob, confirmTransactions, device } = fixture
 		const original = bob.signMessage(alice, {
-			chatType: 1,
+			chatType: CHAT_TYPE.basic,
 			plaintext: 'original'
 		})
 		await fixture.receivePayload({
@@ -107,7 +107,7 @@ describe('a reaction', () => {
 	it('appears when its target arrives later', async () => {
 		const { alice, bob, confirmTransactions } = fixture
 		const target = bob.signMessage(alice, {
-			chatType: 1,
+			chatType: CHAT_TYPE.basic,
 			plaintext: 'hello'
 		})
 		await fixture.receivePayload({

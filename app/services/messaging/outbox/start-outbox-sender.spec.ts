@@ -1,4 +1,4 @@
-import { convertToAdmTimestamp } from '@sealpost/core'
+import { CHAT_TYPE, convertToAdmTimestamp } from '@sealpost/core'
 
 import { createFixturePerTest } from '@/services/test-support/create-fixture-per-test'
 
@@ -62,7 +62,10 @@ describe('sending', () => {
 		const nowMs = network.chains.getTimeMs()
 		network.chains.runAtTime(nowMs + HOUR_MS, () =>
 			confirmTransactions(
-				bob.signMessage(alice, { chatType: 1, plaintext: 'future' })
+				bob.signMessage(alice, {
+					chatType: CHAT_TYPE.basic,
+					plaintext: 'future'
+				})
 			)
 		)
 		await network.advanceTime(0)

@@ -22,14 +22,14 @@ async function recordStatements(): Promise<Set<string>> {
 	const { openDatabase } = databaseStorage
 	databaseStorage.openDatabase = async key => {
 		const connection = await openDatabase(key)
-		const record = run => (statement, parameters) => {
+		const addRecording = runStatement => (statement, parameters) => {
 			statements.add(statement)
-			return run(statement, parameters)
+			return runStatement(statement, parameters)
 		}
 		return {
 			...connection,
-			selectRows: record(connection.selectRows),
-			runStatement: record(connection.runStatement)
+			selectRows: addRecording(connection.selectRows),
+			runStatement: addRecording(connection.runStatement)
 		}
 	}
 	const network = await createTestNetwork()

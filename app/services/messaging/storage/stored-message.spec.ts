@@ -1,6 +1,6 @@
-import { compareMessageOrder } from '@sealpost/core'
 import fc from 'fast-check'
 
+import { compareMessageOrder } from '../../../../core/src/test-support/compare-message-order'
 import { createStoredMessage } from '../test-support/message-database'
 
 import { getSortKey } from './stored-message'

@@ -12,7 +12,7 @@ function setNodeLag(blockCount: number): void {
 		fixture.network.chains.getNode('ADM', nodeNumber).setLag(blockCount)
 }
 
-async function reconnect(): Promise<void> {
+async function reconnectDevice(): Promise<void> {
 	fixture.device.link.dropSockets()
 	await fixture.waitForBlock()
 }
@@ -64,10 +64,10 @@ describe('a lower height', () => {
 		async lagBlockCount => {
 			fixture.chain.mineBlocks(200)
 			await fixture.receiveText('hello')
-			await reconnect()
+			await reconnectDevice()
 
 			setNodeLag(lagBlockCount + 10)
-			await reconnect()
+			await reconnectDevice()
 
 			expect(fixture.device.getMessages()).toMatchObject([
 				{ status: 'confirmed' }
@@ -78,7 +78,7 @@ describe('a lower height', () => {
 	it('does not hide the messages of a chain that restarted', async () => {
 		const { alice, bob, chain, device, network } = fixture
 		chain.mineBlocks(200)
-		await reconnect()
+		await reconnectDevice()
 		device.setOnline(false)
 		chain.ledger.removeBlocks(200)
 		network.seedMessages([

@@ -40,7 +40,10 @@ it('drops a forged message and logs no content', async () => {
 	const { alice, bob, confirmTransactions, device } = fixture
 
 	confirmTransactions({
-		...bob.signMessage(alice, { chatType: 1, plaintext: 'secret' }),
+		...bob.signMessage(alice, {
+			chatType: CHAT_TYPE.basic,
+			plaintext: 'secret'
+		}),
 		amount: Number(ONE_ADM)
 	})
 	await fixture.waitForBlock()

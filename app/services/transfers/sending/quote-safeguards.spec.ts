@@ -8,15 +8,18 @@ const GWEI = 1_000_000_000n
 
 describe('warnings', () => {
 	it('warns about the own address but allows it', async () => {
-		const { alice, quote } = await setUpForm(network, 'ETH')
+		const { alice, quoteDraft } = await setUpForm(network, 'ETH')
 
 		expect(
-			await quote({ recipient: toAddress(alice.account, 'ETH') })
+			await quoteDraft({ recipient: toAddress(alice.account, 'ETH') })
 		).toMatchObject({ id: expect.any(String), warnings: ['own_address'] })
 	})
 
 	it('warns about an address that resembles an earlier recipient', async () => {
-		const { alice, bob, draft, quote } = await setUpForm(network, 'ETH')
+		const { alice, bob, draft, quoteDraft } = await setUpForm(
+			network,
+			'ETH'
+		)
 		const address = bob.getCoinAddress('ETH')
 		await alice.send(draft)
 
@@ -25,40 +28,41 @@ describe('warnings', () => {
 		)
 
 		expect(
-			(await quote({ recipient: { kind: 'address', text } })).warnings
+			(await quoteDraft({ recipient: { kind: 'address', text } }))
+				.warnings
 		).toEqual(['similar_address'])
 	})
 
 	it('warns about a repeat of a pending payment', async () => {
-		const { alice, draft, quote } = await setUpForm(network, 'ETH')
+		const { alice, draft, quoteDraft } = await setUpForm(network, 'ETH')
 
 		await alice.send(draft)
 
-		expect((await quote()).warnings).toEqual(['repeated_payment'])
+		expect((await quoteDraft()).warnings).toEqual(['repeated_payment'])
 	})
 
 	it('warns when the fee is large relative to the amount', async () => {
-		const { quote } = await setUpForm(network, 'BTC')
+		const { quoteDraft } = await setUpForm(network, 'BTC')
 
-		expect((await quote({ amountText: '0.000006' })).warnings).toEqual([
-			'high_fee'
-		])
+		expect((await quoteDraft({ amountText: '0.000006' })).warnings).toEqual(
+			['high_fee']
+		)
 	})
 
 	it('warns above 25 gwei', async () => {
-		const { quote } = await setUpForm(network, 'USDT', {
+		const { quoteDraft } = await setUpForm(network, 'USDT', {
 			USDT: '1',
 			ETH: '1'
 		})
 		network.chains.ETH.setBaseFee(13n * GWEI)
 
-		expect((await quote()).warnings).toEqual(['high_fee'])
+		expect((await quoteDraft()).warnings).toEqual(['high_fee'])
 	})
 })
 
 describe('a faulty relay', () => {
 	it.each(['BTC', 'DOGE'])('cannot understate an input of %s', async coin => {
-		const { alice, quote } = await setUpForm(network, coin, {
+		const { alice, quoteDraft } = await setUpForm(network, coin, {
 			[coin]: '100'
 		})
 		alice.forgeResults({
@@ -71,14 +75,14 @@ describe('a faulty relay', () => {
 			})
 		})
 
-		expect(await quote({ amountText: '2' })).toMatchObject({
+		expect(await quoteDraft({ amountText: '2' })).toMatchObject({
 			id: null,
 			blocker: 'invalid_relay_data'
 		})
 	})
 
 	it('cannot double the balance by repeating an output', async () => {
-		const { alice, quote } = await setUpForm(network, 'BTC')
+		const { alice, quoteDraft } = await setUpForm(network, 'BTC')
 		alice.forgeResults({
 			unspent_outputs: result => ({
 				...result,
@@ -86,50 +90,50 @@ describe('a faulty relay', () => {
 			})
 		})
 
-		expect(await quote({ amountText: '1.5' })).toMatchObject({
+		expect(await quoteDraft({ amountText: '1.5' })).toMatchObject({
 			availableAmount: '100000000',
 			fieldErrors: { amount: { code: 'insufficient_balance' } }
 		})
 	})
 
 	it('cannot raise the BTC fee rate above 1,000 sat/vB', async () => {
-		const { alice, quote } = await setUpForm(network, 'BTC')
+		const { alice, quoteDraft } = await setUpForm(network, 'BTC')
 		alice.forgeResults({
 			fee_rate: () => ({ satoshisPerKilobyte: '1000001' })
 		})
 
-		expect(await quote()).toMatchObject({
+		expect(await quoteDraft()).toMatchObject({
 			id: null,
 			blocker: 'fee_out_of_bounds'
 		})
 	})
 
 	it('cannot lower the BTC fee rate below 1 sat/vB', async () => {
-		const { alice, quote } = await setUpForm(network, 'BTC')
+		const { alice, quoteDraft } = await setUpForm(network, 'BTC')
 		alice.forgeResults({ fee_rate: () => ({ satoshisPerKilobyte: '0' }) })
 
-		expect((await quote()).fee).toBe('141')
+		expect((await quoteDraft()).fee).toBe('141')
 	})
 
 	it('cannot raise the gas limit above 1,000,000', async () => {
-		const { alice, quote } = await setUpForm(network, 'ETH')
+		const { alice, quoteDraft } = await setUpForm(network, 'ETH')
 		alice.forgeResults({
 			gas_fee: result => ({ ...result, gasEstimate: '900000' })
 		})
 
-		expect(await quote()).toMatchObject({
+		expect(await quoteDraft()).toMatchObject({
 			id: null,
 			blocker: 'fee_out_of_bounds'
 		})
 	})
 
 	it('cannot make a transfer wait behind an invented pending nonce', async () => {
-		const { alice, quote } = await setUpForm(network, 'ETH')
+		const { alice, quoteDraft } = await setUpForm(network, 'ETH')
 		alice.forgeResults({
 			nonce: ({ latest }) => ({ latest, pending: latest + 3 })
 		})
 
-		expect(await quote()).toMatchObject({
+		expect(await quoteDraft()).toMatchObject({
 			id: null,
 			blocker: 'foreign_pending_transaction'
 		})

@@ -12,10 +12,10 @@ import { createNetworkPerTest, toAddress } from '../test-support/wallet-user'
 const network = createNetworkPerTest()
 
 it('reports no error for a blank form', async () => {
-	const { quote } = await setUpForm(network, 'BTC')
+	const { quoteDraft } = await setUpForm(network, 'BTC')
 
 	expect(
-		await quote({
+		await quoteDraft({
 			recipient: { kind: 'address', text: '' },
 			amountText: ''
 		})
@@ -28,9 +28,9 @@ it('reports no error for a blank form', async () => {
 })
 
 it('reports each invalid field at once', async () => {
-	const { alice, bob, quote } = await setUpForm(network, 'BTC')
+	const { alice, bob, quoteDraft } = await setUpForm(network, 'BTC')
 
-	const { fieldErrors } = await quote({
+	const { fieldErrors } = await quoteDraft({
 		recipient: toAddress(bob, 'ETH'),
 		amountText: '0.123456789',
 		comment: `my words: ${alice.account.passphrase}`
@@ -45,56 +45,58 @@ it('reports each invalid field at once', async () => {
 
 describe.each(['ADM', 'BTC', 'ETH'])('%s', coin => {
 	it('refuses the whole balance, since the fee is on top', async () => {
-		const { quote } = await setUpForm(network, coin)
+		const { quoteDraft } = await setUpForm(network, coin)
 
-		expect(await quote({ amountText: '1' })).toMatchObject({
+		expect(await quoteDraft({ amountText: '1' })).toMatchObject({
 			id: null,
 			fieldErrors: { amount: { code: 'insufficient_balance' } }
 		})
 	})
 
 	it('gives a maximum whose total is the balance', async () => {
-		const { quote } = await setUpForm(network, coin)
-		const { maxAmount, availableAmount } = await quote({ amountText: '' })
+		const { quoteDraft } = await setUpForm(network, coin)
+		const { maxAmount, availableAmount } = await quoteDraft({
+			amountText: ''
+		})
 
 		expect(
-			await quote({
+			await quoteDraft({
 				amountText: formatAmount({ amount: BigInt(maxAmount), coin })
 			})
 		).toMatchObject({ id: expect.any(String), total: availableAmount })
 	})
 
 	it('sends no request while the amount is retyped', async () => {
-		const { alice, quote } = await setUpForm(network, coin)
+		const { alice, quoteDraft } = await setUpForm(network, coin)
 		await network.advanceTime(1000)
-		await quote()
+		await quoteDraft()
 		const queryCount = alice.listQueries().length
 
 		for (const amountText of ['0.12', '0.123', '0.4'])
-			await quote({ amountText })
+			await quoteDraft({ amountText })
 
 		expect(alice.listQueries()).toHaveLength(queryCount)
 	})
 })
 
 it('still sends the maximum of ETH after the base fee has risen by one block', async () => {
-	const { alice, quote } = await setUpForm(network, 'ETH')
-	const { maxAmount } = await quote({ amountText: '' })
+	const { alice, quoteDraft } = await setUpForm(network, 'ETH')
+	const { maxAmount } = await quoteDraft({ amountText: '' })
 	const chain = network.chains.ETH
 	chain.setBaseFee((chain.getBaseFee() * 9n) / 8n)
 	await alice.advanceIdleMinutes(1)
 
 	expect(
-		await quote({
+		await quoteDraft({
 			amountText: formatAmount({ amount: BigInt(maxAmount), coin: 'ETH' })
 		})
 	).toMatchObject({ id: expect.any(String), amount: maxAmount })
 })
 
 it('requires ETH for the fee of a token', async () => {
-	const { quote } = await setUpForm(network, 'USDT')
+	const { quoteDraft } = await setUpForm(network, 'USDT')
 
-	expect(await quote()).toMatchObject({
+	expect(await quoteDraft()).toMatchObject({
 		feeCoin: 'ETH',
 		total: '100000',
 		fieldErrors: { amount: { code: 'insufficient_fee_balance' } }
@@ -102,7 +104,7 @@ it('requires ETH for the fee of a token', async () => {
 })
 
 it('subtracts a pending token transfer from what is available', async () => {
-	const { alice, draft, quote } = await setUpForm(network, 'USDT', {
+	const { alice, draft, quoteDraft } = await setUpForm(network, 'USDT', {
 		USDT: '1',
 		ETH: '1'
 	})
@@ -110,7 +112,7 @@ it('subtracts a pending token transfer from what is available', async () => {
 
 	await alice.send({ ...draft, amountText: '0.7' })
 
-	expect(await quote({ amountText: '0.4' })).toMatchObject({
+	expect(await quoteDraft({ amountText: '0.4' })).toMatchObject({
 		availableAmount: '300000',
 		fieldErrors: { amount: { code: 'insufficient_balance' } }
 	})
@@ -118,7 +120,7 @@ it('subtracts a pending token transfer from what is available', async () => {
 
 describe('an immature coinbase output', () => {
 	async function setUpCoinbaseOutput() {
-		const { alice, quote } = await setUpForm(network, 'BTC')
+		const { alice, quoteDraft } = await setUpForm(network, 'BTC')
 		const { script } = decodeUtxoAddress(
 			'BTC',
 			alice.account.getCoinAddress('BTC')
@@ -152,27 +154,27 @@ describe('an immature coinbase output', () => {
 			}),
 			raw_transaction: () => ({ rawTx })
 		})
-		return quote
+		return quoteDraft
 	}
 
 	it('is not spent', async () => {
-		const quote = await setUpCoinbaseOutput()
+		const quoteDraft = await setUpCoinbaseOutput()
 
-		expect(await quote()).toMatchObject({
+		expect(await quoteDraft()).toMatchObject({
 			id: null,
 			fieldErrors: { amount: { code: 'insufficient_balance' } }
 		})
 	})
 
 	it('is not part of the maximum that a refusal names', async () => {
-		const quote = await setUpCoinbaseOutput()
+		const quoteDraft = await setUpCoinbaseOutput()
 
-		expect((await quote()).maxAmount).toBeNull()
+		expect((await quoteDraft()).maxAmount).toBeNull()
 	})
 })
 
 it('cannot be sent when the node refuses the gas estimate', async () => {
-	const { alice, quote } = await setUpForm(network, 'ETH')
+	const { alice, quoteDraft } = await setUpForm(network, 'ETH')
 	alice.device.link.interceptFrames(({ text }, deliver) => {
 		const { requestId, value } = JSON.parse(text)
 		deliver(
@@ -187,18 +189,18 @@ it('cannot be sent when the node refuses the gas estimate', async () => {
 		)
 	})
 
-	expect(await quote()).toMatchObject({
+	expect(await quoteDraft()).toMatchObject({
 		id: null,
 		blocker: 'estimate_failed'
 	})
 })
 
 it('cannot be sent offline', async () => {
-	const { alice, quote } = await setUpForm(network, 'ADM')
+	const { alice, quoteDraft } = await setUpForm(network, 'ADM')
 
 	alice.device.setOnline(false)
 
-	expect(await quote()).toMatchObject({
+	expect(await quoteDraft()).toMatchObject({
 		id: null,
 		blocker: 'network_unavailable'
 	})

@@ -26,7 +26,7 @@ async function setUpStalledTransfer(coin) {
 	const draft = { coin, recipient: toPartner(bob), amountText: '2' }
 	chain.setBroadcastBehavior('stall', 1)
 	const { transferId, getTransfer } = await alice.send(draft)
-	const quote = kind =>
+	const quoteStalledTransfer = kind =>
 		alice.device.runThunk(quoteReplacement(transferId, kind))
 	return {
 		alice,
@@ -34,14 +34,15 @@ async function setUpStalledTransfer(coin) {
 		chain,
 		draft,
 		getTransfer,
-		quote,
-		replace: async kind => alice.submit((await quote(kind)).id)
+		quoteStalledTransfer,
+		submitReplacement: async kind =>
+			alice.submit((await quoteStalledTransfer(kind)).id)
 	}
 }
 
 describe.each(['BTC', 'ETH', 'USDT'])('a pending transfer of %s', coin => {
-	it('is sped up, and counts once on both sides', async () => {
-		const { alice, bob, getTransfer, replace } =
+	it('counts once for the recipient after a speed-up', async () => {
+		const { alice, bob, getTransfer, submitReplacement } =
 			await setUpStalledTransfer(coin)
 		const recipient = await logInUser(network, bob)
 		await recipient.waitForCard(
@@ -49,8 +50,7 @@ describe.each(['BTC', 'ETH', 'USDT'])('a pending transfer of %s', coin => {
 			card => card.walletAddress !== null
 		)
 
-		await replace('speed_up')
-		await alice.waitForCard(bob, isConfirmed)
+		await submitReplacement('speed_up')
 		const card = await recipient.waitForCard(alice.account, isConfirmed)
 
 		expect(card).toMatchObject({
@@ -59,6 +59,15 @@ describe.each(['BTC', 'ETH', 'USDT'])('a pending transfer of %s', coin => {
 		})
 		expect(await recipient.readCards(alice.account)).toEqual([card])
 		expect(await recipient.readHistory(coin)).toEqual([card])
+	})
+
+	it('is paid once by the sender after a speed-up', async () => {
+		const { alice, bob, getTransfer, submitReplacement } =
+			await setUpStalledTransfer(coin)
+
+		await submitReplacement('speed_up')
+		await alice.waitForCard(bob, isConfirmed)
+
 		expect(
 			(await alice.readHistory(coin)).filter(
 				({ direction }) => direction === 'out'
@@ -68,10 +77,11 @@ describe.each(['BTC', 'ETH', 'USDT'])('a pending transfer of %s', coin => {
 	})
 
 	it('is cancelled on both sides', async () => {
-		const { alice, bob, replace } = await setUpStalledTransfer(coin)
+		const { alice, bob, submitReplacement } =
+			await setUpStalledTransfer(coin)
 		const recipient = await logInUser(network, bob)
 
-		await replace('cancel')
+		await submitReplacement('cancel')
 
 		expect((await alice.waitForCard(bob, isSettled)).failure).toEqual({
 			code: 'cancelled'
@@ -89,11 +99,12 @@ describe.each(['BTC', 'ETH', 'USDT'])('a pending transfer of %s', coin => {
 })
 
 it('confirms the card with the original when the cancellation comes too late', async () => {
-	const { chain, getTransfer, replace } = await setUpStalledTransfer('BTC')
+	const { chain, getTransfer, submitReplacement } =
+		await setUpStalledTransfer('BTC')
 	const originalHash = getTransfer().hash
 	chain.setBroadcastBehavior('drop')
 
-	await replace('cancel')
+	await submitReplacement('cancel')
 	chain.releaseTransactions()
 	await network.waitUntil(() => isSettled(getTransfer()))
 
@@ -105,11 +116,12 @@ it('confirms the card with the original when the cancellation comes too late', a
 })
 
 it('keeps the original pending when its replacement is rejected', async () => {
-	const { chain, getTransfer, replace } = await setUpStalledTransfer('ETH')
+	const { chain, getTransfer, submitReplacement } =
+		await setUpStalledTransfer('ETH')
 	const { hash, fee } = getTransfer()
 	chain.setBroadcastBehavior('reject')
 
-	const { isRejected } = await replace('speed_up')
+	const { isRejected } = await submitReplacement('speed_up')
 
 	expect(isRejected).toBe(true)
 	expect(getTransfer()).toMatchObject({
@@ -121,26 +133,29 @@ it('keeps the original pending when its replacement is rejected', async () => {
 })
 
 it('does not restore the payment when a cancellation is sped up', async () => {
-	const { chain, quote, replace } = await setUpStalledTransfer('ETH')
+	const { chain, quoteStalledTransfer, submitReplacement } =
+		await setUpStalledTransfer('ETH')
 	chain.setBroadcastBehavior('stall')
 
-	await replace('cancel')
+	await submitReplacement('cancel')
 
-	expect((await quote('speed_up')).kind).toBe('cancel')
+	expect((await quoteStalledTransfer('speed_up')).kind).toBe('cancel')
 })
 
 it('refuses a transfer whose change a later one spends', async () => {
-	const { alice, draft, quote } = await setUpStalledTransfer('BTC')
+	const { alice, draft, quoteStalledTransfer } =
+		await setUpStalledTransfer('BTC')
 
 	await alice.send(draft)
 
-	await expect(quote('speed_up')).rejects.toMatchObject({
+	await expect(quoteStalledTransfer('speed_up')).rejects.toMatchObject({
 		code: 'has_descendants'
 	})
 })
 
 it('refuses a transfer whose change another device spends', async () => {
-	const { alice, bob, quote } = await setUpStalledTransfer('BTC')
+	const { alice, bob, quoteStalledTransfer } =
+		await setUpStalledTransfer('BTC')
 
 	alice.account.sendCoins({
 		coin: 'BTC',
@@ -148,14 +163,15 @@ it('refuses a transfer whose change another device spends', async () => {
 		amount: 10_000n
 	})
 
-	await expect(quote('cancel')).rejects.toMatchObject({
+	await expect(quoteStalledTransfer('cancel')).rejects.toMatchObject({
 		code: 'has_descendants'
 	})
 })
 
 it('refuses a transfer that was mined during the review', async () => {
-	const { alice, chain, quote } = await setUpStalledTransfer('BTC')
-	const { id } = await quote('cancel')
+	const { alice, chain, quoteStalledTransfer } =
+		await setUpStalledTransfer('BTC')
+	const { id } = await quoteStalledTransfer('cancel')
 
 	chain.releaseTransactions()
 	chain.mineBlocks()
@@ -166,13 +182,14 @@ it('refuses a transfer that was mined during the review', async () => {
 })
 
 it('refuses a transfer to a partner who is marked as an exchanger later', async () => {
-	const { alice, bob, quote } = await setUpStalledTransfer('BTC')
+	const { alice, bob, quoteStalledTransfer } =
+		await setUpStalledTransfer('BTC')
 
 	await network.awaitResult(
 		alice.device.getSession().messaging.setBotKind(bob.address, 'exchanger')
 	)
 
-	await expect(quote('speed_up')).rejects.toMatchObject({
+	await expect(quoteStalledTransfer('speed_up')).rejects.toMatchObject({
 		code: 'not_replaceable'
 	})
 })

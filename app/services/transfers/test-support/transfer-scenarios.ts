@@ -35,7 +35,7 @@ export async function setUpSender(
 	}
 }
 
-/** Alice uses the app; `quote` prices 0.1 `coin` to Bob's address, with `fields` replaced. */
+/** Alice uses the app; `quoteDraft` prices 0.1 `coin` to Bob's address, with `fields` replaced. */
 export async function setUpForm(
 	network: TestNetwork,
 	coin: Coin,
@@ -47,7 +47,7 @@ export async function setUpForm(
 		alice,
 		bob,
 		draft,
-		quote: (fields = {}) => alice.quote({ ...draft, ...fields })
+		quoteDraft: (fields = {}) => alice.quote({ ...draft, ...fields })
 	}
 }
 

@@ -1,3 +1,5 @@
+import { CHAT_TYPE } from '@sealpost/core'
+
 import { recheckTransfer } from '@/store/transfers/transfers.thunk'
 
 import { signCoinTransfer } from '../../../../dev/accounts/sign-coin-transfer'
@@ -79,7 +81,7 @@ describe('old claims', () => {
 		const { chains } = network
 		chains.runAtTime(Date.now() - FOUR_HOURS_MS, () => {
 			const createClaim = hash => ({
-				chatType: 2,
+				chatType: CHAT_TYPE.rich,
 				plaintext: JSON.stringify({
 					type: 'btc_transaction',
 					amount: '0.01',

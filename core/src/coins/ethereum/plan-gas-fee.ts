@@ -3,15 +3,15 @@ import { addPercentage, getMaximum } from '../bigint-math'
 import { CoinError } from '../coin-error'
 
 const GWEI = 1_000_000_000n
-const MINIMUM_PRIORITY_FEE_PER_GAS = GWEI / 100n
+const MIN_PRIORITY_FEE_PER_GAS = GWEI / 100n
 const HIGH_FEE_PER_GAS = 25n * GWEI
-const MAXIMUM_FEE_PER_GAS = 5000n * GWEI
+const MAX_FEE_PER_GAS = 5000n * GWEI
 
-const MINIMUM_GAS_LIMIT = 21_000n
-const MAXIMUM_GAS_LIMIT = 1_000_000n
+const MIN_GAS_LIMIT = 21_000n
+const MAX_GAS_LIMIT = 1_000_000n
 const GAS_MARGIN_PERCENTAGE = 20n
 /** Leaves 1.5 times the base fee, which outlasts three consecutive full blocks. */
-const MINIMUM_REDUCED_FEE_PERCENTAGE = 75n
+const MIN_REDUCED_FEE_PERCENTAGE = 75n
 /** go-ethereum's price bump. */
 const REPLACEMENT_INCREASE_PERCENTAGE = 10n
 
@@ -31,12 +31,12 @@ export interface GasFeePlan extends GasParameters {
 
 function createGasFeePlan(parameters: GasParameters): GasFeePlan {
 	const { gasLimit, maxFeePerGas } = parameters
-	if (maxFeePerGas > MAXIMUM_FEE_PER_GAS) {
-		const message = `maxFeePerGas ${maxFeePerGas} exceeds ${MAXIMUM_FEE_PER_GAS}`
+	if (maxFeePerGas > MAX_FEE_PER_GAS) {
+		const message = `maxFeePerGas ${maxFeePerGas} exceeds ${MAX_FEE_PER_GAS}`
 		throw new CoinError('fee_too_high', message)
 	}
-	if (gasLimit > MAXIMUM_GAS_LIMIT) {
-		const message = `gasLimit ${gasLimit} exceeds ${MAXIMUM_GAS_LIMIT}`
+	if (gasLimit > MAX_GAS_LIMIT) {
+		const message = `gasLimit ${gasLimit} exceeds ${MAX_GAS_LIMIT}`
 		throw new CoinError('fee_too_high', message)
 	}
 	return {
@@ -50,12 +50,12 @@ function createGasFeePlan(parameters: GasParameters): GasFeePlan {
 export function planGasFee(estimate: QueryResult<'gas_fee'>): GasFeePlan {
 	const maxPriorityFeePerGas = getMaximum(
 		BigInt(estimate.priorityFeePerGas),
-		MINIMUM_PRIORITY_FEE_PER_GAS
+		MIN_PRIORITY_FEE_PER_GAS
 	)
 	return createGasFeePlan({
 		gasLimit: getMaximum(
 			addPercentage(BigInt(estimate.gasEstimate), GAS_MARGIN_PERCENTAGE),
-			MINIMUM_GAS_LIMIT
+			MIN_GAS_LIMIT
 		),
 		// Twice the base fee outlasts five consecutive full blocks.
 		maxFeePerGas:
@@ -75,7 +75,7 @@ export function reduceGasFee(
 	const minimumFeePerGas =
 		maxPriorityFeePerGas +
 		((plan.maxFeePerGas - maxPriorityFeePerGas) *
-			MINIMUM_REDUCED_FEE_PERCENTAGE) /
+			MIN_REDUCED_FEE_PERCENTAGE) /
 			100n
 	return maxFeePerGas < minimumFeePerGas
 		? null
@@ -91,15 +91,15 @@ export function planReplacementGasFee(request: {
 	estimate: QueryResult<'gas_fee'>
 }): GasFeePlan {
 	const { original } = request
-	const current = planGasFee(request.estimate)
-	const raiseField = (field: keyof typeof original) =>
+	const currentPlan = planGasFee(request.estimate)
+	const increaseFeeField = (field: keyof typeof original) =>
 		getMaximum(
-			current[field],
+			currentPlan[field],
 			addPercentage(original[field], REPLACEMENT_INCREASE_PERCENTAGE)
 		)
 	return createGasFeePlan({
-		gasLimit: current.gasLimit,
-		maxFeePerGas: raiseField('maxFeePerGas'),
-		maxPriorityFeePerGas: raiseField('maxPriorityFeePerGas')
+		gasLimit: currentPlan.gasLimit,
+		maxFeePerGas: increaseFeeField('maxFeePerGas'),
+		maxPriorityFeePerGas: increaseFeeField('maxPriorityFeePerGas')
 	})
 }

@@ -18,7 +18,7 @@ const REGTEST = {
 	scriptHash: 0xc4,
 	wif: 0xef
 }
-const MINIMUM_FEE_RATE = 1000n
+const MIN_FEE_RATE = 1000n
 const COINBASE_MATURITY = 100
 
 let node
@@ -57,7 +57,7 @@ async function createWallet(scheme, outputCount = 1) {
 		ownAddress,
 		unspentOutputs,
 		tipHeight: await node.callMethod('getblockcount'),
-		satoshisPerKilobyte: MINIMUM_FEE_RATE
+		satoshisPerKilobyte: MIN_FEE_RATE
 	}
 
 	async function broadcastPlan(plan) {

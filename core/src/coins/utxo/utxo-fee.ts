@@ -10,8 +10,8 @@ import {
 
 const KILOBYTE = 1000n
 /** In satoshis per kilobyte: 1 and 1,000 sat/vB. */
-const MINIMUM_FEE_RATE = 1000n
-const MAXIMUM_FEE_RATE = 1_000_000n
+const MIN_FEE_RATE = 1000n
+const MAX_FEE_RATE = 1_000_000n
 
 const LEGACY_SIZES = { overhead: 10, input: 148 }
 const SEGWIT_SIZES = { overhead: 11, input: 68 }
@@ -58,10 +58,10 @@ export function createFeeCalculator(
 	if (satoshisPerKilobyte === undefined) {
 		throw new TypeError(`satoshisPerKilobyte is required on ${network}`)
 	}
-	if (satoshisPerKilobyte > MAXIMUM_FEE_RATE) {
-		const message = `satoshisPerKilobyte ${satoshisPerKilobyte} exceeds ${MAXIMUM_FEE_RATE}`
+	if (satoshisPerKilobyte > MAX_FEE_RATE) {
+		const message = `satoshisPerKilobyte ${satoshisPerKilobyte} exceeds ${MAX_FEE_RATE}`
 		throw new CoinError('fee_too_high', message)
 	}
-	const feeRate = getMaximum(satoshisPerKilobyte, MINIMUM_FEE_RATE)
+	const feeRate = getMaximum(satoshisPerKilobyte, MIN_FEE_RATE)
 	return size => divideRoundingUp(feeRate * BigInt(size), KILOBYTE)
 }

@@ -33,16 +33,19 @@ export function verifyUnspentOutput(
 	const { id, outputs, isCoinbase } = transaction
 	if (id !== output.transactionId)
 		throw createError(`transaction has id ${id}`)
-	const actual = outputs[output.outputIndex]
-	if (!actual) throw createError(`transaction has ${outputs.length} outputs`)
+	const actualOutput = outputs[output.outputIndex]
+	if (!actualOutput)
+		throw createError(`transaction has ${outputs.length} outputs`)
 	if (
-		!actual.address ||
-		!isSameAddress(network, actual.address, ownAddress)
+		!actualOutput.address ||
+		!isSameAddress(network, actualOutput.address, ownAddress)
 	) {
 		throw createError('the script does not pay ownAddress')
 	}
-	if (actual.amount !== output.amount) {
-		throw createError(`amount is ${actual.amount}, not ${output.amount}`)
+	if (actualOutput.amount !== output.amount) {
+		throw createError(
+			`amount is ${actualOutput.amount}, not ${output.amount}`
+		)
 	}
 	return { ...output, isCoinbase }
 }

@@ -27,7 +27,7 @@ const createAdapter = createNodeAdapterFactory({
 export function useRecordedNode({ isCustom = false } = {}) {
 	const node = {}
 
-	function respond(response, request) {
+	function sendResponse(response, request) {
 		const { pathname, searchParams } = new URL(request.url, node.stub.url)
 		const route = node.routes[pathname.replace('/api', '')]
 		const reply =
@@ -43,7 +43,7 @@ export function useRecordedNode({ isCustom = false } = {}) {
 	}
 
 	beforeEach(async () => {
-		const stub = await startHttpStub(respond)
+		const stub = await startHttpStub(sendResponse)
 		const adapter = createAdapter({
 			network: 'ADM',
 			url: stub.url,

@@ -79,7 +79,7 @@ export function useStubNode(network, createRoutes) {
 		)
 	}
 
-	function respond(response) {
+	function sendResponse(response) {
 		const { status, body } = node.transformReply(
 			answerRequest(node.stub.requests.at(-1))
 		)
@@ -93,7 +93,7 @@ export function useStubNode(network, createRoutes) {
 	}
 
 	beforeEach(async () => {
-		const stub = await startHttpStub(respond)
+		const stub = await startHttpStub(sendResponse)
 		Object.assign(node, connectAdapter(network, stub.url), {
 			stub,
 			routes: createRoutes(),

@@ -1,6 +1,7 @@
+import { compareMessageOrder } from '../test-support/compare-message-order'
 import { getMessageCases } from '../test-support/message-cases'
 
-import { compareMessageOrder, deduplicateMessages } from './message-order'
+import { deduplicateMessages } from './deduplicate-messages'
 
 const message = { id: '5', height: 500, timestamp: 9000 }
 

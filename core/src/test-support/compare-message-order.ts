@@ -1,4 +1,4 @@
-export interface MessageOrderKey {
+interface MessageOrderKey {
 	/** Decimal string without leading zeros. */
 	id: string
 	/** `null` while the message is pending. */
@@ -17,7 +17,10 @@ function compareIds(first: string, second: string): number {
 	return first.length - second.length || (first < second ? -1 : 1)
 }
 
-/** Oldest first: by height with pending last, then timestamp, then numeric id. */
+/**
+ * Oldest first: by height with pending last, then timestamp, then numeric id.
+ * The app sorts by a stored key; this is the reference that the key is tested against.
+ */
 export function compareMessageOrder(
 	first: MessageOrderKey,
 	second: MessageOrderKey
@@ -27,17 +30,4 @@ export function compareMessageOrder(
 		first.timestamp - second.timestamp ||
 		compareIds(first.id, second.id)
 	)
-}
-
-/** Keeps the last copy of each id, except that a pending copy never replaces a confirmed one. */
-export function deduplicateMessages<Message extends MessageOrderKey>(
-	messages: readonly Message[]
-): Message[] {
-	const messagesById = new Map<string, Message>()
-	for (const message of messages) {
-		const previousHeight = messagesById.get(message.id)?.height ?? null
-		if (message.height !== null || previousHeight === null)
-			messagesById.set(message.id, message)
-	}
-	return [...messagesById.values()]
 }
