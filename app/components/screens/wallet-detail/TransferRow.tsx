@@ -85,7 +85,7 @@ const TransferRow: FC<TransferRowProps> = ({
 					color={getAmountColor(transfer)}
 					isTabular
 				>
-					{status === 'failed' ? '' : sign}
+					{status === 'failed' || amount === '0' ? '' : sign}
 					{formatCoins(amount, coin)}
 				</AppText>
 			</View>
