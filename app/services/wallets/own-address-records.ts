@@ -17,7 +17,7 @@ const REQUIRED_RECORD_DEPTH = 2
 const DEPTH_POLL_INTERVAL_MS = 3000
 
 interface RecordRow {
-	address: string
+	address: string | null
 	height: number | null
 }
 
@@ -79,14 +79,12 @@ export function createOwnAddressRecords(
 	let cancelDepthPoll: (() => void) | undefined
 
 	async function getRecord(network: CoinNetwork): Promise<OwnAddressRecord> {
-		const { records, tipHeight } = await publishedAddresses.getRecords(
-			keys.address,
-			network
-		)
+		const { records, newestRecord, tipHeight } =
+			await publishedAddresses.getRecords(keys.address, network)
 		for (const { address } of records) onAddressPublished(network, address)
 		const newest = pickNewest(
 			await database.runRead(sql => findNewestRow(sql, network)),
-			records[0]
+			newestRecord
 		)
 		const isPending = newest?.height === null
 		const isShallow =
@@ -172,7 +170,7 @@ export function createOwnAddressRecords(
 			for (const [index, network] of networks.entries()) {
 				const newest = pickNewest(
 					await findNewestRow(transaction, network),
-					pages[index]?.records[0]
+					pages[index]?.newestRecord
 				)
 				if (newest?.address === addresses[network]) continue
 				await ledger.enqueueRecord(transaction, {

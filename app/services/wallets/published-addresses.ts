@@ -19,8 +19,8 @@ export interface PublishedAddress {
 interface RecordPage {
 	/** Newest first, without malformed values. */
 	records: PublishedAddress[]
-	/** The value of the newest record; `null` without one, or when it is malformed. */
-	currentAddress: string | null
+	/** The record that decides where partners pay. `address` is `null` when its value is malformed. */
+	newestRecord: { address: string | null; height: number } | undefined
 	tipHeight: number
 }
 
@@ -52,11 +52,12 @@ export function createPublishedAddresses(
 			const address = normalizeAddress(network, value)
 			return address === null ? [] : [{ address, height, timeMs }]
 		})
-		const currentAddress = normalizeAddress(
-			network,
-			page.records[0]?.value ?? ''
-		)
-		return { records, currentAddress, tipHeight: page.height }
+		const [newest] = page.records
+		const newestRecord = newest && {
+			address: normalizeAddress(network, newest.value),
+			height: newest.height
+		}
+		return { records, newestRecord, tipHeight: page.height }
 	}
 
 	const getRecords: PublishedAddresses['getRecords'] = (

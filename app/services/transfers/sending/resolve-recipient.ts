@@ -106,10 +106,11 @@ async function resolveCoinPartner(
 			'partner_key_missing',
 			'the partner has no public key'
 		)
-	const { records, currentAddress: toAddress } = await context.getCached(
+	const { records, newestRecord } = await context.getCached(
 		`records:${network}:${address}`,
 		() => context.publishedAddresses.refreshRecords(address, network)
 	)
+	const toAddress = newestRecord?.address ?? null
 	if (toAddress === null || !isPayableAddress(network, toAddress))
 		throw new TransferError(
 			'partner_address_missing',
