@@ -103,3 +103,15 @@ it('keeps the identity of unrelated selections when a balance changes', () => {
 	expect(selectWallet(store.getState(), 'BTC')).toBe(wallet)
 	expect(selectWalletPreferences(store.getState())).toBe(preferences)
 })
+
+it('appends a coin that the persisted order lacks when a session opens', () => {
+	const state = createStore().getState()
+	const coinOrder = SUPPORTED_COINS.filter(coin => coin !== 'SKL').reverse()
+
+	const nextState = rootReducer(
+		{ ...state, wallets: { ...state.wallets, coinOrder } },
+		{ type: 'session/opened', payload: { address: 'U1', publicKey: '00' } }
+	)
+
+	expect(selectCoinOrder(nextState)).toEqual([...coinOrder, 'SKL'])
+})

@@ -74,9 +74,13 @@ export const walletsSlice = createSlice({
 	},
 	extraReducers: builder =>
 		builder
-			// The persisted addresses are unauthenticated; only those from the database are shown.
 			.addMatcher(matchEvent('session/opened'), state => {
+				// The persisted addresses are unauthenticated; only those from the database are shown.
 				state.addresses = null
+				// An order that an earlier release persisted lacks the coins added since.
+				for (const coin of SUPPORTED_COINS)
+					if (!state.coinOrder.includes(coin))
+						state.coinOrder.push(coin)
 			})
 			.addMatcher(
 				matchEvent('wallets/addressesLoaded'),
