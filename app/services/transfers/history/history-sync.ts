@@ -19,6 +19,8 @@ import {
 import { storeReportedTransaction } from './store-reported-transaction'
 
 const EMPTY_BALANCE_KEY = '0/0'
+/** An honest page is empty only when the relay has omitted all of its candidates, which is rare. */
+const MAX_EMPTY_PAGE_COUNT = 50
 
 interface ExternalWallet {
 	coin: ExternalCoin
@@ -135,12 +137,19 @@ export function createHistorySync(
 			(range?.newestHeight ?? Infinity) -
 			TRACKING_RULES[getCoinNetwork(wallet.coin)].finalityDepth
 		let page = firstPage
+		let emptyPageCount = 0
 		let newestHeight = Math.max(0, ...listHeights(page))
 		while (
 			range &&
 			page.nextCursor !== null &&
 			listHeights(page).every(height => height > finalHeight)
 		) {
+			if (page.transactions.length === 0) emptyPageCount += 1
+			if (emptyPageCount > MAX_EMPTY_PAGE_COUNT)
+				throw new TransferError(
+					'invalid_relay_data',
+					`the history of ${wallet.coin} has more than ${MAX_EMPTY_PAGE_COUNT} empty pages`
+				)
 			page = await syncPage(wallet, page.nextCursor)
 			newestHeight = Math.max(newestHeight, ...listHeights(page))
 		}

@@ -210,3 +210,24 @@ it('reads the balance again when a page lists a transaction that had no push', a
 
 	expect(alice.getWallet('ETH').balance.amount).toBe('5')
 })
+
+it('stops following a relay that returns only empty pages', async () => {
+	const bob = await logInWithDeposits(1)
+	await bob.readHistory('BTC')
+	let pageCount = 0
+	// The node would refuse a forged cursor, so it is removed from each request.
+	bob.device.link.interceptFrames(({ text }, deliver) => {
+		const frame = JSON.parse(text)
+		if (frame.method === 'history') delete frame.params.cursor
+		if (frame.value?.nextCursor !== undefined) {
+			frame.value.transactions = []
+			frame.value.nextCursor =
+				++pageCount < 100 ? String(pageCount) : null
+		}
+		deliver(JSON.stringify(frame))
+	})
+
+	await expect(
+		network.awaitResult(bob.device.getSession().wallets.loadHistory('BTC'))
+	).rejects.toMatchObject({ code: 'invalid_relay_data' })
+})
