@@ -93,8 +93,6 @@ export interface AdmLedger {
 	getAdmBalance(): AdmBalance | null
 	/** Rejects with `RelayError`. */
 	refreshAdmBalance(): Promise<AdmBalance>
-	/** The latest height that the relay reported in this session, or `null`. */
-	getAdmHeight(): number | null
 	/** Call it before `start`. */
 	addLedgerObserver(observer: LedgerObserver): void
 	/** With a comment, `findPublicKey` must have found the recipient's key. */

@@ -23,8 +23,6 @@ export function isTimeReached(
 export interface ChainState {
 	load(sql: SqlExecutor): Promise<void>
 	saveClockOffset(sql: SqlExecutor): Promise<void>
-	/** `null` until the relay reports a height in this session. */
-	getHeight(): number | null
 	setHeight(height: number): void
 	/** The reported height, or else the stored one. */
 	estimateHeight(): number
@@ -53,7 +51,6 @@ export function createChainState({ clock, relay }: SessionContext): ChainState {
 		},
 		saveClockOffset: sql =>
 			saveState(sql, 'clockOffsetMs', clockOffsetMs ?? 0),
-		getHeight: () => reportedHeight,
 		setHeight(height) {
 			reportedHeight = height
 		},

@@ -117,7 +117,6 @@ export function createMessagingService(
 		findPublicKey: directory.findPublicKey,
 		getAdmBalance: balance.getBalance,
 		refreshAdmBalance: balance.refreshBalance,
-		getAdmHeight: chain.getHeight,
 		enqueueAdmTransfer: queue.enqueueAdmTransfer,
 		enqueueClaim: queue.enqueueClaim,
 		enqueueRecord: queue.enqueueRecord,
