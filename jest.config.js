@@ -5,34 +5,67 @@ const ES_MODULE_PACKAGES = [
 	'marked',
 	'micro-'
 ]
+/** The `react-native` export condition selects further ES modules. */
+const PHONE_ES_MODULE_PACKAGES = [
+	...ES_MODULE_PACKAGES,
+	'@reduxjs',
+	'immer',
+	'lucide-react-native',
+	'react-redux'
+]
 const REACT_NATIVE_PACKAGES = [
 	'@expo',
 	'@gorhom',
 	'@react-native',
 	'@react-navigation',
-	'@reduxjs',
 	'expo',
-	'immer',
-	'lucide-react-native',
 	'react-native',
-	'react-redux',
 	'standard-navigation'
+]
+
+/** In the phone projects, Babel transforms the rest: Flow, worklets and the app's React code. */
+const SWC_PATH_PATTERNS = [
+	// This repository's `.ts` files, except hooks, which may contain worklets.
+	'^(?!.*/node_modules/).*/(?!use[A-Z])[^/]+\\.ts$',
+	`/node_modules/(${PHONE_ES_MODULE_PACKAGES.join('|')}).+\\.m?js$`,
+	// Compiled React Native libraries.
+	'/node_modules/.+/lib/(commonjs|module)/.+\\.js$'
+]
+
+const swcTransformer = [
+	'@swc/jest',
+	{
+		jsc: {
+			target: 'es2022',
+			parser: { syntax: 'typescript', tsx: true },
+			transform: { react: { runtime: 'automatic' } }
+		},
+		// A package is loaded at its first use; most tests never use the relay's HTTP clients.
+		module: { lazy: true }
+	}
 ]
 
 const commonOptions = {
 	// A global lookup through Jest's sandbox makes tweetnacl about 10 times slower.
 	sandboxInjectedGlobals: [
 		'Array',
+		'ArrayBuffer',
 		'BigInt',
+		'Error',
 		'Float64Array',
 		'JSON',
+		'Map',
 		'Math',
 		'Number',
 		'Object',
+		'Promise',
+		'Reflect',
+		'Set',
 		'String',
 		'Uint32Array',
 		'Uint8Array'
 	],
+	setupFiles: ['<rootDir>/app/test-support/memoize-key-derivation.ts'],
 	moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/$1' },
 	roots: ['app', 'bench', 'core', 'dev', 'relay']
 }
@@ -47,24 +80,24 @@ const nodeProject = {
 	testMatch: ['**/*.spec.ts'],
 	// These suites need an external program and have their own npm scripts.
 	testPathIgnorePatterns: ['\\.(bundle|live|regtest)\\.spec\\.ts$'],
-	transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+	transform: { '\\.m?[jt]s$': swcTransformer },
 	transformIgnorePatterns: [createIgnorePattern(ES_MODULE_PACKAGES)]
 }
 
 function createPhoneProject(platform) {
-	const preset = require(`jest-expo/${platform}/jest-preset`)
 	return {
 		...commonOptions,
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
 		testMatch: ['**/*.spec.tsx'],
 		setupFilesAfterEnv: [
-			'<rootDir>/app/test-support/set-up-native-mocks.ts'
+			'<rootDir>/app/test-support/set-up-native-mocks.ts',
+			'<rootDir>/app/test-support/fail-on-console.ts'
 		],
-		transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+		transform: { [SWC_PATH_PATTERNS.join('|')]: swcTransformer },
 		transformIgnorePatterns: [
 			createIgnorePattern([
-				...ES_MODULE_PACKAGES,
+				...PHONE_ES_MODULE_PACKAGES,
 				...REACT_NATIVE_PACKAGES
 			]),
 			'/node_modules/react-native-reanimated/plugin/',

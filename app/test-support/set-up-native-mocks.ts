@@ -28,5 +28,8 @@ const FRAME_DURATION_MS = 16
 globalThis.requestAnimationFrame = callback =>
 	setTimeout(() => callback(performance.now()), FRAME_DURATION_MS)
 
+// React captures a stack trace for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10
+
 // The first render of a file transforms its lazily loaded modules.
 configure({ asyncUtilTimeout: 30_000 })

@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
+import { availableParallelism } from 'node:os'
 import path from 'node:path'
 import serveStatic from 'serve-static'
 
@@ -22,6 +23,9 @@ export default async function setUpPreview(): Promise<
 			'web',
 			'--dev',
 			'--no-minify',
+			// Metro's default is one worker on a 2-core machine.
+			'--max-workers',
+			String(availableParallelism()),
 			'--output-dir',
 			OUTPUT_DIRECTORY
 		]),

@@ -105,8 +105,8 @@ describe('fields', () => {
 		await fillField('Amount', '2.5')
 		await network.advanceTime(1000)
 
-		await device.lock()
-		await device.unlock()
+		await act(device.lock)
+		await act(device.unlock)
 
 		expect(await screen.findByDisplayValue('2.5')).toBeOnTheScreen()
 		expect(screen.getByLabelText('To')).toHaveDisplayValue(bob.address)
