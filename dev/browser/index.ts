@@ -11,7 +11,10 @@ import { createTestPassphrase } from '../accounts/account-identity'
 import { TEST_PIN } from '../development.config'
 
 import { createBrowserDependencies } from './create-browser-dependencies'
-import { takePreviewOptions } from './preview-options'
+import { createPreview } from './create-preview'
+import { injectFaults } from './inject-faults'
+import { hasFault } from './preview-faults'
+import { type PreviewOptions, takePreviewOptions } from './preview-options'
 
 /** A profile that already holds an account keeps it and shows Unlock. */
 async function logInTestAccount(
@@ -23,16 +26,35 @@ async function logInTestAccount(
 	await runtime.services.account.completeOnboarding(TEST_PIN)
 }
 
-async function startPreview(): Promise<void> {
-	const options = takePreviewOptions()
-	const dependencies = await createBrowserDependencies(options)
-	const runtime = createRuntime(dependencies)
-	if (options.loginName !== null || options.appearance) await runtime.start()
-	if (options.appearance)
-		runtime.store.dispatch(setAppearance(options.appearance))
+function applyAppearance(
+	{ store }: AppRuntime,
+	{ appearance }: PreviewOptions
+): void {
+	if (appearance) store.dispatch(setAppearance(appearance))
+}
+
+async function prepareRuntime(
+	runtime: AppRuntime,
+	options: PreviewOptions
+): Promise<void> {
+	if (options.loginName === null && !options.appearance) return
+	await runtime.start()
+	applyAppearance(runtime, options)
 	if (options.loginName !== null)
 		await logInTestAccount(runtime, options.loginName)
-	registerRootComponent(createApp(dependencies, runtime))
+}
+
+async function startPreview(): Promise<void> {
+	const options = takePreviewOptions()
+	const dependencies = injectFaults(await createBrowserDependencies(options))
+	const runtime = createRuntime(dependencies)
+	// With a keystore fault, the app must run its own start in order to show the result.
+	if (hasFault('stall', 'keystore') || hasFault('fail', 'keystore'))
+		applyAppearance(runtime, options)
+	else await prepareRuntime(runtime, options)
+	registerRootComponent(
+		createPreview(createApp(dependencies, runtime), options.fontScale)
+	)
 }
 
 void startPreview()

@@ -8,6 +8,7 @@ export interface PreviewOptions {
 	loginName: string | null
 	relayUrls: string[]
 	appearance: 'dark' | 'light' | undefined
+	fontScale: number
 	cameraPermission: string | null
 	hasBiometrics: boolean
 	initialLink: string | null
@@ -30,6 +31,7 @@ export function takePreviewOptions(): PreviewOptions {
 		appearance: APPEARANCES.find(
 			name => name === parameters.get('appearance')
 		),
+		fontScale: Number(parameters.get('fontScale')) || 1,
 		cameraPermission: parameters.get('camera'),
 		hasBiometrics: parameters.has('biometrics'),
 		initialLink: parameters.get('link')

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import path from 'node:path'
 
 import { createI18n } from '../../app/locales/create-i18n'
@@ -9,11 +10,20 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots')
 /** Reanimated runs outside CSS, so Playwright cannot finish its animations. */
 const ANIMATION_DURATION_MS = 600
 
-/** Each scenario runs once per project: dark, light, and Russian on a small phone. */
-export const test = appTest.extend({
-	openDevice: async ({ openDevice, colorScheme }, provideFixture) => {
+export interface ScreenshotOptions {
+	fontScale: number
+}
+
+/** Each scenario runs once per project: dark, light, Russian on a small phone, and large font. */
+export const test = appTest.extend<ScreenshotOptions & { t: TFunction }>({
+	fontScale: [1, { option: true }],
+
+	openDevice: async (
+		{ openDevice, colorScheme, fontScale },
+		provideFixture
+	) => {
 		await provideFixture(options =>
-			openDevice({ appearance: colorScheme, ...options })
+			openDevice({ appearance: colorScheme, fontScale, ...options })
 		)
 	},
 

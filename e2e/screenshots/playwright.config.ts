@@ -2,7 +2,9 @@ import { defineConfig } from '@playwright/test'
 
 import baseConfig from '../../playwright.config'
 
-export default defineConfig(baseConfig, {
+import type { ScreenshotOptions } from './fixtures'
+
+export default defineConfig<ScreenshotOptions>(baseConfig, {
 	testDir: '.',
 	testMatch: '*.screenshots.ts',
 	globalSetup: '../support/set-up-preview.ts',
@@ -17,6 +19,7 @@ export default defineConfig(baseConfig, {
 				locale: 'ru-RU',
 				viewport: { width: 320, height: 568 }
 			}
-		}
+		},
+		{ name: 'large-font', use: { colorScheme: 'dark', fontScale: 2 } }
 	]
 })

@@ -29,6 +29,7 @@ export interface DeviceOptions extends Pick<
 	account?: { name: string }
 	relayUrls?: string[]
 	appearance?: 'dark' | 'light'
+	fontScale?: number
 	camera?: 'granted' | 'denied'
 	hasBiometrics?: boolean
 	/** The deep link that launches the app. */
@@ -47,6 +48,7 @@ function createPreviewUrl({
 	account,
 	relayUrls = [],
 	appearance,
+	fontScale,
 	camera = 'granted',
 	hasBiometrics,
 	link
@@ -58,6 +60,7 @@ function createPreviewUrl({
 		url.searchParams.append('relay', relayUrl)
 	if (account) url.searchParams.set('login', account.name)
 	if (appearance) url.searchParams.set('appearance', appearance)
+	if (fontScale) url.searchParams.set('fontScale', String(fontScale))
 	if (hasBiometrics) url.searchParams.set('biometrics', '')
 	if (link) url.searchParams.set('link', link)
 	return url.href
@@ -93,6 +96,7 @@ export const test = baseTest.extend<Fixtures>({
 				account,
 				relayUrls = [standIn.relay.url],
 				appearance,
+				fontScale,
 				camera,
 				hasBiometrics,
 				link,
@@ -109,6 +113,7 @@ export const test = baseTest.extend<Fixtures>({
 					account,
 					relayUrls,
 					appearance,
+					fontScale,
 					camera,
 					hasBiometrics,
 					link

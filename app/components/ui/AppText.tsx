@@ -1,8 +1,7 @@
-import type { FC } from 'react'
+import { type FC, useContext } from 'react'
 import {
 	Platform,
 	StyleSheet,
-	Text,
 	type TextProps,
 	type TextStyle
 } from 'react-native'
@@ -15,6 +14,8 @@ import {
 	TYPOGRAPHY,
 	type TextVariant
 } from '@/config/theme.config'
+
+import { TextSystemContext } from '@/providers/text-system.context'
 
 export interface AppTextProps extends TextProps {
 	variant?: TextVariant
@@ -37,6 +38,7 @@ const AppText: FC<AppTextProps> = ({
 	style,
 	...textProps
 }) => {
+	const { Text } = useContext(TextSystemContext)
 	const { colors } = useTheme()
 	const isOversized = variant === 'display' || variant === 'heading'
 

@@ -7,7 +7,11 @@ import {
 	useImperativeHandle,
 	useRef
 } from 'react'
-import { type FocusEvent, TextInput, type TextInputProps } from 'react-native'
+import {
+	type FocusEvent,
+	type TextInput,
+	type TextInputProps
+} from 'react-native'
 
 import { createThemedStyles, useTheme } from '@/hooks/useTheme'
 
@@ -15,6 +19,7 @@ import { FONT_SCALES, TYPOGRAPHY } from '@/config/theme.config'
 
 import { ActivityContext } from '@/providers/activity.context'
 import { SheetOpeningContext } from '@/providers/overlay.context'
+import { TextSystemContext } from '@/providers/text-system.context'
 
 export interface AppTextInputProps extends TextInputProps {
 	ref?: Ref<TextInput | null>
@@ -30,6 +35,7 @@ const AppTextInput: FC<AppTextInputProps> = ({
 	...inputProps
 }) => {
 	const { colors, colorScheme } = useTheme()
+	const textSystem = useContext(TextSystemContext)
 	const styles = useStyles()
 	const sheet = useBottomSheetInternal(true)
 	const isSheetOpening = useContext(SheetOpeningContext)
@@ -60,7 +66,7 @@ const AppTextInput: FC<AppTextInputProps> = ({
 	}
 
 	return (
-		<TextInput
+		<textSystem.TextInput
 			ref={inputRef}
 			onFocus={handleFocus}
 			onChangeText={handleChangeText}

@@ -1,16 +1,12 @@
 import { PASSPHRASE_WORD_COUNT } from '@sealpost/core'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-	Platform,
-	type TextInputProps,
-	View,
-	useWindowDimensions
-} from 'react-native'
+import { Platform, type TextInputProps, View } from 'react-native'
 
 import AppText from '@/components/ui/AppText'
 import AppTextInput from '@/components/ui/AppTextInput'
 
+import { useFontScale } from '@/hooks/useFontScale'
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import { FONT_SCALES, MIN_TOUCH_SIZE } from '@/config/theme.config'
@@ -40,8 +36,7 @@ const WordCell: FC<{ entry: PassphraseEntry; index: number }> = ({
 }) => {
 	const { t } = useTranslation('onboarding')
 	const styles = useStyles()
-	const { fontScale } = useWindowDimensions()
-	const numberWidth = NUMBER_WIDTH * Math.min(fontScale, FONT_SCALES.large)
+	const numberWidth = NUMBER_WIDTH * useFontScale(FONT_SCALES.large)
 	const text = entry.cells[index] ?? ''
 	const isUnknown = entry.unknownWordIndexes.includes(index)
 

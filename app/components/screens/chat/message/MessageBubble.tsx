@@ -1,10 +1,11 @@
 import { getTextDirection } from '@sealpost/core'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/ui/AppText'
 
+import { useFontScale } from '@/hooks/useFontScale'
 import { useFormatters } from '@/hooks/useFormatters'
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { usePartner } from '@/hooks/usePartner'
@@ -47,7 +48,7 @@ const hasPlaceholder = (kind: string): kind is keyof typeof PLACEHOLDER_NOTES =>
 const MessageBubble: FC<MessageBubbleProps> = ({ message, isGrouped }) => {
 	const { t } = useTranslation(['chats', 'chat'])
 	const { formatTime } = useFormatters()
-	const { fontScale } = useWindowDimensions()
+	const fontScale = useFontScale()
 	const isLargeFont = useIsLargeFont()
 	const { openLink } = useChatActions()
 	const { botKind } = usePartner(message.partnerAddress)

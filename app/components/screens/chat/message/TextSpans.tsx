@@ -1,10 +1,12 @@
 import type { TextSpan } from '@sealpost/core'
-import type { FC } from 'react'
-import { StyleSheet, Text } from 'react-native'
+import { type FC, useContext } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { MONO_FONT_FAMILY } from '@/components/ui/AppText'
 
 import { TYPOGRAPHY } from '@/config/theme.config'
+
+import { TextSystemContext } from '@/providers/text-system.context'
 
 interface TextSpansProps {
 	spans: TextSpan[]
@@ -12,8 +14,10 @@ interface TextSpansProps {
 	onLinkPress?(url: string): void
 }
 
-const TextSpans: FC<TextSpansProps> = ({ spans, linkColor, onLinkPress }) =>
-	spans.map(({ text, url, ...format }, index) => {
+const TextSpans: FC<TextSpansProps> = ({ spans, linkColor, onLinkPress }) => {
+	const { Text } = useContext(TextSystemContext)
+
+	return spans.map(({ text, url, ...format }, index) => {
 		const style = [
 			format.isBold && styles.bold,
 			format.isItalic && styles.italic,
@@ -35,6 +39,7 @@ const TextSpans: FC<TextSpansProps> = ({ spans, linkColor, onLinkPress }) =>
 			</Text>
 		)
 	})
+}
 
 const styles = StyleSheet.create({
 	bold: { fontWeight: '700' },
