@@ -14,7 +14,8 @@ export interface ToastContent {
 interface ToastControls {
 	/** Replaces the visible toast. */
 	showToast(content: ToastContent): void
-	hideToast(): void
+	/** Removes the toast without its exit transition. */
+	clearToast(): void
 }
 
 const VISIBILITY_MS = 3000
@@ -30,7 +31,7 @@ const TOAST_CONTROLS: ToastControls = {
 		})
 		AccessibilityInfo.announceForAccessibility(content.message)
 	},
-	hideToast: () => Toast.hide()
+	clearToast: () => Toast.show({ type: 'cleared', autoHide: false })
 }
 
 export const useToast = (): ToastControls => TOAST_CONTROLS

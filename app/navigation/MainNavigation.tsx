@@ -45,14 +45,14 @@ const MainNavigation: FC<MainNavigationProps> = ({
 	pendingLink: { url, clearUrl }
 }) => {
 	const { t } = useTranslation()
-	const { showToast, hideToast } = useToast()
+	const { showToast, clearToast } = useToast()
 	const navigation = useNavigationContainerRef<MainParamList>()
 	const reportActivity = useContext(ActivityContext)
 	const [isReady, setIsReady] = useState(false)
 	useStaleDraftCleanup(savedState.current !== undefined)
 
 	// A toast can name a chat, so it must not stay above the Unlock screen.
-	useEffect(() => hideToast, [hideToast])
+	useEffect(() => clearToast, [clearToast])
 
 	useEffect(() => {
 		if (!isReady || url === null) return

@@ -2,17 +2,14 @@ import type { Network } from '@sealpost/core'
 import ServerOff from 'lucide-react-native/icons/server-off'
 import Unplug from 'lucide-react-native/icons/unplug'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { type FC, useContext } from 'react'
+import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import Banner from '@/components/ui/Banner'
+import BannerSlot from '@/components/ui/BannerSlot'
 
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useAppSelector } from '@/hooks/useStore'
-
-import { SlowConnectionContext } from '@/providers/slow-connection.context'
-
-import { selectConnectionProblem } from '@/store/connection/connection.selector'
+import { useConnectionProblem } from '@/hooks/useConnectionProblem'
 
 const APPEARANCES = {
 	offline: { tone: 'warning', icon: WifiOff },
@@ -33,28 +30,26 @@ const ConnectionBanner: FC<ConnectionBannerProps> = ({
 }) => {
 	const { t } = useTranslation('nodes')
 	const navigation = useAppNavigation()
-	const problem = useAppSelector(state =>
-		selectConnectionProblem(state, network)
-	)
-	const isConnectingSlowly = useContext(SlowConnectionContext)
-
-	if (!problem || (problem === 'connecting' && !isConnectingSlowly))
-		return null
+	const problem = useConnectionProblem(network)
 	const link = subject !== 'nodes' && {
 		actionLabel: t('title'),
 		onPress: () => navigation.navigate('Nodes')
 	}
 	return (
-		<Banner
-			{...APPEARANCES[problem]}
-			title={t(`banner.${problem}`)}
-			message={
-				problem === 'no_relay'
-					? t('banner.addRelay')
-					: t(`banner.${subject}`)
-			}
-			{...link}
-		/>
+		<BannerSlot>
+			{problem && (
+				<Banner
+					{...APPEARANCES[problem]}
+					title={t(`banner.${problem}`)}
+					message={
+						problem === 'no_relay'
+							? t('banner.addRelay')
+							: t(`banner.${subject}`)
+					}
+					{...link}
+				/>
+			)}
+		</BannerSlot>
 	)
 }
 

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native'
 import type { FC } from 'react'
 
 import PinPad from '@/components/ui/pin-pad/PinPad'
@@ -8,6 +9,8 @@ interface PinPromptProps {
 	title?: string
 	hint?: string
 	isDisabled?: boolean
+	/** Why the pad is disabled. It replaces `title` and `hint`. */
+	blocker?: { message: string; icon: LucideIcon }
 	/** A rejection shows the wrong-PIN or lockout message, or a generic one for any other error. */
 	onSubmit(pin: string): Promise<unknown>
 }
@@ -17,6 +20,7 @@ const PinPrompt: FC<PinPromptProps> = ({
 	title,
 	hint,
 	isDisabled = false,
+	blocker,
 	onSubmit
 }) => {
 	const pinCheck = usePinCheck(onSubmit)
@@ -24,6 +28,10 @@ const PinPrompt: FC<PinPromptProps> = ({
 	return (
 		<PinPad
 			{...pinCheck}
+			{...(blocker && {
+				error: blocker.message,
+				errorIcon: blocker.icon
+			})}
 			size='sheet'
 			title={title}
 			hint={hint}

@@ -10,7 +10,6 @@ import { SPACING, TONES, type Tone } from '@/config/theme.config'
 
 import AppPressable from './AppPressable'
 import AppText from './AppText'
-import FadeInView from './FadeInView'
 import Icon from './Icon'
 
 interface BannerProps {
@@ -24,6 +23,9 @@ interface BannerProps {
 	onPress?(): void
 }
 
+export const BANNER_HEIGHT = 52
+
+/** Render it in a `BannerSlot`. */
 const Banner: FC<BannerProps> = ({
 	tone,
 	icon,
@@ -37,57 +39,53 @@ const Banner: FC<BannerProps> = ({
 	useAnnouncement(title)
 
 	return (
-		<FadeInView offset={-SPACING.md}>
-			<AppPressable
-				role={onPress ? 'button' : 'status'}
-				onPress={onPress && (() => onPress())}
-				style={({ pressed }) => [
-					styles.banner,
-					{
-						backgroundColor:
-							colors[
-								pressed && onPress
-									? 'surfacePressed'
-									: background
-							]
-					}
-				]}
-			>
-				{icon ? (
-					<Icon icon={icon} color={foreground} />
-				) : (
-					<ActivityIndicator aria-hidden color={colors[foreground]} />
-				)}
-				<View style={styles.text}>
-					<AppText variant='detailStrong' color={foreground}>
-						{title}
+		<AppPressable
+			role={onPress ? 'button' : 'status'}
+			onPress={onPress && (() => onPress())}
+			style={({ pressed }) => [
+				styles.banner,
+				{
+					backgroundColor:
+						colors[
+							pressed && onPress ? 'surfacePressed' : background
+						]
+				}
+			]}
+		>
+			{icon ? (
+				<Icon icon={icon} color={foreground} />
+			) : (
+				<ActivityIndicator aria-hidden color={colors[foreground]} />
+			)}
+			<View style={styles.text}>
+				<AppText variant='detailStrong' color={foreground}>
+					{title}
+				</AppText>
+				{!!message && (
+					<AppText variant='caption' color='textBody'>
+						{message}
 					</AppText>
-					{!!message && (
-						<AppText variant='caption' color='textBody'>
-							{message}
-						</AppText>
-					)}
-				</View>
-				{!!actionLabel && (
-					<View style={styles.action}>
-						<AppText variant='detailStrong' color={foreground}>
-							{actionLabel}
-						</AppText>
-						<Icon
-							icon={ChevronRight}
-							size='inline'
-							color={foreground}
-						/>
-					</View>
 				)}
-			</AppPressable>
-		</FadeInView>
+			</View>
+			{!!actionLabel && (
+				<View style={styles.action}>
+					<AppText variant='detailStrong' color={foreground}>
+						{actionLabel}
+					</AppText>
+					<Icon
+						icon={ChevronRight}
+						size='inline'
+						color={foreground}
+					/>
+				</View>
+			)}
+		</AppPressable>
 	)
 }
 
 const styles = StyleSheet.create({
 	banner: {
-		minHeight: 52,
+		minHeight: BANNER_HEIGHT,
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: SPACING.lg,

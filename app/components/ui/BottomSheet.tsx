@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x'
 import {
 	type FC,
 	type PropsWithChildren,
+	type ReactNode,
 	useContext,
 	useEffect,
 	useEffectEvent,
@@ -18,6 +19,7 @@ import { SheetContext } from '@/providers/overlay.context'
 
 import AppText from './AppText'
 import IconButton from './IconButton'
+import SheetBody from './SheetBody'
 import SheetModal from './SheetModal'
 
 export interface BottomSheetProps extends PropsWithChildren {
@@ -26,6 +28,8 @@ export interface BottomSheetProps extends PropsWithChildren {
 	onClose(): void
 	title: string
 	isDismissible?: boolean
+	/** Stays in view while the title and `children` scroll above it. */
+	footer?: ReactNode
 }
 
 /** `children` render in the portal of `SheetHost` and receive only the contexts above it. */
@@ -34,6 +38,7 @@ const BottomSheet: FC<BottomSheetProps> = ({
 	onClose,
 	title,
 	isDismissible = true,
+	footer,
 	children
 }) => {
 	const { t } = useTranslation()
@@ -68,42 +73,41 @@ const BottomSheet: FC<BottomSheetProps> = ({
 			key={presentation.count}
 			isOpen={isOpen}
 			isDismissible={isDismissible}
+			isTall={Boolean(footer)}
 			onClose={onClose}
 		>
 			<View
 				role='dialog'
 				aria-label={title}
 				onAccessibilityEscape={requestClose}
-				style={styles.content}
+				style={styles.dialog}
 			>
-				<View style={styles.header}>
-					<AppText
-						role='heading'
-						variant='title'
-						maxFontSizeMultiplier={FONT_SCALES.large}
-						style={styles.title}
-					>
-						{title}
-					</AppText>
-					<IconButton
-						icon={X}
-						label={t('actions.close')}
-						isDisabled={!isDismissible}
-						onPress={onClose}
-					/>
-				</View>
-				{children}
+				<SheetBody footer={footer}>
+					<View style={styles.header}>
+						<AppText
+							role='heading'
+							variant='title'
+							maxFontSizeMultiplier={FONT_SCALES.large}
+							style={styles.title}
+						>
+							{title}
+						</AppText>
+						<IconButton
+							icon={X}
+							label={t('actions.close')}
+							isDisabled={!isDismissible}
+							onPress={onClose}
+						/>
+					</View>
+					{children}
+				</SheetBody>
 			</View>
 		</SheetModal>
 	)
 }
 
 const styles = StyleSheet.create({
-	content: {
-		gap: SPACING.xl,
-		paddingTop: SPACING.xs,
-		paddingHorizontal: SPACING.xl
-	},
+	dialog: { flexGrow: 1, flexShrink: 1 },
 	header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 	title: { flex: 1 }
 })

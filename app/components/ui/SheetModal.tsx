@@ -2,13 +2,11 @@ import {
 	BottomSheetBackdrop,
 	type BottomSheetBackdropProps,
 	type BottomSheetBackgroundProps,
-	BottomSheetModal,
-	BottomSheetScrollView
+	BottomSheetModal
 } from '@gorhom/bottom-sheet'
 import {
 	type FC,
 	type PropsWithChildren,
-	memo,
 	useCallback,
 	useLayoutEffect,
 	useRef,
@@ -20,17 +18,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createThemedStyles } from '@/hooks/useTheme'
 import { useToastClearance } from '@/hooks/useToastClearance'
 
-import { DURATIONS_MS, SPACING } from '@/config/theme.config'
+import { DURATIONS_MS } from '@/config/theme.config'
 
 import { SheetOpeningContext } from '@/providers/overlay.context'
+
+import Frozen from './Frozen'
+import { useSheetFade } from './useSheetFade'
 
 interface SheetModalProps extends PropsWithChildren {
 	isOpen: boolean
 	isDismissible: boolean
+	/** Uses almost the whole window, for content that shares it with a footer. */
+	isTall: boolean
 	onClose(): void
 }
 
-const MAX_HEIGHT_RATIO = 0.9
+const MAX_HEIGHT_RATIOS = { regular: 0.9, tall: 0.96 }
 const HANDLE_AREA_HEIGHT = 16
 const OPEN_SPRING = { stiffness: 320, damping: 34, mass: 1 }
 const CLOSE_TIMING = { duration: DURATIONS_MS.sheetClose }
@@ -41,19 +44,11 @@ const SheetBackground: FC<BottomSheetBackgroundProps> = ({ style }) => (
 	<View style={[style, useStyles().background]} />
 )
 
-/**
- * Keeps the last open content during the closing animation. A render in the
- * commit that dismisses without an animation would also add the portal again.
- */
-const FrozenWhenClosed = memo<PropsWithChildren<{ isOpen: boolean }>>(
-	({ children }) => children,
-	(_, nextProps) => !nextProps.isOpen
-)
-
 /** One presentation of a sheet: it opens when mounted and cannot reopen. */
 const SheetModal: FC<SheetModalProps> = ({
 	isOpen,
 	isDismissible,
+	isTall,
 	onClose,
 	children
 }) => {
@@ -61,12 +56,14 @@ const SheetModal: FC<SheetModalProps> = ({
 	const insets = useSafeAreaInsets()
 	const windowHeight = useWindowDimensions().height
 	const reportLayout = useToastClearance(isOpen, HANDLE_AREA_HEIGHT)
+	const { FadeContainer, isShown } = useSheetFade(isOpen)
 	const [isOpening, setIsOpening] = useState(true)
 	const modalRef = useRef<BottomSheetModal>(null)
 	const isPresentedRef = useRef(false)
+	const isOpenRef = useRef(isOpen)
 
 	useLayoutEffect(() => {
-		if (!isOpen) return
+		if (!isShown) return
 		const modal = modalRef.current
 		isPresentedRef.current = true
 		modal?.present()
@@ -75,6 +72,10 @@ const SheetModal: FC<SheetModalProps> = ({
 			isPresentedRef.current = false
 			modal?.dismiss(CLOSE_TIMING)
 		}
+	}, [isShown])
+
+	useLayoutEffect(() => {
+		isOpenRef.current = isOpen
 	}, [isOpen])
 
 	const handleDismiss = () => {
@@ -92,7 +93,7 @@ const SheetModal: FC<SheetModalProps> = ({
 	}
 
 	// Touches are captured while closing, so that a double tap cannot repeat an action.
-	const isClosing = () => !isPresentedRef.current
+	const isClosing = () => !isOpenRef.current || !isPresentedRef.current
 
 	const renderBackdrop = useCallback(
 		(props: BottomSheetBackdropProps) => (
@@ -112,17 +113,22 @@ const SheetModal: FC<SheetModalProps> = ({
 	)
 
 	return (
-		<FrozenWhenClosed isOpen={isOpen}>
+		// A render in the commit that dismisses without an animation would add the portal again.
+		<Frozen isFrozen={!isOpen}>
 			<BottomSheetModal
 				ref={modalRef}
 				onDismiss={handleDismiss}
 				onChange={handleChange}
 				stackBehavior='push'
 				enablePanDownToClose={isDismissible}
-				maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+				maxDynamicContentSize={
+					windowHeight *
+					MAX_HEIGHT_RATIOS[isTall ? 'tall' : 'regular']
+				}
 				topInset={insets.top}
 				keyboardBlurBehavior='restore'
 				animationConfigs={OPEN_SPRING}
+				containerComponent={FadeContainer}
 				backdropComponent={renderBackdrop}
 				backgroundComponent={SheetBackground}
 				handleComponent={SheetHandle}
@@ -130,28 +136,22 @@ const SheetModal: FC<SheetModalProps> = ({
 				accessibilityRole={null}
 				accessibilityLabel={null}
 			>
-				<BottomSheetScrollView
+				<View
 					onLayout={reportLayout}
-					keyboardShouldPersistTaps='handled'
-					contentContainerStyle={{
-						paddingBottom: Math.max(
-							insets.bottom + SPACING.md,
-							SPACING.xl
-						)
-					}}
+					onStartShouldSetResponderCapture={isClosing}
+					style={styles.content}
 				>
 					<SheetOpeningContext value={isOpening}>
-						<View onStartShouldSetResponderCapture={isClosing}>
-							{children}
-						</View>
+						{children}
 					</SheetOpeningContext>
-				</BottomSheetScrollView>
+				</View>
 			</BottomSheetModal>
-		</FrozenWhenClosed>
+		</Frozen>
 	)
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+	content: { flexGrow: 1, flexShrink: 1 },
 	backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 	scrim: { backgroundColor: colors.scrim },
 	background: {

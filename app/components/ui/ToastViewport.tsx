@@ -5,7 +5,12 @@ import Toast, { type ToastConfig } from 'react-native-toast-message'
 import { createThemedStyles } from '@/hooks/useTheme'
 import type { ToastContent } from '@/hooks/useToast'
 
-import { FLOATING_SHADOW, SPACING, TONES } from '@/config/theme.config'
+import {
+	DURATIONS_MS,
+	FLOATING_SHADOW,
+	SPACING,
+	TONES
+} from '@/config/theme.config'
 
 import AppText from './AppText'
 import Button from './Button'
@@ -13,7 +18,8 @@ import FadeInView from './FadeInView'
 import Icon from './Icon'
 import { TONE_ICONS } from './Notice'
 
-const ToastCard: FC<ToastContent> = ({
+const ToastCard: FC<ToastContent & { isVisible: boolean }> = ({
+	isVisible,
 	message,
 	status = 'success',
 	icon,
@@ -23,7 +29,11 @@ const ToastCard: FC<ToastContent> = ({
 	const tone = status === 'info' ? 'primary' : status
 
 	return (
-		<FadeInView offset={SPACING.md} style={styles.card}>
+		<FadeInView
+			isVisible={isVisible}
+			offset={SPACING.md}
+			style={styles.card}
+		>
 			<Icon
 				icon={icon ?? TONE_ICONS[tone]}
 				color={TONES[tone].foreground}
@@ -48,10 +58,16 @@ const ToastCard: FC<ToastContent> = ({
 }
 
 const TOAST_CONFIG: ToastConfig = {
-	card: ({ isVisible, props }) => isVisible && <ToastCard {...props} />
+	card: ({ isVisible, props }) => (
+		<ToastCard {...props} isVisible={isVisible} />
+	),
+	cleared: () => null
 }
-// `FadeInView` animates the card, because it respects Reduce Motion.
-const NO_ANIMATION = { type: 'timing', duration: 0 } as const
+// `FadeInView` animates the card, because it respects Reduce Motion. The library's container only waits for it.
+const CONTAINER_ANIMATION = {
+	enter: { type: 'timing', duration: 0 },
+	exit: { type: 'timing', duration: 0, delay: DURATIONS_MS.transition }
+} as const
 
 /** The most recently mounted viewport shows the toasts, so a native modal renders its own. */
 const ToastViewport: FC<{ bottomOffset: number }> = ({ bottomOffset }) => {
@@ -65,7 +81,7 @@ const ToastViewport: FC<{ bottomOffset: number }> = ({ bottomOffset }) => {
 				position='bottom'
 				bottomOffset={SPACING.lg}
 				avoidKeyboard={false}
-				animationConfig={NO_ANIMATION}
+				animationConfig={CONTAINER_ANIMATION}
 			/>
 		</View>
 	)

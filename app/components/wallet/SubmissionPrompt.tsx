@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 
 import PinPrompt from '@/components/pin/PinPrompt'
 import Button from '@/components/ui/Button'
-import Notice from '@/components/ui/Notice'
 
 import { useAppSelector } from '@/hooks/useStore'
 
@@ -24,7 +23,7 @@ interface SubmissionPromptProps {
 	onBack(): void
 }
 
-/** The PIN pad that authorizes a `Submission`, or the reason why that failed. */
+/** The PIN pad that authorizes a `Submission`, or the reason why that failed, for the `footer` of a sheet. */
 const SubmissionPrompt: FC<SubmissionPromptProps> = ({
 	coin,
 	title,
@@ -52,21 +51,17 @@ const SubmissionPrompt: FC<SubmissionPromptProps> = ({
 	}
 
 	return (
-		<>
-			{!isReachable && !isSending && (
-				<Notice
-					tone='warning'
-					icon={WifiOff}
-					title={t('review.offline')}
-				/>
-			)}
-			<PinPrompt
-				title={isSending ? t('review.sending') : title}
-				hint={hint}
-				isDisabled={!isReachable}
-				onSubmit={onSubmit}
-			/>
-		</>
+		<PinPrompt
+			title={isSending ? t('review.sending') : title}
+			hint={hint}
+			isDisabled={!isReachable}
+			blocker={
+				isReachable || isSending
+					? undefined
+					: { message: t('review.offline'), icon: WifiOff }
+			}
+			onSubmit={onSubmit}
+		/>
 	)
 }
 

@@ -8,8 +8,7 @@ import StackHeader from '@/components/layout/StackHeader'
 import ActionRow from '@/components/screens/chats/ActionRow'
 import { useChatCommands } from '@/components/screens/chats/useChatCommands'
 import Card from '@/components/ui/Card'
-import SettingsRow from '@/components/ui/SettingsRow'
-import Switch from '@/components/ui/Switch'
+import SwitchRow from '@/components/ui/SwitchRow'
 
 import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation'
 import { useAppSelector } from '@/hooks/useStore'
@@ -44,16 +43,11 @@ const ChatOptions: FC = () => {
 			<ContactSettings address={address} />
 			{chat && !chat.isAssistant && (
 				<Card variant='rows' overline={t('options.chat')}>
-					<SettingsRow
+					<SwitchRow
 						icon={Pin}
 						title={t('actions.pin')}
-						trailing={
-							<Switch
-								label={t('actions.pin')}
-								isOn={chat.isPinned}
-								onChange={setPinned}
-							/>
-						}
+						isOn={chat.isPinned}
+						onChange={setPinned}
 					/>
 					<ActionRow
 						icon={EyeOff}

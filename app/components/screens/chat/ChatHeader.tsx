@@ -9,6 +9,7 @@ import StackHeader from '@/components/layout/StackHeader'
 import PartnerBadges from '@/components/screens/chats/PartnerBadges'
 import Avatar from '@/components/ui/Avatar'
 import Banner from '@/components/ui/Banner'
+import BannerSlot from '@/components/ui/BannerSlot'
 import IconButton from '@/components/ui/IconButton'
 
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -52,20 +53,22 @@ const ChatHeader: FC<{ address: string }> = ({ address }) => {
 				}
 			/>
 			<ConnectionBanner subject='messages' />
-			{botKind === 'exchanger' && isOnline && (
-				<Banner
-					tone='primary'
-					icon={ArrowLeftRight}
-					title={t('swap.title')}
-					message={t('swap.message')}
-					actionLabel={t('swap.action')}
-					onPress={() =>
-						navigation.navigate('Swap', {
-							exchangerAddress: address
-						})
-					}
-				/>
-			)}
+			<BannerSlot>
+				{botKind === 'exchanger' && isOnline && (
+					<Banner
+						tone='primary'
+						icon={ArrowLeftRight}
+						title={t('swap.title')}
+						message={t('swap.message')}
+						actionLabel={t('swap.action')}
+						onPress={() =>
+							navigation.navigate('Swap', {
+								exchangerAddress: address
+							})
+						}
+					/>
+				)}
+			</BannerSlot>
 		</>
 	)
 }

@@ -1,4 +1,5 @@
 import { ADM_MINIMUM_FEE } from '@sealpost/core'
+import CloudDownload from 'lucide-react-native/icons/cloud-download'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -8,6 +9,7 @@ import EmptyState from '@/components/ui/EmptyState'
 import ErrorState from '@/components/ui/ErrorState'
 import SkeletonRows from '@/components/ui/SkeletonRows'
 
+import { useConnectionProblem } from '@/hooks/useConnectionProblem'
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore'
 
 import { SPACING } from '@/config/theme.config'
@@ -34,6 +36,9 @@ const ChatListFooter: FC<{ hasChats: boolean }> = ({ hasChats }) => {
 		state => selectRestoreProgress(state) !== null
 	)
 	const balance = useAdmBalance()
+	const connectionProblem = useConnectionProblem('ADM')
+	// The balance is stored after its first read, so without one this device has not reached the network yet.
+	const isAwaitingHistory = !hasChats && (isRestoring || balance === null)
 
 	if (loadStatus === 'failed')
 		return (
@@ -45,7 +50,17 @@ const ChatListFooter: FC<{ hasChats: boolean }> = ({ hasChats }) => {
 				/>
 			</View>
 		)
-	if (loadStatus === 'loading' || (isRestoring && !hasChats))
+	if (loadStatus === 'loaded' && isAwaitingHistory && connectionProblem)
+		return (
+			<View style={styles.cards}>
+				<EmptyState
+					icon={CloudDownload}
+					title={t('notSynced.title')}
+					message={t('notSynced.message')}
+				/>
+			</View>
+		)
+	if (loadStatus === 'loading' || isAwaitingHistory)
 		return <SkeletonRows rowCount={SKELETON_ROW_COUNT} />
 	return (
 		<View style={styles.cards}>

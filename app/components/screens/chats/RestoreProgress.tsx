@@ -2,6 +2,7 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import Banner from '@/components/ui/Banner'
+import BannerSlot from '@/components/ui/BannerSlot'
 
 import { useFormatters } from '@/hooks/useFormatters'
 import { useAppSelector } from '@/hooks/useStore'
@@ -17,17 +18,20 @@ const RestoreProgress: FC = () => {
 	const isOnline = useAppSelector(state =>
 		selectIsNetworkReachable(state, 'ADM')
 	)
-	if (!progress || !isOnline) return null
 
 	return (
-		<Banner
-			tone='primary'
-			title={t('restore.title')}
-			message={t('common:progress', {
-				current: formatInteger(progress.restoredCount),
-				total: formatInteger(progress.totalCount)
-			})}
-		/>
+		<BannerSlot>
+			{progress && isOnline && (
+				<Banner
+					tone='primary'
+					title={t('restore.title')}
+					message={t('common:progress', {
+						current: formatInteger(progress.restoredCount),
+						total: formatInteger(progress.totalCount)
+					})}
+				/>
+			)}
+		</BannerSlot>
 	)
 }
 

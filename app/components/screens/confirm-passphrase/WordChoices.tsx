@@ -11,6 +11,7 @@ import Icon from '@/components/ui/Icon'
 import PressableSurface from '@/components/ui/PressableSurface'
 
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { useShake } from '@/hooks/useShake'
 import { createThemedStyles } from '@/hooks/useTheme'
 
@@ -36,6 +37,8 @@ const WordChoices: FC<WordChoicesProps> = ({
 	const { t } = useTranslation('onboarding')
 	const styles = useStyles()
 	const isLargeFont = useIsLargeFont()
+	// Where the screen scrolls, the footer can cover the space below the choices.
+	const isErrorAbove = useIsShortWindow() || isLargeFont
 	const { shakeStyle, startShake } = useShake()
 	const number = wordIndex + 1
 	const isWrong = selectedWord !== undefined && selectedWord !== expectedWord
@@ -77,11 +80,17 @@ const WordChoices: FC<WordChoicesProps> = ({
 		)
 	}
 
+	const error = isWrong && (
+		<FieldError message={t('confirm.wrongWord', { number })} />
+	)
+
 	return (
 		<View style={styles.question}>
-			<AppText variant='detailStrong' color='textBody'>
-				{t('wordLabel', { number })}
-			</AppText>
+			{(isErrorAbove && error) || (
+				<AppText variant='detailStrong' color='textBody'>
+					{t('wordLabel', { number })}
+				</AppText>
+			)}
 			<Animated.View
 				role='radiogroup'
 				aria-label={t('wordLabel', { number })}
@@ -89,9 +98,7 @@ const WordChoices: FC<WordChoicesProps> = ({
 			>
 				{choices.map(renderChoice)}
 			</Animated.View>
-			{isWrong && (
-				<FieldError message={t('confirm.wrongWord', { number })} />
-			)}
+			{!isErrorAbove && error}
 		</View>
 	)
 }

@@ -4,6 +4,7 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import ConnectionBanner from '@/components/layout/ConnectionBanner'
+import DiscardPrompt from '@/components/layout/DiscardPrompt'
 import Screen from '@/components/layout/Screen'
 import StackHeader from '@/components/layout/StackHeader'
 import { getChatErrorCode } from '@/components/screens/chats/get-chat-error-code'
@@ -30,7 +31,7 @@ const NewChat: FC = () => {
 	const haptics = useHaptics()
 	const { showToast } = useToast()
 	const showError = useErrorToast()
-	const { form, fillFromUri } = useNewChatForm(
+	const { form, hasTypedText, fillFromUri } = useNewChatForm(
 		useRouteParams<'NewChat'>()?.uri
 	)
 	const { submitChat, inviteeAddress } = useStartChat()
@@ -121,6 +122,7 @@ const NewChat: FC = () => {
 				}
 			/>
 			{inviteeAddress && <InvitationSheet address={inviteeAddress} />}
+			<DiscardPrompt subject='chat' hasTypedText={hasTypedText} />
 		</Screen>
 	)
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useEffect, useEffectEvent } from 'react'
-import { type UseFormReturn, useForm } from 'react-hook-form'
+import { type UseFormReturn, useForm, useWatch } from 'react-hook-form'
 import { useStore } from 'react-redux'
 
 import { useFormDraft } from '@/hooks/useFormDraft'
@@ -16,6 +16,8 @@ import {
 
 interface NewChatFormModel {
 	form: UseFormReturn<NewChatForm>
+	/** Whether a field holds text other than what the opening link filled in. */
+	hasTypedText: boolean
 	/** Fills the form from an address or a URI. Returns `false`, and changes nothing, for any other `text`. */
 	fillFromUri(text: string): boolean
 }
@@ -52,5 +54,14 @@ export function useNewChatForm(
 	}, [initialUri])
 	useFormDraft(form)
 
-	return { form, fillFromUri }
+	const [address, nickname] = useWatch({
+		control: form.control,
+		name: ['address', 'nickname']
+	})
+	const link = parseContactUri(initialUri ?? '')
+	const hasTypedText =
+		(address !== '' && address !== link?.address) ||
+		(nickname !== '' && nickname !== link?.label)
+
+	return { form, hasTypedText, fillFromUri }
 }

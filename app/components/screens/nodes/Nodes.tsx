@@ -11,8 +11,7 @@ import StackHeader from '@/components/layout/StackHeader'
 import Card from '@/components/ui/Card'
 import Chip from '@/components/ui/Chip'
 import IconButton from '@/components/ui/IconButton'
-import SettingsRow from '@/components/ui/SettingsRow'
-import Switch from '@/components/ui/Switch'
+import SwitchRow from '@/components/ui/SwitchRow'
 
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 
@@ -59,17 +58,12 @@ const Nodes: FC = () => {
 			footer={<AddNodeButton network={network} nodes={nodes} />}
 		>
 			<Card variant='rows'>
-				<SettingsRow
+				<SwitchRow
 					icon={Zap}
 					title={t('automatic.title')}
 					subtitle={t(isAutomatic ? 'automatic.on' : 'automatic.off')}
-					trailing={
-						<Switch
-							label={t('automatic.title')}
-							isOn={isAutomatic}
-							onChange={setAutomatic}
-						/>
-					}
+					isOn={isAutomatic}
+					onChange={setAutomatic}
 				/>
 			</Card>
 			<ScrollView

@@ -51,17 +51,19 @@ const ReviewSheet: FC<ReviewSheetProps> = ({
 			onClose={closeSheet}
 			isDismissible={!submission.isSending}
 			title={title}
+			footer={
+				<SubmissionPrompt
+					coin={review.quote.coin}
+					title={t('review.pinTitle')}
+					hint={t('review.pinHint')}
+					submission={submission}
+					onSubmit={submitReview}
+					onBack={closeSheet}
+				/>
+			}
 		>
 			<ReviewSummary review={review} commentLabel={commentLabel} />
 			{children}
-			<SubmissionPrompt
-				coin={review.quote.coin}
-				title={t('review.pinTitle')}
-				hint={t('review.pinHint')}
-				submission={submission}
-				onSubmit={submitReview}
-				onBack={closeSheet}
-			/>
 		</BottomSheet>
 	)
 }

@@ -36,6 +36,10 @@ const ReviewSummary: FC<ReviewSummaryProps> = ({
 			{amount !== null && (
 				<AmountHeadline coin={coin} amount={amount} hasLogo />
 			)}
+			{/* Before the details, which can scroll out of view above the PIN pad. */}
+			{quote.warnings.map(warning => (
+				<WarningNotice key={warning} warning={warning} />
+			))}
 			<Card style={styles.card}>
 				{draft.recipient.kind === 'partner' && (
 					<PartnerRow
@@ -69,9 +73,6 @@ const ReviewSummary: FC<ReviewSummaryProps> = ({
 				)}
 				<FeeSummary coin={coin} quote={quote} isReview />
 			</Card>
-			{quote.warnings.map(warning => (
-				<WarningNotice key={warning} warning={warning} />
-			))}
 		</>
 	)
 }

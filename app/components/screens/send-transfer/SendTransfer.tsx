@@ -1,6 +1,7 @@
-import { type FC, useRef } from 'react'
+import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import DiscardPrompt from '@/components/layout/DiscardPrompt'
 import Button from '@/components/ui/Button'
 import TextField from '@/components/ui/TextField'
 import AddressRecordNotice from '@/components/wallet/AddressRecordNotice'
@@ -9,6 +10,7 @@ import WarningNotice from '@/components/wallet/WarningNotice'
 import { useFieldErrorTexts } from '@/components/wallet/useFieldErrorTexts'
 
 import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation'
+import { useCloseScreen } from '@/hooks/useCloseScreen'
 import { useAppSelector } from '@/hooks/useStore'
 import { useToast } from '@/hooks/useToast'
 
@@ -16,7 +18,6 @@ import { selectVisibleCoins } from '@/store/wallets/wallets.selector'
 
 import AmountField from './AmountField'
 import BlockerNotice from './BlockerNotice'
-import DiscardPrompt from './DiscardPrompt'
 import FeeSummary from './FeeSummary'
 import HiddenCoinNotice from './HiddenCoinNotice'
 import PartnerCard from './PartnerCard'
@@ -30,6 +31,7 @@ const SendTransfer: FC = () => {
 	const { t } = useTranslation(['send', 'common', 'wallets'])
 	const { showToast } = useToast()
 	const navigation = useAppNavigation()
+	const closeScreen = useCloseScreen()
 	const partnerAddress = useRouteParams<'SendTransfer'>()?.partnerAddress
 	const form = useSendForm()
 	const transfer = useQuotedTransfer(form.draft)
@@ -49,13 +51,13 @@ const SendTransfer: FC = () => {
 		quote?.blocker === 'own_address_unpublished' ||
 		quote?.blocker === 'own_address_confirming'
 
-	const isSentRef = useRef(false)
-
 	function showPendingTransfer(): void {
-		isSentRef.current = true
-		if (partnerAddress) return navigation.goBack()
-		showToast({ message: t('review.sent') })
-		navigation.popTo('WalletDetail', { coin })
+		// A link can open another screen while the transfer is being sent.
+		const isCovered = !navigation.isFocused()
+		if (!partnerAddress || isCovered)
+			showToast({ message: t('review.sent') })
+		if (partnerAddress || isCovered) closeScreen()
+		else navigation.popTo('WalletDetail', { coin })
 	}
 
 	return (
@@ -124,7 +126,7 @@ const SendTransfer: FC = () => {
 			/>
 			<DiscardPrompt
 				hasTypedText={form.hasTypedText}
-				isSentRef={isSentRef}
+				subject='transfer'
 			/>
 		</TransferScreen>
 	)

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import PinPrompt from '@/components/pin/PinPrompt'
 import BottomSheet from '@/components/ui/BottomSheet'
-import SettingsRow from '@/components/ui/SettingsRow'
-import Switch from '@/components/ui/Switch'
+import SwitchRow from '@/components/ui/SwitchRow'
 
 import { useAppDispatch } from '@/hooks/useStore'
 import { useToast } from '@/hooks/useToast'
@@ -47,16 +46,11 @@ const BiometricsRow: FC<{ isEnabled: boolean }> = ({ isEnabled }) => {
 
 	return (
 		<>
-			<SettingsRow
+			<SwitchRow
 				icon={ScanFace}
 				title={t('biometrics.title')}
-				trailing={
-					<Switch
-						label={t('biometrics.title')}
-						isOn={isEnabled}
-						onChange={handleChange}
-					/>
-				}
+				isOn={isEnabled}
+				onChange={handleChange}
 			/>
 			<BottomSheet
 				isOpen={isPromptOpen}

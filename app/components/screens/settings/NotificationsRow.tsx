@@ -3,8 +3,7 @@ import { type FC, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import ConfirmSheet from '@/components/ui/ConfirmSheet'
-import SettingsRow from '@/components/ui/SettingsRow'
-import Switch from '@/components/ui/Switch'
+import SwitchRow from '@/components/ui/SwitchRow'
 
 import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings'
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore'
@@ -44,17 +43,12 @@ const NotificationsRow: FC = () => {
 
 	return (
 		<>
-			<SettingsRow
+			<SwitchRow
 				icon={Bell}
 				title={t('notifications.title')}
 				subtitle={t('notifications.note')}
-				trailing={
-					<Switch
-						label={t('notifications.title')}
-						isOn={isEnabled}
-						onChange={handleChange}
-					/>
-				}
+				isOn={isEnabled}
+				onChange={handleChange}
 			/>
 			<ConfirmSheet
 				isOpen={isDenialShown}

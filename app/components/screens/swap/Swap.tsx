@@ -2,6 +2,7 @@ import { calculateMessageFee } from '@sealpost/core'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import DiscardPrompt from '@/components/layout/DiscardPrompt'
 import AmountField from '@/components/screens/send-transfer/AmountField'
 import BlockerNotice from '@/components/screens/send-transfer/BlockerNotice'
 import FeeSummary from '@/components/screens/send-transfer/FeeSummary'
@@ -16,7 +17,8 @@ import AddressRecordNotice, {
 import AmountRow from '@/components/wallet/AmountRow'
 import CoinField from '@/components/wallet/CoinField'
 
-import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation'
+import { useRouteParams } from '@/hooks/useAppNavigation'
+import { useCloseScreen } from '@/hooks/useCloseScreen'
 import { usePartner } from '@/hooks/usePartner'
 import { useAppSelector } from '@/hooks/useStore'
 
@@ -31,7 +33,7 @@ import { useSwapForm } from './useSwapForm'
 
 const Swap: FC = () => {
 	const { t } = useTranslation('swap')
-	const navigation = useAppNavigation()
+	const closeScreen = useCloseScreen()
 	const { exchangerAddress } = useRouteParams<'Swap'>()
 	const exchanger = usePartner(exchangerAddress)
 	const form = useSwapForm(exchangerAddress)
@@ -124,10 +126,11 @@ const Swap: FC = () => {
 				transfer={transfer}
 				title={t('reviewDeposit')}
 				commentLabel={t('payoutCoin')}
-				onSent={navigation.goBack}
+				onSent={closeScreen}
 			>
 				<ExchangerReplies replies={reply.replies} />
 			</ReviewSheet>
+			<DiscardPrompt subject='swap' hasTypedText={amount !== ''} />
 		</TransferScreen>
 	)
 }

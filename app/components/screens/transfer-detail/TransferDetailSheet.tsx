@@ -10,12 +10,15 @@ import { selectTransfer } from '@/store/transfers/transfers.selector'
 import { recheckTransfer } from '@/store/transfers/transfers.thunk'
 
 import RecheckButton from './RecheckButton'
-import ReplacementStep from './ReplacementStep'
-import SendAgainStep from './SendAgainStep'
+import ReplacementPrompt from './ReplacementPrompt'
+import ReplacementSummary from './ReplacementSummary'
+import SendAgainPrompt from './SendAgainPrompt'
+import SendAgainSummary from './SendAgainSummary'
 import TransferActions, { type TransferAction } from './TransferActions'
 import TransferFacts from './TransferFacts'
 import TransferOverview from './TransferOverview'
 import { useDescribeTransfer } from './useDescribeTransfer'
+import { useReplacementQuote } from './useReplacementQuote'
 
 interface TransferDetailSheetProps {
 	/** `null` closes the sheet. */
@@ -43,6 +46,9 @@ const TransferDetailSheet: FC<TransferDetailSheetProps> = ({
 	const transfer = useAppSelector(state =>
 		shownId === null ? undefined : selectTransfer(state, shownId)
 	)
+	const replacementKind =
+		step === 'details' || step === 'send_again' ? null : step
+	const replacement = useReplacementQuote(shownId, replacementKind)
 
 	useEffect(() => {
 		if (transferId === null) return
@@ -70,12 +76,30 @@ const TransferDetailSheet: FC<TransferDetailSheetProps> = ({
 		send_again: t('sendAgain.action')
 	}
 
+	const sendAgainPrompt = step === 'send_again' && (
+		<SendAgainPrompt
+			transfer={transfer}
+			submission={submission}
+			onSent={closeSheet}
+			onBack={showDetails}
+		/>
+	)
+	const replacementPrompt = replacementKind && replacement.quote && (
+		<ReplacementPrompt
+			kind={replacementKind}
+			quote={replacement.quote}
+			submission={submission}
+			onFinish={showDetails}
+		/>
+	)
+
 	return (
 		<BottomSheet
 			isOpen={transferId !== null}
 			onClose={closeSheet}
 			isDismissible={!submission.isSending}
 			title={titles[step]}
+			footer={sendAgainPrompt || replacementPrompt}
 		>
 			{step === 'details' && (
 				<>
@@ -87,24 +111,10 @@ const TransferDetailSheet: FC<TransferDetailSheetProps> = ({
 					)}
 				</>
 			)}
-			{(step === 'speed_up' ||
-				step === 'cancel' ||
-				step === 'unblock') && (
-				<ReplacementStep
-					transferId={transfer.id}
-					kind={step}
-					submission={submission}
-					onFinish={showDetails}
-				/>
+			{replacementKind && (
+				<ReplacementSummary {...replacement} onBack={showDetails} />
 			)}
-			{step === 'send_again' && (
-				<SendAgainStep
-					transfer={transfer}
-					submission={submission}
-					onSent={closeSheet}
-					onBack={showDetails}
-				/>
-			)}
+			{step === 'send_again' && <SendAgainSummary transfer={transfer} />}
 		</BottomSheet>
 	)
 }

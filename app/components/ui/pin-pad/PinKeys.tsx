@@ -5,14 +5,20 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { DISABLED_OPACITY, RADII, SPACING } from '@/config/theme.config'
+import {
+	DISABLED_OPACITY,
+	MIN_TOUCH_SIZE,
+	RADII,
+	SPACING
+} from '@/config/theme.config'
 
 import AppText from '../AppText'
 import Icon from '../Icon'
 import PressableSurface from '../PressableSurface'
 
 interface PinKeysProps {
-	isCompact: boolean
+	/** `short` is `wide` at the minimum touch size. */
+	variant: 'round' | 'wide' | 'short'
 	isDisabled: boolean
 	onDigitPress(digit: string): void
 	onDeletePress(): void
@@ -26,14 +32,14 @@ const DIGIT_ROWS = [
 ]
 
 const PinKeys: FC<PinKeysProps> = ({
-	isCompact,
+	variant,
 	isDisabled,
 	onDigitPress,
 	onDeletePress,
 	onBiometricPress
 }) => {
 	const { t } = useTranslation()
-	const styles = isCompact ? compactStyles : roundStyles
+	const styles = VARIANT_STYLES[variant]
 
 	const renderDigitKey = (digit: string) => (
 		<PressableSurface
@@ -99,11 +105,23 @@ const roundStyles = StyleSheet.create({
 	digit: { fontWeight: '500' }
 })
 
-const compactStyles = StyleSheet.create({
-	keys: { gap: SPACING.md, marginTop: SPACING.xs },
-	row: { flexDirection: 'row', gap: SPACING.md },
-	key: { ...CENTERED, flex: 1, minHeight: 52, borderRadius: RADII.card },
-	digit: { fontSize: 24, fontWeight: '500' }
-})
+const createWideStyles = (keyHeight: number, gap: number) =>
+	StyleSheet.create({
+		keys: { gap, marginTop: SPACING.xs },
+		row: { flexDirection: 'row', gap },
+		key: {
+			...CENTERED,
+			flex: 1,
+			minHeight: keyHeight,
+			borderRadius: RADII.card
+		},
+		digit: { fontSize: 24, fontWeight: '500' }
+	})
+
+const VARIANT_STYLES = {
+	round: roundStyles,
+	wide: createWideStyles(52, SPACING.md),
+	short: createWideStyles(MIN_TOUCH_SIZE, SPACING.sm)
+}
 
 export default PinKeys

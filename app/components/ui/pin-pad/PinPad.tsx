@@ -1,10 +1,11 @@
 import { type FC, useRef, useState } from 'react'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated from 'react-native-reanimated'
 
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useHaptics } from '@/hooks/useHaptics'
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { useShake } from '@/hooks/useShake'
 
 import { PIN_LENGTH } from '@/config/pin.constant'
@@ -28,8 +29,6 @@ interface PinPadProps extends PinMessageProps {
 	onBiometricPress?(): void
 }
 
-const MIN_ROUND_KEYS_WINDOW_HEIGHT = 720
-
 const PinPad: FC<PinPadProps> = ({
 	onSubmit,
 	size = 'screen',
@@ -41,8 +40,8 @@ const PinPad: FC<PinPadProps> = ({
 	const haptics = useHaptics()
 	const { shakeStyle, startShake } = useShake()
 	const isLargeFont = useIsLargeFont()
-	const isShortWindow =
-		useWindowDimensions().height < MIN_ROUND_KEYS_WINDOW_HEIGHT
+	const isShortWindow = useIsShortWindow()
+	const hasRoundKeys = size === 'screen' && !isLargeFont
 	const [digits, setDigits] = useState('')
 	// Taps that queue up while JavaScript is busy all arrive before the next render.
 	const latestDigitsRef = useRef('')
@@ -72,7 +71,7 @@ const PinPad: FC<PinPadProps> = ({
 	}
 
 	return (
-		<View style={styles.pad}>
+		<View style={[styles.pad, isShortWindow && styles.shortPad]}>
 			{size === 'sheet' && <PinMessage {...messageProps} />}
 			<Animated.View style={shakeStyle}>
 				<PinDots
@@ -83,7 +82,9 @@ const PinPad: FC<PinPadProps> = ({
 			</Animated.View>
 			{size === 'screen' && <PinMessage {...messageProps} />}
 			<PinKeys
-				isCompact={size === 'sheet' || isLargeFont || isShortWindow}
+				variant={
+					isShortWindow ? 'short' : hasRoundKeys ? 'round' : 'wide'
+				}
 				isDisabled={isDisabled || isPending}
 				onDigitPress={digit => changeDigits(current => current + digit)}
 				onDeletePress={() =>
@@ -96,7 +97,8 @@ const PinPad: FC<PinPadProps> = ({
 }
 
 const styles = StyleSheet.create({
-	pad: { alignSelf: 'stretch', gap: SPACING.xl }
+	pad: { alignSelf: 'stretch', gap: SPACING.xl },
+	shortPad: { gap: SPACING.md }
 })
 
 export default PinPad

@@ -2,7 +2,7 @@ import {
 	type NavigationAction,
 	usePreventRemove
 } from '@react-navigation/native'
-import { type FC, type RefObject, useState } from 'react'
+import { type FC, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import ConfirmSheet from '@/components/ui/ConfirmSheet'
@@ -11,13 +11,15 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 
 interface DiscardPromptProps {
 	hasTypedText: boolean
-	/** A ref, because the screen leaves in the same event that sets it. */
-	isSentRef: RefObject<boolean>
+	subject: 'transfer' | 'swap' | 'chat'
 }
 
+/** A form that has been submitted leaves with another action. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP']
+
 /** Asks before the close button, the back button or the back swipe discards the form. */
-const DiscardPrompt: FC<DiscardPromptProps> = ({ hasTypedText, isSentRef }) => {
-	const { t } = useTranslation('send')
+const DiscardPrompt: FC<DiscardPromptProps> = ({ hasTypedText, subject }) => {
+	const { t } = useTranslation()
 	const navigation = useAppNavigation()
 	const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(
 		null
@@ -25,8 +27,8 @@ const DiscardPrompt: FC<DiscardPromptProps> = ({ hasTypedText, isSentRef }) => {
 
 	// React Navigation does not prevent the same action a second time.
 	usePreventRemove(hasTypedText, ({ data: { action } }) => {
-		if (isSentRef.current) navigation.dispatch(action)
-		else setLeaveAction(action)
+		if (BACK_ACTION_TYPES.includes(action.type)) setLeaveAction(action)
+		else navigation.dispatch(action)
 	})
 
 	function discardForm(): void {
@@ -37,8 +39,8 @@ const DiscardPrompt: FC<DiscardPromptProps> = ({ hasTypedText, isSentRef }) => {
 	return (
 		<ConfirmSheet
 			isOpen={leaveAction !== null}
-			title={t('discard.title')}
-			message={t('discard.message')}
+			title={t(`discard.${subject}.title`)}
+			message={t(`discard.${subject}.message`)}
 			confirmLabel={t('discard.confirm')}
 			cancelLabel={t('discard.cancel')}
 			isDestructive

@@ -1,0 +1,91 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import {
+	type FC,
+	type PropsWithChildren,
+	type ReactNode,
+	useState
+} from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { createThemedStyles } from '@/hooks/useTheme'
+
+import { SPACING } from '@/config/theme.config'
+
+/** Layout rounds heights to whole pixels. */
+const HEIGHT_TOLERANCE = 1
+
+/** `children` scroll; `footer` stays at the sheet's bottom edge. */
+const SheetBody: FC<PropsWithChildren<{ footer?: ReactNode }>> = ({
+	footer,
+	children
+}) => {
+	const styles = useStyles()
+	const insets = useSafeAreaInsets()
+	const [footerHeight, setFooterHeight] = useState(0)
+	const [viewportHeight, setViewportHeight] = useState(Infinity)
+	const [contentHeight, setContentHeight] = useState(0)
+	const bottomPadding = Math.max(insets.bottom + SPACING.md, SPACING.xl)
+	const isOverflowing = contentHeight > viewportHeight + HEIGHT_TOLERANCE
+
+	return (
+		<>
+			{/* The sheet takes the height of this content, so the padding must include the footer. */}
+			<BottomSheetScrollView
+				keyboardShouldPersistTaps='handled'
+				onLayout={event =>
+					setViewportHeight(event.nativeEvent.layout.height)
+				}
+				onContentSizeChange={(_width, height) =>
+					setContentHeight(height)
+				}
+				contentContainerStyle={{
+					paddingBottom: footer
+						? footerHeight + SPACING.md
+						: bottomPadding
+				}}
+				testID='sheet-content'
+			>
+				<View style={styles.content}>{children}</View>
+			</BottomSheetScrollView>
+			{!!footer && (
+				<View
+					onLayout={event =>
+						setFooterHeight(event.nativeEvent.layout.height)
+					}
+					style={[
+						styles.footer,
+						isOverflowing && styles.dividedFooter,
+						{ paddingBottom: bottomPadding }
+					]}
+					testID='sheet-footer'
+				>
+					{footer}
+				</View>
+			)}
+		</>
+	)
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+	content: {
+		gap: spacing.xl,
+		paddingTop: spacing.xs,
+		paddingHorizontal: spacing.xl
+	},
+	footer: {
+		position: 'absolute',
+		right: 0,
+		bottom: 0,
+		left: 0,
+		gap: spacing.md,
+		paddingTop: spacing.md - 1,
+		paddingHorizontal: spacing.xl,
+		borderTopWidth: 1,
+		borderTopColor: colors.surface,
+		backgroundColor: colors.surface
+	},
+	dividedFooter: { borderTopColor: colors.outline }
+}))
+
+export default SheetBody
