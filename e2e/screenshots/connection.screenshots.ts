@@ -1,3 +1,6 @@
+import { createWalletActions } from '../support/wallet-actions'
+
+import { openTab } from './actions'
 import { captureScreen, expect, test } from './fixtures'
 
 test('before the first connection', async ({ openDevice, standIn, t }) => {
@@ -6,20 +9,25 @@ test('before the first connection', async ({ openDevice, standIn, t }) => {
 	await expect(page.getByText(t('nodes:banner.connecting'))).toBeVisible()
 	await captureScreen(page, 'chats-connecting')
 
-	await page.getByRole('tab', { name: t('tabs.wallets') }).click()
+	await openTab(page, t('tabs.wallets'))
 	await captureScreen(page, 'wallets-connecting')
 
 	await page.getByTestId('wallet-BTC').click()
 	await captureScreen(page, 'wallet-detail-connecting')
+	const wallet = createWalletActions(page, t)
+	await wallet.getButton('wallets:receive').click()
+	await wallet.openCoinPicker()
+	await captureScreen(page, 'coin-picker-loading')
 })
 
-test('lagging node', async ({ openDevice, standIn, t }) => {
-	standIn.chains.getNode('ADM', 2).setLag(20)
-	const page = await openDevice({ account: standIn.getAccount('alice') })
-	await page.getByRole('tab', { name: t('tabs.settings') }).click()
-	await page.getByRole('button', { name: t('nodes:title') }).click()
-	await expect(
-		page.getByText(t('nodes:status.slow'), { exact: true })
-	).toBeVisible()
-	await captureScreen(page, 'nodes-slow')
+test('no relay', async ({ openDevice, standIn, t }) => {
+	const page = await openDevice({
+		account: standIn.getAccount('alice'),
+		relayUrls: []
+	})
+	await expect(page.getByText(t('nodes:banner.no_relay'))).toBeVisible()
+	await captureScreen(page, 'chats-no-relay')
+
+	await page.getByText(t('nodes:banner.no_relay')).click()
+	await captureScreen(page, 'nodes-add-relay')
 })

@@ -1,3 +1,4 @@
+import { clearFault, openTab, pressButton, setFault } from './actions'
 import { captureScreen, expect, test } from './fixtures'
 
 test('nodes', async ({ openDevice, standIn, t }) => {
@@ -5,17 +6,20 @@ test('nodes', async ({ openDevice, standIn, t }) => {
 	const page = await openDevice({
 		account: standIn.createFundedAccount('alice')
 	})
-	await page.getByRole('tab', { name: t('tabs.settings') }).click()
+	await openTab(page, t('tabs.settings'))
 	await page.getByRole('button', { name: t('nodes:title') }).click()
 	await expect(page.getByText(t('nodes:noAnswer'))).toBeVisible()
 	await captureScreen(page, 'nodes')
 
 	await page.getByRole('button', { name: t('nodes:addNode') }).click()
+	await captureScreen(page, 'nodes-add')
 	await page.getByRole('textbox').fill('not a url')
 	await page
 		.getByRole('button', { name: t('nodes:form.add'), exact: true })
 		.click()
 	await captureScreen(page, 'nodes-add-invalid')
+	await page.getByRole('textbox').fill(standIn.chains.getNode('ADM', 1).url)
+	await captureScreen(page, 'nodes-add-duplicate')
 
 	await page
 		.getByRole('textbox')
@@ -39,16 +43,51 @@ test('nodes', async ({ openDevice, standIn, t }) => {
 	await page.getByRole('radio', { name: 'Bitcoin' }).click()
 	await page.context().setOffline(true)
 	await captureScreen(page, 'nodes-offline')
+
+	await pressButton(page, t('nodes:addNode'))
+	await page
+		.getByRole('textbox')
+		.fill(
+			`${standIn.chains.getNode('BTC', 'custom').url}/a/long/path/to/the/esplora/api`
+		)
+	await page
+		.getByRole('button', { name: t('nodes:form.add'), exact: true })
+		.click()
+	await expect(page.getByRole('dialog')).toBeHidden()
+	await page
+		.getByTestId(/^node-/)
+		.last()
+		.scrollIntoViewIfNeeded()
+	await captureScreen(page, 'nodes-added-offline')
 })
 
-test('no relay', async ({ openDevice, standIn, t }) => {
-	const page = await openDevice({
-		account: standIn.getAccount('alice'),
-		relayUrls: []
-	})
-	await expect(page.getByText(t('nodes:banner.no_relay'))).toBeVisible()
-	await captureScreen(page, 'chats-no-relay')
+test('lagging node', async ({ openDevice, standIn, t }) => {
+	standIn.chains.getNode('ADM', 2).setLag(20)
+	const page = await openDevice({ account: standIn.getAccount('alice') })
+	await openTab(page, t('tabs.settings'))
+	await page.getByRole('button', { name: t('nodes:title') }).click()
+	await expect(
+		page.getByText(t('nodes:status.slow'), { exact: true })
+	).toBeVisible()
+	await captureScreen(page, 'nodes-slow')
+})
 
-	await page.getByText(t('nodes:banner.no_relay')).click()
-	await captureScreen(page, 'nodes-add-relay')
+test('no node', async ({ openDevice, standIn, t }) => {
+	const page = await openDevice({ account: standIn.getAccount('alice') })
+	await openTab(page, t('tabs.settings'))
+	await expect(
+		page.getByText(t('settings:connection.connected'))
+	).toBeVisible()
+	await setFault(page, 'stall', 'relay')
+	await pressButton(page, t('nodes:title'))
+	await captureScreen(page, 'nodes-checking')
+	await clearFault(page)
+
+	for (const nodeNumber of [1, 2])
+		standIn.chains.getNode('BTC', nodeNumber).setCondition('stopped')
+	await page.getByRole('radio', { name: 'Bitcoin' }).click()
+	await expect(page.getByText(t('nodes:banner.no_node')).last()).toBeVisible({
+		timeout: 60_000
+	})
+	await captureScreen(page, 'nodes-unreachable')
 })
