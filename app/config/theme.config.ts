@@ -148,8 +148,11 @@ export const ICON_SIZES = {
 	pinPad: 28
 } as const
 
-/** Layouts stack at `large`; headings, headers and PIN digits stop growing there. */
-export const FONT_SCALES = { large: 1.3, maximum: 2 } as const
+/**
+ * Layouts stack at `large`; headings, icons and text that never scrolls stop growing there.
+ * A passphrase word and an ADM address stop at `unbroken`, so that they stay on one line.
+ */
+export const FONT_SCALES = { large: 1.3, unbroken: 1.5, maximum: 2 } as const
 
 export const DURATIONS_MS = {
 	press: 100,

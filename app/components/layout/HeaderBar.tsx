@@ -31,7 +31,8 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
 		minHeight: 60,
 		flexDirection: 'row',
 		alignItems: 'center',
-		gap: spacing.lg
+		gap: spacing.lg,
+		paddingVertical: spacing.xs
 	}
 }))
 

@@ -3,6 +3,7 @@ import {
 	type FC,
 	type PropsWithChildren,
 	type ReactNode,
+	type Ref,
 	useContext,
 	useState
 } from 'react'
@@ -16,10 +17,12 @@ import {
 import {
 	KeyboardAvoidingView,
 	KeyboardAwareScrollView,
+	type KeyboardAwareScrollViewRef,
 	KeyboardStickyView
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useScrollOverflow } from '@/hooks/useScrollOverflow'
 import { createThemedStyles } from '@/hooks/useTheme'
 import { useToastClearance } from '@/hooks/useToastClearance'
 
@@ -39,6 +42,7 @@ interface ScreenProps extends PropsWithChildren {
 	margin?: number
 	contentStyle?: StyleProp<ViewStyle>
 	refreshControl?: ScrollViewProps['refreshControl']
+	scrollViewRef?: Ref<KeyboardAwareScrollViewRef>
 	testID?: string
 }
 
@@ -54,6 +58,7 @@ const Screen: FC<ScreenProps> = ({
 	margin = SPACING.xl,
 	contentStyle,
 	refreshControl,
+	scrollViewRef,
 	testID,
 	children
 }) => {
@@ -62,6 +67,7 @@ const Screen: FC<ScreenProps> = ({
 	const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined
 	const bottomInset = hasTabBar ? 0 : insets.bottom
 	const [footerHeight, setFooterHeight] = useState(0)
+	const { isOverflowing, scrollViewProps } = useScrollOverflow()
 	const reportFooterLayout = useToastClearance(!!footer)
 
 	const handleFooterLayout = (event: LayoutChangeEvent) => {
@@ -72,7 +78,11 @@ const Screen: FC<ScreenProps> = ({
 	const footerView = !!footer && (
 		<View
 			onLayout={handleFooterLayout}
-			style={[styles[footerVariant], { paddingBottom: bottomInset }]}
+			style={[
+				styles[footerVariant],
+				isOverflowing && styles.dividedFooter,
+				{ paddingBottom: bottomInset }
+			]}
 		>
 			<View
 				style={[
@@ -95,6 +105,8 @@ const Screen: FC<ScreenProps> = ({
 			{isScrollable ? (
 				<>
 					<KeyboardAwareScrollView
+						ref={scrollViewRef}
+						{...scrollViewProps}
 						bottomOffset={
 							(footer ? footerHeight - bottomInset : 0) +
 							FOCUSED_INPUT_MARGIN
@@ -146,7 +158,12 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
 	fill: { flex: 1 },
 	scrollContent: { flexGrow: 1, gap: spacing.xl, paddingTop: spacing.xl },
 	footer: { gap: spacing.lg, paddingVertical: spacing.lg },
-	plain: { backgroundColor: colors.screenBackground },
+	plain: {
+		borderTopWidth: 1,
+		borderTopColor: colors.screenBackground,
+		backgroundColor: colors.screenBackground
+	},
+	dividedFooter: { borderTopColor: colors.divider },
 	surface: {
 		borderTopWidth: 1,
 		borderTopColor: colors.divider,

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/hooks/useTheme'
 
-import { RADII, SPACING, TONES, type Tone } from '@/config/theme.config'
+import {
+	FONT_SCALES,
+	RADII,
+	SPACING,
+	TONES,
+	type Tone
+} from '@/config/theme.config'
 
 import AppText from './AppText'
 
@@ -18,7 +24,12 @@ const Badge: FC<BadgeProps> = ({ label, tone = 'neutral' }) => {
 
 	return (
 		<View style={[styles.badge, { backgroundColor: colors[background] }]}>
-			<AppText variant='overline' color={foreground} style={styles.label}>
+			<AppText
+				maxFontSizeMultiplier={FONT_SCALES.large}
+				variant='overline'
+				color={foreground}
+				style={styles.label}
+			>
 				{label}
 			</AppText>
 		</View>

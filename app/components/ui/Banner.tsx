@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useTheme } from '@/hooks/useTheme'
 
-import { SPACING, TONES, type Tone } from '@/config/theme.config'
+import { FONT_SCALES, SPACING, TONES, type Tone } from '@/config/theme.config'
 
 import AppPressable from './AppPressable'
 import AppText from './AppText'
@@ -58,18 +58,30 @@ const Banner: FC<BannerProps> = ({
 				<ActivityIndicator aria-hidden color={colors[foreground]} />
 			)}
 			<View style={styles.text}>
-				<AppText variant='detailStrong' color={foreground}>
+				<AppText
+					maxFontSizeMultiplier={FONT_SCALES.large}
+					variant='detailStrong'
+					color={foreground}
+				>
 					{title}
 				</AppText>
 				{!!message && (
-					<AppText variant='caption' color='textBody'>
+					<AppText
+						maxFontSizeMultiplier={FONT_SCALES.large}
+						variant='caption'
+						color='textBody'
+					>
 						{message}
 					</AppText>
 				)}
 			</View>
 			{!!actionLabel && (
 				<View style={styles.action}>
-					<AppText variant='detailStrong' color={foreground}>
+					<AppText
+						maxFontSizeMultiplier={FONT_SCALES.large}
+						variant='detailStrong'
+						color={foreground}
+					>
 						{actionLabel}
 					</AppText>
 					<Icon

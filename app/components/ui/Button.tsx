@@ -121,7 +121,11 @@ const Button: FC<ButtonProps> = ({
 }
 
 const styles = StyleSheet.create({
-	button: { justifyContent: 'center', paddingVertical: SPACING.md },
+	button: {
+		maxWidth: '100%',
+		justifyContent: 'center',
+		paddingVertical: SPACING.md
+	},
 	regular: {
 		minHeight: 52,
 		paddingHorizontal: SPACING.xl,

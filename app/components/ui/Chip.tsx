@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: SPACING.sm,
+		paddingVertical: SPACING.xs,
 		paddingHorizontal: 14,
 		borderRadius: RADII.full
 	},

@@ -7,7 +7,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { SPACING } from '@/config/theme.config'
 
 import AppText from './AppText'
-import Icon from './Icon'
+import FirstLineIcon from './FirstLineIcon'
 
 interface FieldErrorProps {
 	message: string
@@ -19,9 +19,12 @@ const FieldError: FC<FieldErrorProps> = ({ message, detail }) => {
 
 	return (
 		<View accessible role='alert' style={styles.row}>
-			<View style={styles.icon}>
-				<Icon icon={CircleAlert} size='inline' color='errorText' />
-			</View>
+			<FirstLineIcon
+				icon={CircleAlert}
+				size='inline'
+				color='errorText'
+				textVariant='detail'
+			/>
 			<View style={styles.text}>
 				<AppText variant='detailStrong' color='errorText'>
 					{message}
@@ -38,7 +41,6 @@ const FieldError: FC<FieldErrorProps> = ({ message, detail }) => {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', gap: SPACING.sm },
-	icon: { paddingTop: SPACING.xxs },
 	text: { flex: 1 }
 })
 

@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { FC } from 'react'
 import { View } from 'react-native'
 
+import { useFontScale } from '@/hooks/useFontScale'
 import { useTheme } from '@/hooks/useTheme'
 
-import { type ColorToken, ICON_SIZES } from '@/config/theme.config'
+import { type ColorToken, FONT_SCALES, ICON_SIZES } from '@/config/theme.config'
 
-interface IconProps {
+export interface IconProps {
 	icon: LucideIcon
 	size?: keyof typeof ICON_SIZES
 	color?: ColorToken
@@ -19,10 +20,11 @@ const Icon: FC<IconProps> = ({
 	color = 'textPrimary'
 }) => {
 	const { colors } = useTheme()
+	const iconScale = Math.max(useFontScale(FONT_SCALES.large), 1)
 
 	return (
 		<View aria-hidden>
-			<Glyph size={ICON_SIZES[size]} color={colors[color]} />
+			<Glyph size={ICON_SIZES[size] * iconScale} color={colors[color]} />
 		</View>
 	)
 }

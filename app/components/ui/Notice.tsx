@@ -18,6 +18,7 @@ import {
 } from '@/config/theme.config'
 
 import AppText from './AppText'
+import FirstLineIcon from './FirstLineIcon'
 import Icon from './Icon'
 import PressableSurface from './PressableSurface'
 
@@ -53,7 +54,11 @@ const Notice: FC<NoticeProps> = ({
 
 	return (
 		<View style={[styles.notice, { backgroundColor: colors[background] }]}>
-			<Icon icon={icon} color={foreground} />
+			<FirstLineIcon
+				icon={icon}
+				color={foreground}
+				textVariant='detail'
+			/>
 			<View style={styles.body}>
 				<View
 					accessible

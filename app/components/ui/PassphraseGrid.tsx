@@ -2,6 +2,7 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useFontScale } from '@/hooks/useFontScale'
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { createThemedStyles } from '@/hooks/useTheme'
 
@@ -14,10 +15,12 @@ interface PassphraseGridProps {
 
 /** The same for every word, so that it reveals no word length. */
 const MASK = '••••••'
+const NUMBER_WIDTH = 22
 
 const PassphraseGrid: FC<PassphraseGridProps> = ({ words, isMasked }) => {
 	const { t } = useTranslation()
 	const styles = useStyles()
+	const numberWidth = NUMBER_WIDTH * useFontScale()
 	const isLargeFont = useIsLargeFont()
 
 	const cells = words.map((word, index) => {
@@ -37,7 +40,7 @@ const PassphraseGrid: FC<PassphraseGridProps> = ({ words, isMasked }) => {
 					color='textHint'
 					align='right'
 					isTabular
-					style={styles.number}
+					style={{ minWidth: numberWidth }}
 				>
 					{number}
 				</AppText>
@@ -76,8 +79,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
 		borderWidth: 1,
 		borderColor: colors.divider,
 		backgroundColor: colors.surface
-	},
-	number: { minWidth: 22 }
+	}
 }))
 
 export default PassphraseGrid

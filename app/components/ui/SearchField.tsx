@@ -63,7 +63,12 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
 		borderRadius: radii.field,
 		backgroundColor: colors.surfaceElevated
 	},
-	input: { flex: 1, minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.xxs }
+	input: {
+		flex: 1,
+		minHeight: MIN_TOUCH_SIZE,
+		paddingVertical: spacing.md,
+		marginVertical: -spacing.xxs
+	}
 }))
 
 export default SearchField

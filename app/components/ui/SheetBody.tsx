@@ -8,12 +8,10 @@ import {
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useScrollOverflow } from '@/hooks/useScrollOverflow'
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import { SPACING } from '@/config/theme.config'
-
-/** Layout rounds heights to whole pixels. */
-const HEIGHT_TOLERANCE = 1
 
 /** `children` scroll; `footer` stays at the sheet's bottom edge. */
 const SheetBody: FC<PropsWithChildren<{ footer?: ReactNode }>> = ({
@@ -23,22 +21,15 @@ const SheetBody: FC<PropsWithChildren<{ footer?: ReactNode }>> = ({
 	const styles = useStyles()
 	const insets = useSafeAreaInsets()
 	const [footerHeight, setFooterHeight] = useState(0)
-	const [viewportHeight, setViewportHeight] = useState(Infinity)
-	const [contentHeight, setContentHeight] = useState(0)
+	const { isOverflowing, scrollViewProps } = useScrollOverflow()
 	const bottomPadding = Math.max(insets.bottom + SPACING.md, SPACING.xl)
-	const isOverflowing = contentHeight > viewportHeight + HEIGHT_TOLERANCE
 
 	return (
 		<>
 			{/* The sheet takes the height of this content, so the padding must include the footer. */}
 			<BottomSheetScrollView
 				keyboardShouldPersistTaps='handled'
-				onLayout={event =>
-					setViewportHeight(event.nativeEvent.layout.height)
-				}
-				onContentSizeChange={(_width, height) =>
-					setContentHeight(height)
-				}
+				{...scrollViewProps}
 				contentContainerStyle={{
 					paddingBottom: footer
 						? footerHeight + SPACING.md
@@ -85,7 +76,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
 		borderTopColor: colors.surface,
 		backgroundColor: colors.surface
 	},
-	dividedFooter: { borderTopColor: colors.outline }
+	dividedFooter: { borderTopColor: colors.surfacePressed }
 }))
 
 export default SheetBody

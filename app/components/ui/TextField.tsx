@@ -1,6 +1,8 @@
 import { type FC, type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+
 import { SPACING, TYPOGRAPHY } from '@/config/theme.config'
 
 import { MONO_FONT_FAMILY } from './AppText'
@@ -8,7 +10,7 @@ import AppTextInput, { type AppTextInputProps } from './AppTextInput'
 import Field, { type FieldTexts } from './Field'
 
 interface TextFieldProps extends FieldTexts, AppTextInputProps {
-	/** For an address or a URL: monospaced, without autocorrection or capitalization. */
+	/** For an address or a URL: monospaced, without autocorrection or capitalization, and wrapped at a large font. */
 	isMono?: boolean
 	leading?: ReactNode
 	/** A button or an icon at the end of the frame. */
@@ -19,6 +21,12 @@ const VERBATIM_INPUT_PROPS = {
 	autoCapitalize: 'none',
 	autoCorrect: false,
 	spellCheck: false
+} as const
+
+const WRAPPING_INPUT_PROPS = {
+	multiline: true,
+	scrollEnabled: false,
+	submitBehavior: 'blurAndSubmit'
 } as const
 
 const TextField: FC<TextFieldProps> = ({
@@ -35,6 +43,7 @@ const TextField: FC<TextFieldProps> = ({
 	style,
 	...inputProps
 }) => {
+	const isLargeFont = useIsLargeFont()
 	const [isFocused, setIsFocused] = useState(false)
 
 	return (
@@ -64,6 +73,7 @@ const TextField: FC<TextFieldProps> = ({
 				}}
 				style={[styles.input, isMono && styles.mono, style]}
 				{...(isMono && VERBATIM_INPUT_PROPS)}
+				{...(isMono && isLargeFont && WRAPPING_INPUT_PROPS)}
 				{...inputProps}
 			/>
 			{accessory}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/ui/AppText'
 import CoinLogo from '@/components/ui/CoinLogo'
 
-import { SPACING } from '@/config/theme.config'
+import { FONT_SCALES, SPACING } from '@/config/theme.config'
 
 import FiatText from './FiatText'
 import { getHeadlineVariant } from './get-headline-variant'
@@ -41,6 +41,7 @@ const AmountHeadline: FC<AmountHeadlineProps> = ({
 					<CoinLogo coin={coin} size={36} />
 				)}
 				<AppText
+					maxFontSizeMultiplier={FONT_SCALES.large}
 					variant={variant}
 					color={isStruckThrough ? 'textHint' : 'textPrimary'}
 					align='center'

@@ -8,6 +8,8 @@ import { useAppSelector } from '@/hooks/useStore'
 
 import type { Wallet } from '@/types/wallet.type'
 
+import { TYPOGRAPHY } from '@/config/theme.config'
+
 import { selectIsBalanceLoading } from './balance-state.selector'
 import { useCoinFormatters } from './useCoinFormatters'
 
@@ -31,7 +33,12 @@ const BalanceText: FC<BalanceTextProps> = ({ wallet, ...textProps }) => {
 			</AppText>
 		)
 	}
-	if (isLoading) return <Skeleton width={88} />
+	if (isLoading)
+		return textProps.variant === 'display' ? (
+			<Skeleton width={180} height={TYPOGRAPHY.display.lineHeight} />
+		) : (
+			<Skeleton width={88} />
+		)
 	return (
 		<AppText
 			{...textProps}

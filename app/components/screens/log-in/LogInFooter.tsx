@@ -8,7 +8,7 @@ import Button from '@/components/ui/Button'
 import Chip from '@/components/ui/Chip'
 import Icon from '@/components/ui/Icon'
 
-import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme.config'
+import { FONT_SCALES, MIN_TOUCH_SIZE, SPACING } from '@/config/theme.config'
 
 import type { PassphraseEntry } from './usePassphraseEntry'
 
@@ -35,7 +35,12 @@ const LogInFooter: FC<{ entry: PassphraseEntry }> = ({ entry }) => {
 	const privacyNote = (
 		<View style={[styles.line, styles.note]}>
 			<Icon icon={Lock} size='status' color='textHint' />
-			<AppText variant='caption' color='textHint' style={styles.noteText}>
+			<AppText
+				maxFontSizeMultiplier={FONT_SCALES.large}
+				variant='caption'
+				color='textHint'
+				style={styles.noteText}
+			>
 				{t('logIn.privacyNote')}
 			</AppText>
 		</View>

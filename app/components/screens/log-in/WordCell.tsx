@@ -71,7 +71,7 @@ const WordCell: FC<{ entry: PassphraseEntry; index: number }> = ({
 					index === PASSPHRASE_WORD_COUNT - 1 ? 'done' : 'next'
 				}
 				submitBehavior='submit'
-				maxFontSizeMultiplier={1.5}
+				maxFontSizeMultiplier={FONT_SCALES.unbroken}
 				onFocus={() => entry.activateCell(index)}
 				onChangeText={nextText => entry.changeCell(index, nextText)}
 				onSubmitEditing={() => entry.finishCell(index)}

@@ -5,10 +5,17 @@ import AppText from '@/components/ui/AppText'
 
 import { createThemedStyles } from '@/hooks/useTheme'
 
+import { FONT_SCALES } from '@/config/theme.config'
+
 /** A whole ADM address, inset in a card or a sheet. */
 const AddressBox: FC<{ address: string }> = ({ address }) => (
 	<View style={useStyles().box}>
-		<AppText variant='mono' align='center' selectable>
+		<AppText
+			maxFontSizeMultiplier={FONT_SCALES.unbroken}
+			variant='mono'
+			align='center'
+			selectable
+		>
 			{address}
 		</AppText>
 	</View>

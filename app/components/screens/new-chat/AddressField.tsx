@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import type { FC } from 'react'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,8 +9,10 @@ import type { ChatErrorCode } from '@/components/screens/chats/get-chat-error-co
 import Avatar from '@/components/ui/Avatar'
 import Button from '@/components/ui/Button'
 import Icon from '@/components/ui/Icon'
+import IconButton from '@/components/ui/IconButton'
 import TextField from '@/components/ui/TextField'
 
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { usePasteFromClipboard } from '@/hooks/usePasteFromClipboard'
 
 import { SPACING } from '@/config/theme.config'
@@ -29,6 +32,7 @@ const AddressField: FC<AddressFieldProps> = ({
 }) => {
 	const { t } = useTranslation(['chats', 'common'])
 	const { field, fieldState } = useController({ control, name: 'address' })
+	const isLargeFont = useIsLargeFont()
 	const errorCode = fieldState.error?.message as ChatErrorCode | undefined
 	const address = parseContactUri(field.value)?.address
 
@@ -40,7 +44,15 @@ const AddressField: FC<AddressFieldProps> = ({
 
 	const pasteText = usePasteFromClipboard(changeText)
 
-	const pasteButton = (
+	const pasteButton = isLargeFont ? (
+		<IconButton
+			icon={ClipboardPaste}
+			label={t('common:actions.paste')}
+			variant='plain'
+			color='primaryText'
+			onPress={pasteText}
+		/>
+	) : (
 		<Button
 			label={t('common:actions.paste')}
 			variant='tonal'

@@ -11,6 +11,7 @@ import AppText from '@/components/ui/AppText'
 import StatusPill from '@/components/ui/StatusPill'
 
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 
 import { SPACING } from '@/config/theme.config'
 
@@ -39,6 +40,7 @@ const NodeStatus: FC<NodeStatusProps> = ({
 }) => {
 	const { t } = useTranslation('nodes')
 	const { formatInteger } = useFormatters()
+	const isLargeFont = useIsLargeFont()
 	const unknownStatus = isBeingChecked ? 'checking' : 'unchecked'
 	const status = isEnabled ? (health?.status ?? unknownStatus) : 'disabled'
 
@@ -51,14 +53,14 @@ const NodeStatus: FC<NodeStatusProps> = ({
 			health.height === null
 		)
 			return t('noAnswer')
-		return t('measurements', {
-			ping: formatInteger(Math.round(health.pingMs)),
-			height: formatInteger(health.height)
-		})
+		return [
+			t('ping', { ping: formatInteger(Math.round(health.pingMs)) }),
+			t('height', { height: formatInteger(health.height) })
+		].join(isLargeFont ? '\n' : ' · ')
 	}
 
 	return (
-		<View style={styles.line}>
+		<View style={[styles.line, isLargeFont && styles.stackedLine]}>
 			<StatusPill
 				label={t(`status.${status}`)}
 				icon={PILLS[status].icon}
@@ -82,6 +84,11 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		columnGap: SPACING.md,
 		marginTop: SPACING.sm
+	},
+	stackedLine: {
+		flexDirection: 'column',
+		flexWrap: 'nowrap',
+		alignItems: 'flex-start'
 	}
 })
 

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/ui/AppText'
 import Badge from '@/components/ui/Badge'
 
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+
 import { SPACING } from '@/config/theme.config'
 
 /** Only a protocol without TLS is worth the space. */
@@ -25,12 +27,13 @@ const ServerTitle: FC<ServerTitleProps> = ({
 	isDimmed
 }) => {
 	const { t } = useTranslation('nodes')
+	const isLargeFont = useIsLargeFont()
 
 	return (
 		<View style={styles.line}>
 			<AppText
 				color={isDimmed ? 'textHint' : 'textPrimary'}
-				numberOfLines={1}
+				numberOfLines={isLargeFont ? undefined : 1}
 				ellipsizeMode='middle'
 				style={styles.url}
 			>

@@ -38,7 +38,7 @@ const PartnerCard: FC<PartnerCardProps> = ({ address, coin, quote }) => {
 			<Card style={styles.card}>
 				<Avatar address={address} size={40} isAssistant={isAssistant} />
 				<View style={styles.text}>
-					<AppText variant='label' numberOfLines={1}>
+					<AppText variant='label' numberOfLines={2}>
 						{name}
 					</AppText>
 					{!!toAddress && (

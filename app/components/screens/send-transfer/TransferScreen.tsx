@@ -1,6 +1,7 @@
 import { COINS, type Coin } from '@sealpost/core'
-import type { FC, PropsWithChildren, ReactNode } from 'react'
+import type { FC, PropsWithChildren, ReactNode, Ref } from 'react'
 import { useWindowDimensions } from 'react-native'
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 import ConnectionBanner from '@/components/layout/ConnectionBanner'
 import Screen from '@/components/layout/Screen'
@@ -17,6 +18,7 @@ interface TransferScreenProps extends PropsWithChildren {
 	/** In the footer when there is room, otherwise below the fields. */
 	summary: ReactNode
 	action: ReactNode
+	scrollViewRef?: Ref<KeyboardAwareScrollViewRef>
 }
 
 /** Below this height, a summary in the footer leaves no room for a field above the keyboard. */
@@ -29,6 +31,7 @@ const TransferScreen: FC<TransferScreenProps> = ({
 	coin,
 	summary,
 	action,
+	scrollViewRef,
 	children
 }) => {
 	const navigation = useAppNavigation()
@@ -58,7 +61,12 @@ const TransferScreen: FC<TransferScreenProps> = ({
 	)
 
 	return (
-		<Screen header={header} footer={footer} footerVariant='surface'>
+		<Screen
+			header={header}
+			footer={footer}
+			footerVariant='surface'
+			scrollViewRef={scrollViewRef}
+		>
 			{children}
 			{!isSummaryInFooter && !!summary && <Card>{summary}</Card>}
 		</Screen>

@@ -13,7 +13,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCopyToClipboard } from '@/hooks/useCopyToClipboard'
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 
-import { RADII, SPACING } from '@/config/theme.config'
+import { FONT_SCALES, RADII, SPACING } from '@/config/theme.config'
 
 const AddressCard: FC<{ address: string }> = ({ address }) => {
 	const { t } = useTranslation(['settings', 'common', 'chats'])
@@ -38,6 +38,7 @@ const AddressCard: FC<{ address: string }> = ({ address }) => {
 					<AppText variant='label'>{t('address.title')}</AppText>
 					<AppText
 						variant='mono'
+						maxFontSizeMultiplier={FONT_SCALES.unbroken}
 						color='textBody'
 						style={styles.addressText}
 						testID='own-address'

@@ -1,6 +1,8 @@
 import { calculateMessageFee } from '@sealpost/core'
-import type { FC } from 'react'
+import { type FC, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import { type LayoutChangeEvent, View } from 'react-native'
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 import DiscardPrompt from '@/components/layout/DiscardPrompt'
 import AmountField from '@/components/screens/send-transfer/AmountField'
@@ -21,6 +23,8 @@ import { useRouteParams } from '@/hooks/useAppNavigation'
 import { useCloseScreen } from '@/hooks/useCloseScreen'
 import { usePartner } from '@/hooks/usePartner'
 import { useAppSelector } from '@/hooks/useStore'
+
+import { SPACING } from '@/config/theme.config'
 
 import { selectAddressPublication } from '@/store/wallets/wallets.selector'
 
@@ -56,6 +60,15 @@ const Swap: FC = () => {
 	const feesBeforeDeposit =
 		requestFee + (recordStatus === 'published' ? 0n : publicationFee)
 
+	const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
+	/** In a small window, the reply arrives below the fields and out of view. */
+	function scrollToReply({ nativeEvent }: LayoutChangeEvent): void {
+		if (reply.status !== 'absent')
+			scrollViewRef.current?.scrollTo({
+				y: nativeEvent.layout.y - SPACING.xl
+			})
+	}
+
 	const action = isAnswered ? (
 		<Button
 			label={t('reviewDeposit')}
@@ -90,6 +103,7 @@ const Swap: FC = () => {
 				isAnswered && <FeeSummary coin={depositCoin} quote={quote} />
 			}
 			action={action}
+			scrollViewRef={scrollViewRef}
 		>
 			<CoinField
 				label={t('depositCoin')}
@@ -112,7 +126,9 @@ const Swap: FC = () => {
 				excludedCoin={depositCoin}
 				onChange={form.setPayoutCoin}
 			/>
-			<QuoteReplyCard reply={reply} />
+			<View onLayout={scrollToReply}>
+				<QuoteReplyCard reply={reply} />
+			</View>
 			<AddressRecordNotice coins={recordCoins} />
 			{quote?.blocker === 'partner_address_missing' ? (
 				<Notice

@@ -15,6 +15,7 @@ import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
 import { useFiatValue } from '@/components/wallet/useFiatValue'
 
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout'
 import { usePartner } from '@/hooks/usePartner'
 
@@ -48,6 +49,7 @@ const TransferRow: FC<TransferRowProps> = ({
 	const { t } = useTranslation('wallets')
 	const { formatChatListTime } = useFormatters()
 	const { formatCoins } = useCoinFormatters()
+	const isLargeFont = useIsLargeFont()
 	const isNarrow = useIsNarrowLayout()
 	const { amount, coin, status } = transfer
 	const fiatValue = useFiatValue(coin, amount)
@@ -75,7 +77,11 @@ const TransferRow: FC<TransferRowProps> = ({
 			testID='transfer-row'
 		>
 			<View style={!isNarrow && styles.line}>
-				<AppText variant='label' numberOfLines={1} style={styles.start}>
+				<AppText
+					variant='label'
+					numberOfLines={isLargeFont ? 2 : 1}
+					style={styles.start}
+				>
 					{counterpartyAddress === null
 						? title
 						: t(isIncoming ? 'detail.from' : 'detail.to', { name })}

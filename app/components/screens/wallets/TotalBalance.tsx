@@ -14,7 +14,7 @@ import { getHeadlineVariant } from '@/components/wallet/get-headline-variant'
 import { useFormatters } from '@/hooks/useFormatters'
 import { useAppSelector } from '@/hooks/useStore'
 
-import { SPACING, TYPOGRAPHY } from '@/config/theme.config'
+import { FONT_SCALES, SPACING, TYPOGRAPHY } from '@/config/theme.config'
 
 import { selectRate } from '@/store/rates/rates.selector'
 import type { RootState } from '@/store/root.reducer'
@@ -62,6 +62,7 @@ const TotalBalance: FC = () => {
 					color={total.isStale ? 'textStale' : 'textPrimary'}
 					align='center'
 					isTabular
+					maxFontSizeMultiplier={FONT_SCALES.large}
 					testID='total-balance'
 				>
 					{text}

@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { useAppDispatch } from '@/hooks/useStore'
 
-import { SPACING } from '@/config/theme.config'
+import { FONT_SCALES, SPACING } from '@/config/theme.config'
 
 import {
 	beginAccountCreation,
@@ -55,7 +55,12 @@ const Welcome: FC = () => {
 				variant='secondary'
 				onPress={() => navigation.navigate('LogIn')}
 			/>
-			<AppText variant='caption' color='textHint' align='center'>
+			<AppText
+				maxFontSizeMultiplier={FONT_SCALES.large}
+				variant='caption'
+				color='textHint'
+				align='center'
+			>
 				{t('welcome.responsibility')}
 			</AppText>
 		</>
@@ -84,7 +89,7 @@ const Welcome: FC = () => {
 				<AppText
 					role='heading'
 					variant={
-						width < MIN_DISPLAY_TITLE_WINDOW_WIDTH
+						isLargeFont || width < MIN_DISPLAY_TITLE_WINDOW_WIDTH
 							? 'heading'
 							: 'display'
 					}
@@ -92,7 +97,11 @@ const Welcome: FC = () => {
 				>
 					{t('welcome.title')}
 				</AppText>
-				<AppText color='textBody' align='center' style={styles.message}>
+				<AppText
+					color='textBody'
+					align='center'
+					style={!isLargeFont && styles.message}
+				>
 					{t('welcome.message')}
 				</AppText>
 			</View>

@@ -3,7 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import type { FC } from 'react'
 import { View } from 'react-native'
 
+import { useFontScale } from '@/hooks/useFontScale'
 import { createThemedStyles } from '@/hooks/useTheme'
+
+import { FONT_SCALES } from '@/config/theme.config'
 
 import AppText from '../AppText'
 import Icon from '../Icon'
@@ -16,6 +19,9 @@ export interface PinMessageProps {
 	errorIcon?: LucideIcon
 }
 
+/** One line of `title` and one of `hint`. */
+const AREA_HEIGHT = 42
+
 /** Keeps its height when empty, so that a message does not move the keys. */
 const PinMessage: FC<PinMessageProps> = ({
 	title,
@@ -24,13 +30,15 @@ const PinMessage: FC<PinMessageProps> = ({
 	errorIcon = CircleAlert
 }) => {
 	const styles = useStyles()
+	const minHeight = AREA_HEIGHT * useFontScale(FONT_SCALES.large)
 
 	return (
-		<View style={styles.area}>
+		<View style={[styles.area, { minHeight }]}>
 			{error ? (
 				<View accessible role='alert' style={styles.errorPill}>
 					<Icon icon={errorIcon} size='inline' color='errorText' />
 					<AppText
+						maxFontSizeMultiplier={FONT_SCALES.large}
 						variant='detailStrong'
 						color='errorText'
 						isTabular
@@ -42,12 +50,17 @@ const PinMessage: FC<PinMessageProps> = ({
 			) : (
 				<>
 					{!!title && (
-						<AppText variant='label' align='center'>
+						<AppText
+							maxFontSizeMultiplier={FONT_SCALES.large}
+							variant='label'
+							align='center'
+						>
 							{title}
 						</AppText>
 					)}
 					{!!hint && (
 						<AppText
+							maxFontSizeMultiplier={FONT_SCALES.large}
 							variant='detail'
 							color='textHint'
 							align='center'
@@ -62,7 +75,7 @@ const PinMessage: FC<PinMessageProps> = ({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-	area: { minHeight: 42, alignItems: 'center', justifyContent: 'center' },
+	area: { alignItems: 'center', justifyContent: 'center' },
 	errorPill: {
 		minHeight: 40,
 		maxWidth: '100%',

@@ -7,7 +7,7 @@ import AppText from '@/components/ui/AppText'
 
 import { useFormatters } from '@/hooks/useFormatters'
 
-import { SPACING } from '@/config/theme.config'
+import { FONT_SCALES, SPACING } from '@/config/theme.config'
 
 const COUNTER_THRESHOLD = 900
 /** Aligns the hint with the text of the input. */
@@ -22,11 +22,17 @@ const ComposerHint: FC<{ fee: bigint; codePointCount: number }> = ({
 
 	return (
 		<View style={styles.row}>
-			<AppText variant='caption' color='textHint' isTabular>
+			<AppText
+				maxFontSizeMultiplier={FONT_SCALES.large}
+				variant='caption'
+				color='textHint'
+				isTabular
+			>
 				{t('composer.fee', { fee: formatAmount(fee, 'ADM') })}
 			</AppText>
 			{codePointCount >= COUNTER_THRESHOLD && (
 				<AppText
+					maxFontSizeMultiplier={FONT_SCALES.large}
 					variant='caption'
 					color={
 						codePointCount > MAX_MESSAGE_CODE_POINT_COUNT

@@ -25,7 +25,7 @@ const ChatIntro: FC<{ address: string }> = ({ address }) => {
 	const { icon, key } = INTROS[botKind ?? 'person']
 
 	return (
-		<ScrollView contentContainerStyle={styles.content}>
+		<ScrollView style={styles.intro} contentContainerStyle={styles.content}>
 			<EmptyState
 				icon={icon}
 				title={t(`intro.${key}.title`, { name })}
@@ -36,6 +36,7 @@ const ChatIntro: FC<{ address: string }> = ({ address }) => {
 }
 
 const styles = StyleSheet.create({
+	intro: { flex: 1 },
 	content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl }
 })
 

@@ -3,13 +3,18 @@ import type { FC } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/ui/AppText'
-import Icon from '@/components/ui/Icon'
+import FirstLineIcon from '@/components/ui/FirstLineIcon'
 
 import { SPACING } from '@/config/theme.config'
 
 const ListNote: FC<{ icon: LucideIcon; text: string }> = ({ icon, text }) => (
 	<View style={styles.note}>
-		<Icon icon={icon} size='status' color='textHint' />
+		<FirstLineIcon
+			textVariant='caption'
+			icon={icon}
+			size='status'
+			color='textHint'
+		/>
 		<AppText variant='caption' color='textHint' style={styles.text}>
 			{text}
 		</AppText>

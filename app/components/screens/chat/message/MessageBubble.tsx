@@ -84,7 +84,9 @@ const MessageBubble: FC<MessageBubbleProps> = ({ message, isGrouped }) => {
 	const captionWidth =
 		SPACING.md +
 		caption.length * CAPTION_CHARACTER_WIDTH * fontScale +
-		(hasStatus ? ICON_SIZES.status + SPACING.xs : 0)
+		(hasStatus
+			? ICON_SIZES.status * Math.max(fontScale, 1) + SPACING.xs
+			: 0)
 
 	return (
 		<MessageFrame

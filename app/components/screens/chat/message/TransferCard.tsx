@@ -141,17 +141,24 @@ const TransferCard: FC<TransferCardProps> = ({ message, transfer }) => {
 				</AppText>
 			)}
 			{progress && <ConfirmationProgress {...progress} />}
-			<View style={styles.status}>
-				<Icon icon={icon} size='status' color={statusColor} />
+			<View style={styles.line}>
+				<View style={styles.status}>
+					<Icon icon={icon} size='status' color={statusColor} />
+					<AppText
+						variant='caption'
+						color={statusColor}
+						isTabular
+						style={styles.statusLabel}
+					>
+						{statusLabel}
+					</AppText>
+				</View>
 				<AppText
 					variant='caption'
-					color={statusColor}
+					color='textHint'
 					isTabular
-					style={styles.statusLabel}
+					style={styles.time}
 				>
-					{statusLabel}
-				</AppText>
-				<AppText variant='caption' color='textHint' isTabular>
 					{time}
 				</AppText>
 			</View>
@@ -181,8 +188,14 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 10,
 		borderRadius: RADII.quote
 	},
-	status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-	statusLabel: { flex: 1, fontWeight: '600' }
+	status: {
+		maxWidth: '100%',
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.xs
+	},
+	statusLabel: { flexShrink: 1, fontWeight: '600' },
+	time: { marginLeft: 'auto' }
 })
 
 export default TransferCard
