@@ -119,6 +119,7 @@ it('deletes the draft of a screen that the user leaves', async () => {
 	await fillField('Nickname', 'Robe')
 
 	await pressButton('Close')
+	await pressButton('Discard')
 
 	const rows = await device
 		.getSession()

@@ -24,7 +24,12 @@ function BottomSheetModalProvider({ children }) {
 	)
 }
 
-function BottomSheetModal({ ref, onChange, children }) {
+function BottomSheetModal({
+	ref,
+	onChange,
+	containerComponent: Container = Fragment,
+	children
+}) {
 	const id = useId()
 	const setContents = useContext(SetContentsContext)
 	const [isPresented, setIsPresented] = useState(false)
@@ -43,9 +48,12 @@ function BottomSheetModal({ ref, onChange, children }) {
 	}, [isPresented])
 	useLayoutEffect(() => {
 		if (!isPresented) return
-		setContents(contents => ({ ...contents, [id]: children }))
+		setContents(contents => ({
+			...contents,
+			[id]: <Container>{children}</Container>
+		}))
 		return () => setContents(contents => ({ ...contents, [id]: null }))
-	}, [children, id, isPresented, setContents])
+	}, [Container, children, id, isPresented, setContents])
 
 	return null
 }

@@ -106,6 +106,14 @@ describe('creating an account', () => {
 		).toBeOnTheScreen()
 	})
 
+	it('shows the error in place of the label above the choices at a large font', async () => {
+		await pressButton('I wrote it down')
+
+		const number = answerQuestion(2, 'wrong')
+
+		expect(screen.queryByText(`Word ${number}`)).toBeNull()
+	})
+
 	it('returns to the same passphrase after a second wrong word', async () => {
 		await pressButton('I wrote it down')
 		answerQuestion(0, 'wrong')

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import {
 	findButton,
@@ -43,6 +43,32 @@ describe('chat list', () => {
 			await screen.findByText('No chats yet – start one with an address')
 		).toBeOnTheScreen()
 		expect(getRowNames()).toEqual(['AI assistant'])
+	})
+
+	it('says that chats load once online while a restored account has never connected', async () => {
+		const device = await renderApp(network)
+		await act(async () => device.setOnline(false))
+
+		await act(() =>
+			device.logIn(network.createFundedAccount('alice', ADM_ONLY))
+		)
+
+		expect(
+			await screen.findByText('Your chats load once you’re online')
+		).toBeOnTheScreen()
+	})
+
+	it('keeps the empty state offline once the account has connected', async () => {
+		const device = await renderApp(network, {
+			account: network.createEmptyAccount('newcomer')
+		})
+		await screen.findByText('Get your first ADM')
+
+		await act(async () => device.setOnline(false))
+
+		expect(
+			screen.getByText('No chats yet – start one with an address')
+		).toBeOnTheScreen()
 	})
 
 	it('orders chats by last activity below the assistant', async () => {

@@ -11,7 +11,12 @@ import {
 	typeMessage
 } from '@/components/screens/chats/test-support/chat-screens'
 
-import { pressButton, scanCode, setUpNetwork } from '@/test-support/render-app'
+import {
+	fillField,
+	pressButton,
+	scanCode,
+	setUpNetwork
+} from '@/test-support/render-app'
 
 let network
 setUpNetwork(startedNetwork => (network = startedNetwork))
@@ -180,4 +185,26 @@ it('opens the known exchanger with Swap and its commands', async () => {
 
 	expect(getComposer()).toHaveDisplayValue('/rates ')
 	expect(screen.getByRole('button', { name: /Swap/ })).toBeOnTheScreen()
+})
+
+it('asks before discarding a typed address', async () => {
+	await renderNewChat()
+	await fillField('Address', 'U123')
+
+	await pressButton('Close')
+	await pressButton('Keep editing')
+
+	expect(screen.getByLabelText('Address')).toHaveDisplayValue('U123')
+})
+
+it('closes without asking when only a link filled the form', async () => {
+	const { device, bob } = await renderChatList(network)
+	await act(async () =>
+		device.standIns.links.receiveUrl(createContactUri(bob))
+	)
+	await screen.findByDisplayValue(bob.address)
+
+	await pressButton('Close')
+
+	expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen()
 })

@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import {
+	act,
+	fireEvent,
+	screen,
+	waitFor,
+	within
+} from '@testing-library/react-native'
 
 import {
 	enterPin,
@@ -31,6 +37,27 @@ describe('review', () => {
 
 		expect(await screen.findByText('−0.25 BTC')).toBeOnTheScreen()
 		expect(screen.getByText('Pending')).toBeOnTheScreen()
+	})
+
+	it('keeps the PIN pad outside the summary that scrolls', async () => {
+		await openReview()
+
+		expect(
+			within(screen.getByTestId('sheet-content')).getByText('Total')
+		).toBeOnTheScreen()
+		expect(
+			within(screen.getByTestId('sheet-footer')).getByRole('button', {
+				name: '0'
+			})
+		).toBeOnTheScreen()
+	})
+
+	it('repeats the fee above the PIN pad at a large font', async () => {
+		await openReview()
+
+		expect(screen.getByTestId('sheet-footer')).toHaveTextContent(
+			/Network fee: [\d.]+ BTC/
+		)
 	})
 
 	it('sends once when the last digit is tapped twice', async () => {
@@ -114,5 +141,35 @@ describe('transfer details', () => {
 		await enterPin()
 
 		await waitFor(() => expect(bob.getBalance('ADM')).toBe(299_900_000n))
+	})
+})
+
+describe('a link that arrives while an in-chat transfer is being sent', () => {
+	async function sendWithLink() {
+		const { device, bob } = await openChatForm(network)
+		await fillField('Amount', '1')
+		await pressEnabledButton('Confirm')
+		await enterPin(TEST_PIN.slice(0, -1))
+
+		// Synchronous, so that the PIN check cannot finish before the link has opened its screen.
+		fireEvent.press(screen.getByRole('button', { name: TEST_PIN.at(-1) }))
+		act(() => device.standIns.links.receiveUrl(`adm:${bob.address}`))
+		await screen.findByText('Transfer sent')
+	}
+
+	it('keeps its screen open', async () => {
+		await sendWithLink()
+
+		expect(
+			screen.getByRole('heading', { name: 'New chat' })
+		).toBeOnTheScreen()
+	})
+
+	it('leads back to the chat, not to the sent form', async () => {
+		await sendWithLink()
+
+		await pressButton('Close')
+
+		expect(await screen.findByTestId('transfer-card')).toBeOnTheScreen()
 	})
 })

@@ -103,3 +103,12 @@ it('offers no replacement of a deposit', async () => {
 	await screen.findByRole('button', { name: 'Check again' })
 	expect(screen.queryByRole('button', { name: 'Speed up' })).toBeNull()
 })
+
+it('asks before discarding a typed amount', async () => {
+	await openSwap({ hasOwnRecords: true })
+	await fillField('Amount', '5')
+
+	await pressButton('Close')
+
+	expect(screen.getByText('Discard this swap?')).toBeOnTheScreen()
+})
