@@ -15,13 +15,19 @@ const Preview: FC<CameraPreviewProps> = ({ onScan }) => {
 		<View
 			style={[styles.panel, { backgroundColor: colors.screenBackground }]}
 		>
-			<TextField
-				label='QR code content'
-				value={text}
-				onChangeText={setText}
-				onSubmitEditing={() => onScan(text)}
+			<View style={styles.cell}>
+				<TextField
+					label='QR code content'
+					value={text}
+					onChangeText={setText}
+					onSubmitEditing={() => onScan(text)}
+				/>
+			</View>
+			<Button
+				label='Simulate scan'
+				onPress={() => onScan(text)}
+				style={styles.cell}
 			/>
-			<Button label='Simulate scan' onPress={() => onScan(text)} />
 		</View>
 	)
 }
@@ -51,7 +57,10 @@ const styles = StyleSheet.create({
 		right: 0,
 		bottom: 0,
 		left: 0,
-		gap: 12,
-		padding: 16
-	}
+		flexDirection: 'row',
+		alignItems: 'flex-end',
+		gap: 8,
+		padding: 12
+	},
+	cell: { flex: 1 }
 })

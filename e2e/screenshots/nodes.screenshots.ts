@@ -1,6 +1,15 @@
 import { clearFault, openTab, pressButton, setFault } from './actions'
 import { captureScreen, expect, test } from './fixtures'
 
+async function addNode(page, t, url) {
+	await pressButton(page, t('nodes:addNode'))
+	await page.getByRole('textbox').fill(url)
+	await page
+		.getByRole('button', { name: t('nodes:form.add'), exact: true })
+		.click()
+	await expect(page.getByRole('dialog')).toBeHidden()
+}
+
 test('nodes', async ({ openDevice, standIn, t }) => {
 	standIn.chains.getNode('ADM', 3).setCondition('stopped')
 	const page = await openDevice({
@@ -44,16 +53,11 @@ test('nodes', async ({ openDevice, standIn, t }) => {
 	await page.context().setOffline(true)
 	await captureScreen(page, 'nodes-offline')
 
-	await pressButton(page, t('nodes:addNode'))
-	await page
-		.getByRole('textbox')
-		.fill(
-			`${standIn.chains.getNode('BTC', 'custom').url}/a/long/path/to/the/esplora/api`
-		)
-	await page
-		.getByRole('button', { name: t('nodes:form.add'), exact: true })
-		.click()
-	await expect(page.getByRole('dialog')).toBeHidden()
+	await addNode(
+		page,
+		t,
+		`${standIn.chains.getNode('BTC', 'custom').url}/a/long/path/to/the/api`
+	)
 	await page
 		.getByTestId(/^node-/)
 		.last()
@@ -78,8 +82,10 @@ test('no node', async ({ openDevice, standIn, t }) => {
 	await expect(
 		page.getByText(t('settings:connection.connected'))
 	).toBeVisible()
-	await setFault(page, 'stall', 'relay')
 	await pressButton(page, t('nodes:title'))
+	await setFault(page, 'stall', 'relay')
+	await addNode(page, t, standIn.chains.getNode('ADM', 'custom').url)
+	await page.getByText(t('nodes:status.checking')).scrollIntoViewIfNeeded()
 	await captureScreen(page, 'nodes-checking')
 	await clearFault(page)
 

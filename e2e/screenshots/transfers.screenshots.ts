@@ -81,3 +81,28 @@ test('failed transfers', async ({ openDevice, standIn, t }) => {
 	await page.getByTestId('transfer-row').first().scrollIntoViewIfNeeded()
 	await captureScreen(page, 'wallet-detail-failed')
 })
+
+test('transfer on hold', async ({ openDevice, standIn, t }) => {
+	const { page, wallet } = await openWalletDevice({ openDevice, standIn, t })
+	const chain = standIn.chains.ETH
+	async function sendEther(amount) {
+		await wallet.getButton('chat:composer.sendTransfer').click()
+		await wallet.chooseCoin('ETH')
+		await wallet.fillTransfer({ amount })
+		await wallet.confirmTransfer()
+	}
+	await getChatRow(page, 'Hi Alice').click()
+	chain.setBroadcastBehavior('stall', 1)
+	await sendEther('0.1')
+	await sendEther('0.2')
+	const [firstHash] = chain.pool.keys()
+	chain.pool.delete(firstHash)
+	chain.setBroadcastBehavior('reject', 1)
+
+	await page
+		.getByText(t('wallets:transfer.statuses.blocked'))
+		.click({ timeout: 90_000 })
+	await captureScreen(page, 'transfer-on-hold')
+	await wallet.getButton('wallets:replacement.unblock.action').click()
+	await captureScreen(page, 'transfer-resume')
+})

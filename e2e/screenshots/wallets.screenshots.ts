@@ -2,6 +2,7 @@ import { SUPPORTED_COINS } from '@sealpost/core'
 import { startRelayServer } from '@sealpost/relay'
 
 import { getStandInRates } from '../../dev/chains/rate-table'
+import { createRelayOptions } from '../../dev/chains/relay-options'
 import { createWalletActions } from '../support/wallet-actions'
 
 import { openWalletDevice, pressButton, setFault } from './actions'

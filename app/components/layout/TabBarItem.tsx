@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
 	badge: {
 		position: 'absolute',
 		top: -spacing.xs,
-		right: -spacing.xxs,
+		left: 34,
 		padding: spacing.xxs,
 		borderRadius: radii.full,
 		backgroundColor: colors.surface

@@ -28,7 +28,7 @@ export interface BottomSheetProps extends PropsWithChildren {
 	onClose(): void
 	title: string
 	isDismissible?: boolean
-	/** Stays in view while the title and `children` scroll above it. */
+	/** Stays in view while the title and `children` scroll above it, so it can cover a warning. */
 	footer?: ReactNode
 }
 

@@ -26,18 +26,20 @@ const SheetBody: FC<PropsWithChildren<{ footer?: ReactNode }>> = ({
 
 	return (
 		<>
-			{/* The sheet takes the height of this content, so the padding must include the footer. */}
 			<BottomSheetScrollView
 				keyboardShouldPersistTaps='handled'
 				{...scrollViewProps}
-				contentContainerStyle={{
-					paddingBottom: footer
-						? footerHeight + SPACING.md
-						: bottomPadding
-				}}
 				testID='sheet-content'
 			>
 				<View style={styles.content}>{children}</View>
+				{/* The sheet takes the height of its scrolling content, which must therefore reserve the footer's. */}
+				<View
+					style={{
+						height: footer
+							? footerHeight + SPACING.md
+							: bottomPadding
+					}}
+				/>
 			</BottomSheetScrollView>
 			{!!footer && (
 				<View

@@ -6,17 +6,22 @@ import { useTranslation } from 'react-i18next'
 import PinPrompt from '@/components/pin/PinPrompt'
 import Button from '@/components/ui/Button'
 
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { useAppSelector } from '@/hooks/useStore'
 
 import { selectIsNetworkReachable } from '@/store/connection/connection.selector'
 
 import FailureNotice from './FailureNotice'
+import { useCoinFormatters } from './useCoinFormatters'
 import type { Submission } from './useSubmission'
 
 interface SubmissionPromptProps {
 	coin: Coin
 	title: string
 	hint?: string
+	/** Base units of the network's coin. It replaces `hint` where the summary's fee is likely to be scrolled out of view. */
+	fee: string | null
 	submission: Submission
 	onSubmit(pin: string): Promise<void>
 	/** Leaves the prompt after a failure. */
@@ -28,13 +33,23 @@ const SubmissionPrompt: FC<SubmissionPromptProps> = ({
 	coin,
 	title,
 	hint,
+	fee,
 	submission: { isSending, failure },
 	onSubmit,
 	onBack
 }) => {
 	const { t } = useTranslation(['send', 'common'])
+	const { formatFullCoins } = useCoinFormatters()
+	const isLargeFont = useIsLargeFont()
+	const hasLittleRoom = useIsShortWindow() || isLargeFont
+	const { network } = COINS[coin]
+	const feeText =
+		fee &&
+		t(network === 'ETH' ? 'review.maxFee' : 'review.fee', {
+			fee: formatFullCoins(fee, network)
+		})
 	const isReachable = useAppSelector(state =>
-		selectIsNetworkReachable(state, COINS[coin].network)
+		selectIsNetworkReachable(state, network)
 	)
 
 	if (failure) {
@@ -53,7 +68,7 @@ const SubmissionPrompt: FC<SubmissionPromptProps> = ({
 	return (
 		<PinPrompt
 			title={isSending ? t('review.sending') : title}
-			hint={hint}
+			hint={hasLittleRoom && feeText ? feeText : hint}
 			isDisabled={!isReachable}
 			blocker={
 				isReachable || isSending

@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		flexWrap: 'wrap',
 		alignItems: 'center',
+		rowGap: SPACING.xxs,
 		columnGap: SPACING.md,
 		marginTop: SPACING.sm
 	},

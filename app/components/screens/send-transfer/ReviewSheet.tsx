@@ -56,6 +56,7 @@ const ReviewSheet: FC<ReviewSheetProps> = ({
 					coin={review.quote.coin}
 					title={t('review.pinTitle')}
 					hint={t('review.pinHint')}
+					fee={review.quote.fee}
 					submission={submission}
 					onSubmit={submitReview}
 					onBack={closeSheet}

@@ -32,8 +32,6 @@ const ContactBackupRow: FC = () => {
 	} = useContactBackup()
 	const [isOpen, setIsOpen] = useState(false)
 
-	const canBackUp = state === 'changed' || state === 'failed'
-
 	const openSheet = () => {
 		clearFailure()
 		setIsOpen(true)
@@ -53,8 +51,22 @@ const ContactBackupRow: FC = () => {
 				title={t('backup.title')}
 				isDismissible={!isSubmitting}
 				onClose={() => setIsOpen(false)}
-				footer={
-					canBackUp && (
+			>
+				<AppText color='textBody'>{t('backup.message')}</AppText>
+				<Notice
+					tone={STATE_TONES[state]}
+					title={t(`backup.states.${state}`, { count: changedCount })}
+				/>
+				{(state === 'changed' || state === 'failed') && (
+					<>
+						{failure && (
+							<Notice
+								tone={
+									failure === 'offline' ? 'warning' : 'error'
+								}
+								title={t(`backup.failures.${failure}`)}
+							/>
+						)}
 						<Button
 							label={t('backup.submit', {
 								fee: formatCoins(ADM_MINIMUM_FEE, 'ADM')
@@ -63,19 +75,7 @@ const ContactBackupRow: FC = () => {
 							isLoading={isSubmitting}
 							onPress={() => void submitBackup()}
 						/>
-					)
-				}
-			>
-				<AppText color='textBody'>{t('backup.message')}</AppText>
-				<Notice
-					tone={STATE_TONES[state]}
-					title={t(`backup.states.${state}`, { count: changedCount })}
-				/>
-				{canBackUp && failure && (
-					<Notice
-						tone={failure === 'offline' ? 'warning' : 'error'}
-						title={t(`backup.failures.${canBackUp && failure}`)}
-					/>
+					</>
 				)}
 			</BottomSheet>
 		</>

@@ -42,6 +42,7 @@ const ReplacementPrompt: FC<ReplacementPromptProps> = ({
 		<SubmissionPrompt
 			coin={quote.feeCoin}
 			title={t(`replacement.${kind}.pinTitle`)}
+			fee={quote.fee}
 			submission={submission}
 			onSubmit={submitReplacement}
 			onBack={onFinish}

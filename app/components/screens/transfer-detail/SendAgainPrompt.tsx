@@ -18,7 +18,7 @@ interface SendAgainPromptProps {
 }
 
 const SendAgainPrompt: FC<SendAgainPromptProps> = ({
-	transfer: { id, coin },
+	transfer: { id, coin, fee },
 	submission,
 	onSent,
 	onBack
@@ -36,6 +36,7 @@ const SendAgainPrompt: FC<SendAgainPromptProps> = ({
 		<SubmissionPrompt
 			coin={coin}
 			title={t('review.pinTitle')}
+			fee={fee}
 			submission={submission}
 			onSubmit={submitAgain}
 			onBack={onBack}

@@ -10,6 +10,7 @@ import BalanceText from '@/components/wallet/BalanceText'
 import CoinName from '@/components/wallet/CoinName'
 import FiatText from '@/components/wallet/FiatText'
 import { selectIsBalanceOutdated } from '@/components/wallet/balance-state.selector'
+import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
 
 import { useFormatters } from '@/hooks/useFormatters'
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
@@ -24,22 +25,28 @@ interface WalletRowProps {
 	onPress(): void
 }
 
+/** A longer balance moves under the name. */
+const MAX_TRAILING_BALANCE_LENGTH = 19
+
 const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
 	const { t } = useTranslation('wallets')
 	const { formatUnitPrice } = useFormatters()
+	const { formatCoins } = useCoinFormatters()
 	const isLargeFont = useIsLargeFont()
 	const wallet = useAppSelector(state => selectWallet(state, coin))
 	const isOutdated = useAppSelector(state =>
 		selectIsBalanceOutdated(state, coin)
 	)
 	const price = useAppSelector(state => selectUnitPrice(state, coin))
+	const balanceLength = formatCoins(wallet.balance?.amount ?? 0n, coin).length
+	const isStacked = isLargeFont || balanceLength > MAX_TRAILING_BALANCE_LENGTH
 
 	const amounts = (
-		<View style={!isLargeFont && styles.trailingAmounts}>
+		<View style={!isStacked && styles.trailingAmounts}>
 			<BalanceText
 				wallet={wallet}
 				variant='label'
-				align={isLargeFont ? 'left' : 'right'}
+				align={isStacked ? 'left' : 'right'}
 			/>
 			<FiatText fiatValue={wallet.fiatValue} />
 		</View>
@@ -48,7 +55,7 @@ const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
 	return (
 		<ListRow
 			leading={<CoinLogo coin={coin} />}
-			trailing={!isLargeFont && amounts}
+			trailing={!isStacked && amounts}
 			hasDivider={hasDivider}
 			onPress={onPress}
 			testID={`wallet-${coin}`}
@@ -59,7 +66,7 @@ const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
 					{t('balance.outdated')}
 				</AppText>
 			)}
-			{!isOutdated && !isLargeFont && price && (
+			{!isOutdated && !isStacked && price && (
 				<AppText
 					variant='detail'
 					color={price.isStale ? 'textStale' : 'textHint'}
@@ -68,7 +75,7 @@ const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
 					{formatUnitPrice(price.value, price.currency)}
 				</AppText>
 			)}
-			{isLargeFont && amounts}
+			{isStacked && amounts}
 		</ListRow>
 	)
 }

@@ -19,8 +19,8 @@ export interface PinMessageProps {
 	errorIcon?: LucideIcon
 }
 
-/** One line of `title` and one of `hint`. */
-const AREA_HEIGHT = 42
+/** Fits `title` with one line of `hint`, or two lines of `error`. */
+const AREA_HEIGHT = 44
 
 /** Keeps its height when empty, so that a message does not move the keys. */
 const PinMessage: FC<PinMessageProps> = ({
@@ -82,6 +82,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: spacing.md,
+		paddingVertical: spacing.xxs,
 		paddingHorizontal: spacing.xl,
 		borderRadius: 20,
 		backgroundColor: colors.errorContainer

@@ -71,7 +71,12 @@ const PinPad: FC<PinPadProps> = ({
 	}
 
 	return (
-		<View style={[styles.pad, isShortWindow && styles.shortPad]}>
+		<View
+			style={[
+				styles.pad,
+				isShortWindow && size === 'sheet' && styles.shortPad
+			]}
+		>
 			{size === 'sheet' && <PinMessage {...messageProps} />}
 			<Animated.View style={shakeStyle}>
 				<PinDots
