@@ -53,3 +53,9 @@ it('unregisters the defined task', async () => {
 
 	expect(unregisterTaskAsync).toHaveBeenCalledWith(taskName)
 })
+
+it('rejects when the system refuses the registration', async () => {
+	registerTaskAsync.mockRejectedValueOnce(new Error('restricted'))
+
+	await expect(backgroundTask.registerTask()).rejects.toThrow('restricted')
+})

@@ -38,3 +38,13 @@ it.each([
 
 	expect(onScan).toHaveBeenCalledWith('adm:U1?label=a')
 })
+
+it('rejects when the permission request fails', async () => {
+	Camera.requestCameraPermissionsAsync.mockRejectedValue(
+		new Error('no current activity')
+	)
+
+	await expect(camera.requestPermission()).rejects.toThrow(
+		'no current activity'
+	)
+})
