@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 
+import { useAppNavigation } from './useAppNavigation'
 import { useDraftStorage } from './useDraftStorage'
 
 /** What the field in the sheet needs. The field keeps the current text itself. */
@@ -21,13 +22,14 @@ export function useSheetDraft(
 	isInitiallyOpen = false
 ): SheetDraft {
 	const { readDraft, saveDraft, deleteDraft } = useDraftStorage(draftName)
+	const navigation = useAppNavigation()
 	const [isOpen, setIsOpen] = useState(isInitiallyOpen)
 	const [initialText, setInitialText] = useState('')
-	// The keyboard can still change the text while the sheet closes.
-	const isClosedRef = useRef(!isInitiallyOpen)
+	// `null` once closed: the keyboard can still change the text while the sheet closes.
+	const textRef = useRef(isInitiallyOpen ? '' : null)
 
 	const openSheet = useCallback((text: string) => {
-		isClosedRef.current = false
+		textRef.current = text
 		setInitialText(text)
 		setIsOpen(true)
 	}, [])
@@ -36,12 +38,23 @@ export function useSheetDraft(
 		void readDraft().then(values => values && openSheet(values.text ?? ''))
 	}, [openSheet, readDraft])
 
+	// The sheet unmounts its field while a link's screen covers this one.
+	useEffect(
+		() =>
+			navigation.addListener('blur', () =>
+				setInitialText(textRef.current ?? '')
+			),
+		[navigation]
+	)
+
 	function saveText(text: string): void {
-		if (!isClosedRef.current) saveDraft({ text })
+		if (textRef.current === null) return
+		textRef.current = text
+		saveDraft({ text })
 	}
 
 	function closeSheet(): void {
-		isClosedRef.current = true
+		textRef.current = null
 		setIsOpen(false)
 		deleteDraft()
 	}

@@ -59,10 +59,15 @@ const MainNavigation: FC<MainNavigationProps> = ({
 		clearUrl()
 		const target = resolveLink(url)
 		if (target === 'invalid')
-			showToast({ status: 'error', message: t('errors.invalidLink') })
+			return showToast({
+				status: 'error',
+				message: t('errors.invalidLink')
+			})
 		// A new screen, so that a link cannot change a form that the user is filling in.
-		else navigation.dispatch(StackActions.push(target, { uri: url }))
-	}, [clearUrl, isReady, navigation, showToast, t, url])
+		navigation.dispatch(StackActions.push(target, { uri: url }))
+		// The link can resume the app past its auto-lock, which then precedes `onStateChange`.
+		savedState.current = navigation.getRootState()
+	}, [clearUrl, isReady, navigation, savedState, showToast, t, url])
 
 	function handleReady(): void {
 		// The initial state is not reported as a change, and drafts depend on its route keys.

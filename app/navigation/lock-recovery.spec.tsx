@@ -113,6 +113,17 @@ describe('after a lock', () => {
 	})
 })
 
+it('keeps the text of a sheet that a link has covered', async () => {
+	const device = await renderNicknameSheet()
+	const { address } = network.createEmptyAccount('carol')
+	await fillField('Nickname', 'Robe')
+
+	await act(async () => device.standIns.links.receiveUrl(`adm:${address}`))
+	await pressButton('Close')
+
+	expect(await screen.findByDisplayValue('Robe')).toBeOnTheScreen()
+})
+
 it('deletes the draft of a screen that the user leaves', async () => {
 	const { device } = await renderChatList(network)
 	await pressButton('New chat')
