@@ -12,7 +12,7 @@ import {
 
 import {
 	selectAddressRecordStatus,
-	selectHasInactiveSchemeFunds,
+	selectFundedCoins,
 	selectIsAdamantSchemeOffered,
 	selectScheme,
 	selectWallet
@@ -234,7 +234,7 @@ describe('the scheme of the official apps', () => {
 		device.dispatch(chooseScheme('standard'))
 
 		expect(selectIsAdamantSchemeOffered(device.getState())).toBe(false)
-		expect(selectHasInactiveSchemeFunds(device.getState())).toBe(true)
+		expect(selectFundedCoins(device.getState(), 'adamant')).toEqual(['BTC'])
 	})
 
 	it('sends from its address once it is chosen', async () => {

@@ -119,9 +119,6 @@ export const selectFundedCoins = createSelector(
 		})
 )
 
-export const selectHasInactiveSchemeFunds = (state: RootState): boolean =>
-	selectFundedCoins(state, selectInactiveScheme(state)).length > 0
-
 /** The account comes from the official apps, and the user has not chosen a scheme yet. */
 export function selectIsAdamantSchemeOffered(state: RootState): boolean {
 	const { addresses, addressRecords, isSchemeChosen } = state.wallets
