@@ -4,6 +4,7 @@ import { accountSlice } from './account/account.slice'
 import { chatsSlice } from './chats/chats.slice'
 import { connectionSlice } from './connection/connection.slice'
 import { contactsSlice } from './contacts/contacts.slice'
+import { sentFormsSlice } from './form-drafts/sent-forms.slice'
 import { matchEvent } from './match-event'
 import { messagesSlice } from './messages/messages.slice'
 import { nodesSlice } from './nodes/nodes.slice'
@@ -20,6 +21,7 @@ const combinedReducer = combineSlices(
 	messagesSlice,
 	nodesSlice,
 	ratesSlice,
+	sentFormsSlice,
 	settingsSlice,
 	transfersSlice,
 	walletsSlice
@@ -41,9 +43,9 @@ export function rootReducer(
 	action: UnknownAction
 ): RootState {
 	if (state && matchEvent('session/closed')(action)) {
-		const { account, nodes, rates, settings, wallets } = state
+		const { account, nodes, rates, sentForms, settings, wallets } = state
 		return combinedReducer(
-			{ account, nodes, rates, settings, wallets },
+			{ account, nodes, rates, sentForms, settings, wallets },
 			action
 		)
 	}

@@ -6,6 +6,8 @@ import {
 	within
 } from '@testing-library/react-native'
 
+import { lockAccount } from '@/store/account/account.thunk'
+
 import {
 	enterPin,
 	fillField,
@@ -16,7 +18,11 @@ import {
 
 import { TEST_PIN } from '../../../../dev/development.config'
 
-import { openChatForm, openForm } from './test-support/transfer-screens'
+import {
+	chooseCoin,
+	openChatForm,
+	openForm
+} from './test-support/transfer-screens'
 
 let network
 setUpNetwork(startedNetwork => (network = startedNetwork))
@@ -107,6 +113,57 @@ describe('review', () => {
 		await waitFor(() =>
 			expect(screen.getByRole('button', { name: '1' })).toBeDisabled()
 		)
+	})
+})
+
+describe('a lock before the relay has answered the broadcast', () => {
+	async function sendAndLock(device) {
+		let hasBroadcast = false
+		device.link.interceptFrames(({ text, sender }, deliver) => {
+			hasBroadcast ||= JSON.parse(text).type === 'broadcast'
+			if (sender === 'app' || !hasBroadcast) deliver(text)
+		})
+		await enterPin()
+		await network.waitUntil(() => hasBroadcast)
+		await act(() => device.dispatch(lockAccount()))
+		await network.advanceTime(100)
+		device.link.interceptFrames(null)
+	}
+
+	it('shows no toast on the Unlock screen', async () => {
+		const { device } = await openReview()
+
+		await sendAndLock(device)
+
+		expect(screen.queryByText('Transfer sent')).toBeNull()
+	})
+
+	it('unlocks to the sent transfer, not to its form', async () => {
+		const { device } = await openReview()
+		await sendAndLock(device)
+
+		await enterPin()
+
+		expect(await screen.findByText('−0.25 BTC')).toBeOnTheScreen()
+		expect(
+			screen.queryByLabelText('Amount', { includeHiddenElements: true })
+		).toBeNull()
+	})
+
+	it('unlocks to the chat of an in-chat transfer', async () => {
+		const { device } = await openChatForm(network, {
+			hasOwnRecords: true,
+			hasPartnerRecords: true
+		})
+		await chooseCoin(/Bitcoin/)
+		await fillField('Amount', '0.25')
+		await pressEnabledButton('Confirm')
+		await screen.findByText('Enter your PIN to send')
+		await sendAndLock(device)
+
+		await enterPin()
+
+		expect(await screen.findByTestId('transfer-card')).toBeOnTheScreen()
 	})
 })
 

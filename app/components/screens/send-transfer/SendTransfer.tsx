@@ -1,3 +1,4 @@
+import type { Coin } from '@sealpost/core'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -51,13 +52,13 @@ const SendTransfer: FC = () => {
 		quote?.blocker === 'own_address_unpublished' ||
 		quote?.blocker === 'own_address_confirming'
 
-	function showPendingTransfer(): void {
+	function showPendingTransfer(sentCoin: Coin): void {
 		// A link can open another screen while the transfer is being sent.
 		const isCovered = !navigation.isFocused()
 		if (!partnerAddress || isCovered)
 			showToast({ message: t('review.sent') })
 		if (partnerAddress || isCovered) closeScreen()
-		else navigation.popTo('WalletDetail', { coin })
+		else navigation.popTo('WalletDetail', { coin: sentCoin })
 	}
 
 	return (
