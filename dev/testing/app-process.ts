@@ -54,8 +54,14 @@ export function launchAppProcess(device: AppDependencies): AppProcess {
 		logger: { logWarning: guardCallback(device.logger.logWarning) },
 		clock: {
 			...device.clock,
-			scheduleTimeout: (callback, delayMs): Unsubscribe =>
-				device.clock.scheduleTimeout(guardCallback(callback), delayMs)
+			scheduleTimeout(callback, delayMs): Unsubscribe {
+				// After a test has restored the real timers, this one would keep the worker alive.
+				if (isKilled) return () => undefined
+				return device.clock.scheduleTimeout(
+					guardCallback(callback),
+					delayMs
+				)
+			}
 		},
 		createSocket(url, { onOpen, onMessage, onClose }) {
 			const socket = device.createSocket(url, {
