@@ -40,8 +40,8 @@ const swcTransformer = [
 			parser: { syntax: 'typescript', tsx: true },
 			transform: { react: { runtime: 'automatic' } }
 		},
-		// A package is loaded at its first use; most tests never use the relay's HTTP clients.
-		module: { lazy: true }
+		// Loads a module at its first use. Every test file loads its modules anew and uses few of them.
+		module: { lazy: { patterns: ['.'] } }
 	}
 ]
 
@@ -65,7 +65,7 @@ const commonOptions = {
 		'Uint32Array',
 		'Uint8Array'
 	],
-	setupFiles: ['<rootDir>/app/test-support/memoize-key-derivation.ts'],
+	setupFiles: ['<rootDir>/app/test-support/memoize-cryptography.ts'],
 	moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/$1' },
 	roots: ['app', 'bench', 'core', 'dev', 'relay']
 }

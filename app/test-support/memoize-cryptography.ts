@@ -1,28 +1,30 @@
-// Each log-in derives 11 keys, and the tests of a file log in to the same few
-// accounts. Both functions are pure. The specs of `core` import them by path,
-// so they test the originals.
+function copyDeeply(value) {
+	if (value instanceof Uint8Array) return value.slice()
+	if (typeof value !== 'object' || value === null) return value
+	return Object.fromEntries(
+		Object.entries(value).map(([name, field]) => [name, copyDeeply(field)])
+	)
+}
+
+/** Each call returns a copy, because a caller zeroes a key after use. */
+function memoizeFunction(calculateResult) {
+	const results = new Map()
+	return request => {
+		const cacheKey = JSON.stringify(request)
+		if (!results.has(cacheKey))
+			results.set(cacheKey, calculateResult(request))
+		return copyDeeply(results.get(cacheKey))
+	}
+}
+
+// Each test of a file derives the same keys and signs the same address records.
+// These functions are pure, and the specs of `core` import the originals by path.
 jest.mock('@sealpost/core', () => {
 	const core = jest.requireActual('@sealpost/core')
-
-	/** Returns a copy of each key, because a caller zeroes it after use. */
-	function memoizeDerivation(deriveKeys) {
-		const results = new Map()
-		return request => {
-			const cacheKey = JSON.stringify(request)
-			if (!results.has(cacheKey))
-				results.set(cacheKey, deriveKeys(request))
-			return Object.fromEntries(
-				Object.entries(results.get(cacheKey)).map(([name, value]) => [
-					name,
-					value.slice()
-				])
-			)
-		}
-	}
-
 	return {
 		...core,
-		deriveCoinKey: memoizeDerivation(core.deriveCoinKey),
-		deriveMessagingKeys: memoizeDerivation(core.deriveMessagingKeys)
+		deriveCoinKey: memoizeFunction(core.deriveCoinKey),
+		deriveMessagingKeys: memoizeFunction(core.deriveMessagingKeys),
+		signAdmRecord: memoizeFunction(core.signAdmRecord)
 	}
 })
