@@ -37,6 +37,9 @@ test('create account', async ({ openDevice, t }) => {
 	await captureScreen(page, 'confirm-passphrase-wrong')
 	await page.getByRole('radio', { checked: false }).first().click()
 	await captureScreen(page, 'confirm-passphrase-second-mistake')
+	await expect(
+		page.getByText(t('onboarding:confirm.checkAgain'))
+	).toBeHidden()
 	await pressButton(page, t('onboarding:passphrase.continue'))
 	await confirmWords(page, words)
 

@@ -31,6 +31,7 @@ test('secrets', async ({ openDevice, t }) => {
 
 	await pressButton(page, t('settings:keys.title'))
 	await enterPin(page)
+	await expect(page.getByRole('dialog')).toBeHidden()
 	await page
 		.getByTestId('key-ADM')
 		.getByRole('button', { name: t('onboarding:secret.show') })

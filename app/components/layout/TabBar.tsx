@@ -1,6 +1,9 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import type { FC } from 'react'
-import { View } from 'react-native'
+import {
+	BottomTabBarHeightCallbackContext,
+	type BottomTabBarProps
+} from '@react-navigation/bottom-tabs'
+import { type FC, useContext } from 'react'
+import { type LayoutChangeEvent, View } from 'react-native'
 
 import { createThemedStyles } from '@/hooks/useTheme'
 import { useToastClearance } from '@/hooks/useToastClearance'
@@ -16,11 +19,17 @@ const TabBar: FC<BottomTabBarProps> = ({
 }) => {
 	const styles = useStyles()
 	const reportLayout = useToastClearance()
+	const reportHeight = useContext(BottomTabBarHeightCallbackContext)
+
+	const handleLayout = (event: LayoutChangeEvent) => {
+		reportLayout(event)
+		reportHeight?.(event.nativeEvent.layout.height)
+	}
 
 	return (
 		<View
 			role='tablist'
-			onLayout={reportLayout}
+			onLayout={handleLayout}
 			style={[styles.bar, { paddingBottom: insets.bottom }]}
 		>
 			{state.routes.map((route, index) => {

@@ -15,9 +15,12 @@ interface SheetFade {
 }
 
 /** With Reduce Motion the library moves a sheet in one frame, so the sheet fades instead. */
-export function useSheetFade(isOpen: boolean): SheetFade {
+export function useSheetFade(isOpen: boolean, isOpening: boolean): SheetFade {
 	const isMotionReduced = useReducedMotion()
-	const { isPresent, progress } = usePresence(isOpen && isMotionReduced)
+	// While it is opening, the sheet is still being measured below the window.
+	const { isPresent, progress } = usePresence(
+		isOpen && !isOpening && isMotionReduced
+	)
 	const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
 	const FadeContainer = useCallback(
 		({ children }: PropsWithChildren) => (

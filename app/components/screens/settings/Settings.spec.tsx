@@ -133,6 +133,17 @@ describe('removing the account', () => {
 		).toBeOnTheScreen()
 	})
 
+	it('reports a failure to log out once', async () => {
+		await pressButton('Log out')
+		device.standIns.secureStorage.failOperations('write', 1)
+
+		await pressButton('Log out')
+
+		expect(
+			screen.getAllByText('Couldn’t remove the account from this phone.')
+		).toHaveLength(1)
+	})
+
 	it('offers another try when logging out fails', async () => {
 		await pressButton('Log out')
 		device.standIns.secureStorage.failOperations('write', 1)

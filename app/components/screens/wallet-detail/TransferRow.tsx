@@ -11,6 +11,7 @@ import ConfirmationProgress from '@/components/ui/ConfirmationProgress'
 import IconTile from '@/components/ui/IconTile'
 import ListRow from '@/components/ui/ListRow'
 import FiatText from '@/components/wallet/FiatText'
+import { MAX_TRAILING_AMOUNT_LENGTH } from '@/components/wallet/amount-length.constant'
 import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
 import { useFiatValue } from '@/components/wallet/useFiatValue'
 
@@ -61,6 +62,8 @@ const TransferRow: FC<TransferRowProps> = ({
 	const isIncoming = transfer.direction === 'in'
 	const directionIcon = isIncoming ? ArrowDownLeft : ArrowUpRight
 	const sign = isIncoming ? '+' : '−'
+	const amountText = formatCoins(amount, coin)
+	const isStacked = isNarrow || amountText.length > MAX_TRAILING_AMOUNT_LENGTH
 	const isConfirmed = status === 'confirmed'
 
 	return (
@@ -76,7 +79,7 @@ const TransferRow: FC<TransferRowProps> = ({
 			onPress={() => onOpen(transfer.id)}
 			testID='transfer-row'
 		>
-			<View style={!isNarrow && styles.line}>
+			<View style={!isStacked && styles.line}>
 				<AppText
 					variant='label'
 					numberOfLines={isLargeFont ? 2 : 1}
@@ -92,7 +95,7 @@ const TransferRow: FC<TransferRowProps> = ({
 					isTabular
 				>
 					{status === 'failed' || amount === '0' ? '' : sign}
-					{formatCoins(amount, coin)}
+					{amountText}
 				</AppText>
 			</View>
 			<View style={[styles.line, styles.wrappingLine]}>

@@ -5,7 +5,10 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore'
 
 import type { Transfer } from '@/types/transfer.type'
 
-import { selectIsNetworkReachable } from '@/store/connection/connection.selector'
+import {
+	selectConnectionProblem,
+	selectIsNetworkReachable
+} from '@/store/connection/connection.selector'
 import {
 	selectHistory,
 	selectHistoryStatus
@@ -38,6 +41,10 @@ export function useWalletHistory(coin: Coin): WalletHistory {
 	const isReachable = useAppSelector(state =>
 		selectIsNetworkReachable(state, COINS[coin].network)
 	)
+	const isConnecting = useAppSelector(
+		state =>
+			selectConnectionProblem(state, COINS[coin].network) === 'connecting'
+	)
 	const loadNewest = useCallback(
 		() => dispatch(loadHistory(coin)).catch(ignoreLock),
 		[coin, dispatch]
@@ -50,7 +57,8 @@ export function useWalletHistory(coin: Coin): WalletHistory {
 
 	return {
 		transfers,
-		status,
+		// The load is repeated once the connection is made.
+		status: status === 'error' && isConnecting ? 'loading' : status,
 		isReachable,
 		loadNewest,
 		loadOlder: () => dispatch(loadOlderHistory(coin)).catch(ignoreLock)

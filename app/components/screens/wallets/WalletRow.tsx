@@ -9,6 +9,7 @@ import ListRow from '@/components/ui/ListRow'
 import BalanceText from '@/components/wallet/BalanceText'
 import CoinName from '@/components/wallet/CoinName'
 import FiatText from '@/components/wallet/FiatText'
+import { MAX_TRAILING_AMOUNT_LENGTH } from '@/components/wallet/amount-length.constant'
 import { selectIsBalanceOutdated } from '@/components/wallet/balance-state.selector'
 import { useCoinFormatters } from '@/components/wallet/useCoinFormatters'
 
@@ -25,9 +26,6 @@ interface WalletRowProps {
 	onPress(): void
 }
 
-/** A longer balance moves under the name. */
-const MAX_TRAILING_BALANCE_LENGTH = 19
-
 const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
 	const { t } = useTranslation('wallets')
 	const { formatUnitPrice } = useFormatters()
@@ -39,7 +37,7 @@ const WalletRow: FC<WalletRowProps> = ({ coin, hasDivider, onPress }) => {
 	)
 	const price = useAppSelector(state => selectUnitPrice(state, coin))
 	const balanceLength = formatCoins(wallet.balance?.amount ?? 0n, coin).length
-	const isStacked = isLargeFont || balanceLength > MAX_TRAILING_BALANCE_LENGTH
+	const isStacked = isLargeFont || balanceLength > MAX_TRAILING_AMOUNT_LENGTH
 
 	const amounts = (
 		<View style={!isStacked && styles.trailingAmounts}>

@@ -236,3 +236,17 @@ describe('Wallet addresses', () => {
 		expect(account.getBalance('ADM')).toBe(9_999_600_000n)
 	})
 })
+
+it('shows a loading history, not an error, while the app is connecting', async () => {
+	const device = await renderApp(network)
+	network.relays[0].stop()
+	await act(() => device.logIn(network.createEmptyAccount('alice')))
+	fireEvent.press(await screen.findByRole('tab', { name: 'Wallets' }))
+
+	fireEvent.press(screen.getByTestId('wallet-BTC'))
+	await network.advanceTime(1000)
+
+	expect(
+		screen.getByRole('progressbar', { name: 'Loading' })
+	).toBeOnTheScreen()
+})
