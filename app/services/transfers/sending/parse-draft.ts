@@ -1,4 +1,5 @@
 import {
+	type Coin,
 	InputError,
 	parseAddress,
 	parseAmount,
@@ -15,6 +16,17 @@ export interface ParsedDraft {
 	amount: bigint | null
 	comment: string
 	fieldErrors: FieldErrors
+}
+
+/**
+ * Apps show an address in groups, and e-mail wraps it. An ADM address has no
+ * checksum or fixed length, so joining its parts could give another account.
+ */
+function parseRecipient(text: string, coin: Coin): string {
+	return parseAddress({
+		text: coin === 'ADM' ? text : text.replace(/\s/g, ''),
+		coin
+	})
 }
 
 export function parseDraft(
@@ -52,7 +64,7 @@ export function parseDraft(
 		typedAddress:
 			recipient.kind === 'address'
 				? parseField('recipient', recipient.text, text =>
-						parseAddress({ text, coin })
+						parseRecipient(text, coin)
 					)
 				: null,
 		amount: parseField('amount', amountText, text =>

@@ -43,6 +43,29 @@ it('reports each invalid field at once', async () => {
 	})
 })
 
+it.each(['BTC', 'ETH'])(
+	'accepts a %s address in groups and over two lines',
+	async coin => {
+		const { bob, quoteDraft } = await setUpForm(network, coin)
+		const address = bob.getCoinAddress(coin)
+		const text = address.replace(/.{4}/g, '$& ').replace(' ', '\r\n')
+
+		const quote = await quoteDraft({ recipient: { kind: 'address', text } })
+
+		expect(quote.toAddress).toBe(address)
+	}
+)
+
+it('does not join an ADM address with the number that follows it', async () => {
+	const { quoteDraft } = await setUpForm(network, 'ADM')
+
+	const { fieldErrors } = await quoteDraft({
+		recipient: { kind: 'address', text: 'U1234567890123456 10' }
+	})
+
+	expect(fieldErrors.recipient.code).toBe('invalid_address')
+})
+
 describe.each(['ADM', 'BTC', 'ETH'])('%s', coin => {
 	it('refuses the whole balance, since the fee is on top', async () => {
 		const { quoteDraft } = await setUpForm(network, coin)
