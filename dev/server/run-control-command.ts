@@ -4,7 +4,7 @@ import {
 	type Network,
 	SUPPORTED_COINS,
 	parseAddress,
-	parseDecimalAmount
+	parseAmount
 } from '@sealpost/core'
 import { z } from 'zod'
 
@@ -106,10 +106,10 @@ const COMMANDS = new Map<string, ControlCommand>(
 			}
 		},
 		fund: {
-			usage: '<address or test login> <amount> <coin>',
+			usage: "<the coin's address, or a test login> <amount> <coin>",
 			run({ chains }, [recipient = '', text = '', ticker]) {
 				const coin = coinSchema.parse(ticker)
-				const amount = parseDecimalAmount({ text, coin })
+				const amount = parseAmount({ text, coin, locale: 'en' })
 				if (amount < COINS[coin].minimumAmount)
 					throw new RangeError(
 						`amount ${text} is below the minimum of ${coin}`
