@@ -84,6 +84,9 @@ export const nodesSlice = createSlice({
 				url
 			]
 		},
+		restoreDefaultRelays(state) {
+			state.removedRelayUrls = []
+		},
 		removeRelay(state, { payload: url }: PayloadAction<string>) {
 			state.addedRelayUrls = removeValue(state.addedRelayUrls, url)
 			state.removedRelayUrls = [
@@ -110,5 +113,6 @@ export const {
 	enableManualChoice,
 	removeCustomNode,
 	removeRelay,
+	restoreDefaultRelays,
 	setNodeEnabled
 } = nodesSlice.actions

@@ -98,3 +98,13 @@ it('shows "Connecting…" at once when the connection was already slow', async (
 
 	expect(screen.getByText('Sealpost keeps trying')).toBeOnTheScreen()
 })
+
+it('connects again after the built-in relay is restored', async () => {
+	const device = await openNodes()
+	await pressButton(/^Remove relay/)
+
+	await pressButton('Restore built-in relays')
+	await network.advanceTime(1000)
+
+	expect(device.getState().connection.status).toBe('connected')
+})

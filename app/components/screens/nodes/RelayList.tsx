@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Trash from 'lucide-react-native/icons/trash'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -18,7 +19,11 @@ import { useToast } from '@/hooks/useToast'
 import { SPACING } from '@/config/theme.config'
 
 import { selectRelayUrls } from '@/store/nodes/nodes.selector'
-import { addRelay, removeRelay } from '@/store/nodes/nodes.slice'
+import {
+	addRelay,
+	removeRelay,
+	restoreDefaultRelays
+} from '@/store/nodes/nodes.slice'
 
 import ServerTitle, { formatServerUrl } from './ServerTitle'
 import ServerUrlForm from './ServerUrlForm'
@@ -32,8 +37,14 @@ const RelayList: FC = () => {
 		selectRelayUrls(state, configuration.relayUrls)
 	)
 	const connectedUrl = useAppSelector(state => state.connection.relayUrl)
-	// Nothing works without a relay, so an empty list asks for one at once.
-	const sheet = useSheetDraft('relay-url', relayUrls.length === 0)
+	const hasRemovedDefault = configuration.relayUrls.some(
+		url => !relayUrls.includes(url)
+	)
+	// Nothing works without a relay, so an empty list with none to restore asks for one at once.
+	const sheet = useSheetDraft(
+		'relay-url',
+		relayUrls.length === 0 && !hasRemovedDefault
+	)
 
 	function removeUrl(url: string): void {
 		dispatch(removeRelay(url))
@@ -80,6 +91,13 @@ const RelayList: FC = () => {
 					title={t('relays.add')}
 					onPress={() => sheet.openSheet('')}
 				/>
+				{hasRemovedDefault && (
+					<SettingsRow
+						icon={RotateCcw}
+						title={t('relays.restore')}
+						onPress={() => dispatch(restoreDefaultRelays())}
+					/>
+				)}
 			</Card>
 			<AppText variant='detail' color='textHint'>
 				{t('relays.explanation')}
