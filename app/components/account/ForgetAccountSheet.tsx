@@ -10,6 +10,7 @@ import { useToast } from '@/hooks/useToast'
 
 import { selectUnsentMessageCount } from '@/store/account/account.selector'
 import { forgetAccount } from '@/store/account/account.thunk'
+import { selectChangedNicknameCount } from '@/store/contacts/contacts.selector'
 import type { RootState } from '@/store/root.reducer'
 
 interface ForgetAccountSheetProps {
@@ -28,6 +29,8 @@ const ForgetAccountSheet: FC<ForgetAccountSheetProps> = ({
 	const store = useStore<RootState>()
 	const { showToast } = useToast()
 	const unsentMessageCount = useAppSelector(selectUnsentMessageCount)
+	// 0 while locked, when the database cannot be read.
+	const changedNicknameCount = useAppSelector(selectChangedNicknameCount)
 	const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle')
 
 	const handleConfirm = () => {
@@ -60,6 +63,15 @@ const ForgetAccountSheet: FC<ForgetAccountSheetProps> = ({
 						count: unsentMessageCount
 					})}
 					message={t('forget.unsentMessage')}
+				/>
+			)}
+			{changedNicknameCount > 0 && (
+				<Notice
+					tone='warning'
+					title={t('forget.nicknamesTitle', {
+						count: changedNicknameCount
+					})}
+					message={t('forget.nicknamesMessage')}
 				/>
 			)}
 			{status === 'failed' && (

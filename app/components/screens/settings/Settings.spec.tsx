@@ -121,6 +121,16 @@ describe('removing the account', () => {
 		expect(await screen.findByText('Create account')).toBeOnTheScreen()
 	})
 
+	it('warns about nicknames that are not backed up', async () => {
+		await addContact(network, device, 'Bob')
+
+		await pressButton('Log out')
+
+		expect(
+			await screen.findByText('1 nickname is not backed up')
+		).toBeOnTheScreen()
+	})
+
 	it('warns about unsent messages also while locked', async () => {
 		const address = await addContact(network, device, 'Bob')
 		await act(async () => device.setOnline(false))
