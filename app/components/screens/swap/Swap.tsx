@@ -1,7 +1,7 @@
 import { calculateMessageFee } from '@sealpost/core'
 import { type FC, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type LayoutChangeEvent, View } from 'react-native'
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 import DiscardPrompt from '@/components/layout/DiscardPrompt'
@@ -126,10 +126,11 @@ const Swap: FC = () => {
 				excludedCoin={depositCoin}
 				onChange={form.setPayoutCoin}
 			/>
-			<View onLayout={scrollToReply}>
+			<View onLayout={scrollToReply} style={styles.reply}>
+				{/* First, since a long reply would push its button out of view. */}
+				<AddressRecordNotice coins={recordCoins} />
 				<QuoteReplyCard reply={reply} />
 			</View>
-			<AddressRecordNotice coins={recordCoins} />
 			{quote?.blocker === 'partner_address_missing' ? (
 				<Notice
 					tone='warning'
@@ -150,5 +151,7 @@ const Swap: FC = () => {
 		</TransferScreen>
 	)
 }
+
+const styles = StyleSheet.create({ reply: { gap: SPACING.xl } })
 
 export default Swap
