@@ -123,6 +123,8 @@ export type TransferWarning =
 	| 'unknown_address'
 	| 'partner_address_changed'
 	| 'high_fee'
+	/** The ADM that remains does not pay for one message. */
+	| 'no_message_balance'
 	/** The official ADAMANT apps cannot show LSK. */
 	| 'coin_unknown_to_official_apps'
 	/** The same amount to the same recipient is pending or under an hour old. */

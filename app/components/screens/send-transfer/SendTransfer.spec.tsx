@@ -1,3 +1,4 @@
+import { ADDRESS_RECORD_KEYS } from '@sealpost/core'
 import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { setCoinVisibility } from '@/store/wallets/wallets.thunk'
@@ -61,6 +62,23 @@ describe('fields', () => {
 		await fillField('To', '')
 
 		expect(screen.queryByText(/stays on this phone/)).toBeNull()
+	})
+
+	it('does not turn a private note into a comment when the coin changes', async () => {
+		await openForm(network, 'BTC')
+		await fillField('Note', 'Never lend to Bob again')
+
+		await chooseCoin(/ADAMANT/)
+
+		expect(screen.getByLabelText('Comment')).toHaveDisplayValue('')
+	})
+
+	it('says that the recipient sees an ADM comment', async () => {
+		await openForm(network, 'ADM')
+
+		await fillField('Comment', 'Rent')
+
+		expect(screen.getByText('The recipient will see it.')).toBeOnTheScreen()
 	})
 
 	it('requires ETH for the fee of a token', async () => {
@@ -208,6 +226,18 @@ describe('in a chat', () => {
 		).toBeOnTheScreen()
 	})
 
+	it('enables Confirm once the partner has published an address', async () => {
+		const { bob } = await openChatForm(network, { hasOwnRecords: true })
+		await chooseCoin(/Bitcoin/)
+		await fillField('Amount', '0.25')
+		await screen.findByText('They can’t receive this coin in a chat yet')
+
+		bob.writeRecord(ADDRESS_RECORD_KEYS.BTC, bob.getCoinAddress('BTC'))
+		await network.advanceTime(30_000)
+
+		await waitFor(() => expect(getConfirmButton()).toBeEnabled())
+	})
+
 	it('enables Confirm only when the own addresses are published and 2 blocks deep', async () => {
 		await openChatForm(network, { hasPartnerRecords: true })
 		await chooseCoin(/Bitcoin/)
@@ -228,7 +258,7 @@ describe('in a chat', () => {
 describe('closing the form', () => {
 	async function closeEditedForm() {
 		await openForm(network, 'BTC')
-		await fillField('Comment', 'Rent')
+		await fillField('Note', 'Rent')
 		await pressButton('Close')
 	}
 
@@ -237,7 +267,7 @@ describe('closing the form', () => {
 
 		await pressButton('Keep editing')
 
-		expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Rent')
+		expect(screen.getByLabelText('Note')).toHaveDisplayValue('Rent')
 	})
 
 	it('leaves once the user discards the typed text', async () => {
@@ -245,6 +275,6 @@ describe('closing the form', () => {
 
 		await pressButton('Discard')
 
-		expect(screen.queryByLabelText('Comment')).toBeNull()
+		expect(screen.queryByLabelText('Note')).toBeNull()
 	})
 })

@@ -36,7 +36,9 @@ const SendTransfer: FC = () => {
 	const partnerAddress = useRouteParams<'SendTransfer'>()?.partnerAddress
 	const form = useSendForm()
 	const transfer = useQuotedTransfer(form.draft)
-	const { coin, recipient, amount, comment } = form.values
+	const { coin, recipient, amount } = form.values
+	const { commentField } = form
+	const { comment } = form.draft
 	const { quote } = transfer
 	const isCoinVisible = useAppSelector(selectVisibleCoins).includes(coin)
 	const commentErrorTexts = useFieldErrorTexts({
@@ -45,9 +47,11 @@ const SendTransfer: FC = () => {
 		error: quote?.fieldErrors.comment
 	})
 	// An ADM comment is sent when the recipient has a public key, which only a complete quote knows.
-	const isCommentLocal = quote?.id
-		? !quote.isCommentSent
-		: !partnerAddress && coin !== 'ADM'
+	const isCommentUndeliverable =
+		commentField === 'comment' &&
+		comment !== '' &&
+		!!quote?.id &&
+		!quote.isCommentSent
 	const needsOwnRecord =
 		quote?.blocker === 'own_address_unpublished' ||
 		quote?.blocker === 'own_address_confirming'
@@ -110,10 +114,14 @@ const SendTransfer: FC = () => {
 				<WarningNotice key={warning} warning={warning} />
 			))}
 			<TextField
-				label={t('comment.label')}
+				label={t(`${commentField}.label`)}
 				labelNote={t('common:optional')}
 				placeholder={t('comment.placeholder')}
-				hint={isCommentLocal ? t('comment.localHint') : undefined}
+				hint={
+					isCommentUndeliverable
+						? undefined
+						: t(`${commentField}.hint`)
+				}
 				{...commentErrorTexts}
 				returnKeyType='done'
 				value={comment}
@@ -122,7 +130,7 @@ const SendTransfer: FC = () => {
 			<ReviewSheet
 				transfer={transfer}
 				title={t('review.title')}
-				commentLabel={t('comment.label')}
+				commentLabel={t(`${commentField}.label`)}
 				onSent={showPendingTransfer}
 			/>
 			<DiscardPrompt

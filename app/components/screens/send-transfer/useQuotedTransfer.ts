@@ -34,6 +34,9 @@ export interface QuotedTransfer {
 	closeReview(): void
 }
 
+/** The send service caches the partner's key and records for this long. */
+const PARTNER_RECHECK_DELAY_MS = 30_000
+
 /** Changes whenever a stored value that a quote depends on changes. */
 function selectQuoteInputs(state: RootState, { coin }: TransferDraft): string {
 	const { network } = COINS[coin]
@@ -75,6 +78,16 @@ export function useQuotedTransfer(draft: TransferDraft): QuotedTransfer {
 	useEffect(() => {
 		if (reviewStatus === 'closed') void requestQuote()
 	}, [quoteInputs, requestQuote, reviewStatus])
+
+	// Nothing is pushed when the partner publishes a key or an address.
+	useEffect(() => {
+		const isWaitingForPartner =
+			quote?.blocker === 'partner_address_missing' ||
+			quote?.blocker === 'partner_key_missing'
+		if (!isWaitingForPartner) return
+		const timer = setTimeout(requestQuote, PARTNER_RECHECK_DELAY_MS)
+		return () => clearTimeout(timer)
+	}, [quote, requestQuote])
 
 	// The quote on display may be minutes old, or one keystroke behind.
 	async function openReview(): Promise<void> {

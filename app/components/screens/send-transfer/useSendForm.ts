@@ -18,14 +18,19 @@ type SendFormValues = {
 	coin: Coin
 	recipient: string
 	amount: string
+	/** For the recipient. */
 	comment: string
+	/** Stays on the phone. A separate value, so that a change of coin cannot send it. */
+	note: string
 }
 
-const TEXT_FIELDS = ['recipient', 'amount', 'comment'] as const
+const TEXT_FIELDS = ['recipient', 'amount', 'comment', 'note'] as const
 
 interface SendForm {
 	values: SendFormValues
 	draft: TransferDraft
+	/** The value that the comment field edits and that `draft.comment` holds. */
+	commentField: 'comment' | 'note'
 	/** Whether a field holds text other than what a link filled in. */
 	hasTypedText: boolean
 	setCoin(coin: Coin): void
@@ -48,6 +53,10 @@ export function useSendForm(): SendForm {
 	const [link] = useState(() => readRecipientInput(uri, initialCoin))
 	const linkedPayment = link.kind === 'payment' ? link.payment : undefined
 
+	/** Outside a chat, only ADM can carry text. */
+	const getCommentField = (coin: Coin): SendForm['commentField'] =>
+		partnerAddress || coin === 'ADM' ? 'comment' : 'note'
+
 	function applyPayment(
 		values: SendFormValues,
 		{ coin, address, amount, message }: PaymentUri
@@ -55,10 +64,11 @@ export function useSendForm(): SendForm {
 		// An amount that was typed for another coin would be another sum of money.
 		const typedAmount = coin === values.coin ? values.amount : ''
 		return {
+			...values,
 			coin,
 			recipient: address,
 			amount: amount ? formatInputAmount(amount, coin) : typedAmount,
-			comment: message ?? values.comment
+			...(message && { [getCommentField(coin)]: message })
 		}
 	}
 
@@ -66,7 +76,8 @@ export function useSendForm(): SendForm {
 		coin: initialCoin,
 		recipient: uri,
 		amount: '',
-		comment: ''
+		comment: '',
+		note: ''
 	}
 	const defaultValues = linkedPayment
 		? applyPayment(blankValues, linkedPayment)
@@ -74,7 +85,9 @@ export function useSendForm(): SendForm {
 	const form = useForm<SendFormValues>({ defaultValues })
 	useFormDraft(form)
 	const values = form.watch()
-	const { coin, recipient, amount, comment } = values
+	const { coin, recipient, amount } = values
+	const commentField = getCommentField(coin)
+	const comment = values[commentField]
 	const publicKey = linkedPayment?.publicKey
 
 	const draft = useMemo(
@@ -105,9 +118,7 @@ export function useSendForm(): SendForm {
 		if (input.kind !== 'payment') return form.setValue('recipient', text)
 		const nextValues = applyPayment(values, input.payment)
 		form.setValue('coin', nextValues.coin)
-		form.setValue('recipient', nextValues.recipient)
-		form.setValue('amount', nextValues.amount)
-		form.setValue('comment', nextValues.comment)
+		for (const field of TEXT_FIELDS) form.setValue(field, nextValues[field])
 		if (nextValues.coin !== coin)
 			setCoinChange({ name: COINS[nextValues.coin].name })
 	}
@@ -115,6 +126,7 @@ export function useSendForm(): SendForm {
 	return {
 		values,
 		draft,
+		commentField,
 		hasTypedText: TEXT_FIELDS.some(
 			field =>
 				values[field] !== '' && values[field] !== defaultValues[field]
@@ -122,6 +134,6 @@ export function useSendForm(): SendForm {
 		setCoin: nextCoin => form.setValue('coin', nextCoin),
 		setRecipient,
 		setAmount: text => form.setValue('amount', text),
-		setComment: text => form.setValue('comment', text)
+		setComment: text => form.setValue(commentField, text)
 	}
 }

@@ -1,4 +1,9 @@
-import { COINS, type Coin, isSimilarAddress } from '@sealpost/core'
+import {
+	COINS,
+	type Coin,
+	calculateMessageFee,
+	isSimilarAddress
+} from '@sealpost/core'
 
 import type { TransferWarning } from '@/types/transfer.type'
 
@@ -121,5 +126,11 @@ export async function listWarnings(
 		(pricing.isGasPriceHigh || isFeeHigh(coin, amount, pricing.fee ?? 0n))
 	)
 		warnings.push('high_fee')
+	if (
+		isPriced &&
+		coin === 'ADM' &&
+		(pricing.maxAmount ?? 0n) - amount < calculateMessageFee('')
+	)
+		warnings.push('no_message_balance')
 	return warnings
 }

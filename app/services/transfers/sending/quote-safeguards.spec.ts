@@ -41,6 +41,22 @@ describe('warnings', () => {
 		expect((await quoteDraft()).warnings).toEqual(['repeated_payment'])
 	})
 
+	it.each([
+		[99_999, ['no_message_balance']],
+		[100_000, []]
+	])(
+		'when %i base units of ADM remain, warns with %j',
+		async (remainder, warnings) => {
+			const { quoteDraft } = await setUpForm(network, 'ADM')
+			const { maxAmount } = await quoteDraft()
+			const amountText = String((Number(maxAmount) - remainder) / 1e8)
+
+			expect((await quoteDraft({ amountText })).warnings).toEqual(
+				warnings
+			)
+		}
+	)
+
 	it('warns when the fee is large relative to the amount', async () => {
 		const { quoteDraft } = await setUpForm(network, 'BTC')
 
