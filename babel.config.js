@@ -1,7 +1,11 @@
+const TEST_OPTIONS = {
+	// Loads a module at its first use, so a screen test loads only what it renders.
+	lazyImports: () => true,
+	// Metro selects this profile for Hermes. Jest's default also compiles classes, which is slower.
+	unstable_transformProfile: 'hermes-stable'
+}
+
 module.exports = {
 	presets: ['babel-preset-expo'],
-	env: {
-		// Loads a module at its first use, so a screen test loads only what it renders.
-		test: { presets: [['babel-preset-expo', { lazyImports: () => true }]] }
-	}
+	env: { test: { presets: [['babel-preset-expo', TEST_OPTIONS]] } }
 }
