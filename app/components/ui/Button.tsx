@@ -8,6 +8,7 @@ import {
 	type ViewStyle
 } from 'react-native'
 
+import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { useTheme } from '@/hooks/useTheme'
 
 import { type ColorToken, RADII, SPACING } from '@/config/theme.config'
@@ -45,6 +46,7 @@ interface ButtonProps {
 	onPress(): void
 	variant?: keyof typeof VARIANTS
 	size?: 'regular' | 'small'
+	/** Omitted at a large font, where `label` needs the width. */
 	icon?: LucideIcon
 	isDisabled?: boolean
 	isLoading?: boolean
@@ -78,6 +80,7 @@ const Button: FC<ButtonProps> = ({
 		VARIANTS[variant],
 		isDisabled && !isLoading
 	)
+	const isLargeFont = useIsLargeFont()
 	const isSmall = size === 'small'
 
 	return (
@@ -93,7 +96,7 @@ const Button: FC<ButtonProps> = ({
 			{...viewProps}
 		>
 			<View style={[styles.content, isLoading && styles.invisible]}>
-				{icon && (
+				{icon && !isLargeFont && (
 					<Icon
 						icon={icon}
 						color={text}

@@ -68,7 +68,6 @@ const Chip: FC<ChipProps> = ({
 			<AppText
 				variant={isMono ? 'mono' : 'detailStrong'}
 				color={text}
-				numberOfLines={1}
 				style={styles.label}
 			>
 				{label}
@@ -80,12 +79,13 @@ const Chip: FC<ChipProps> = ({
 const styles = StyleSheet.create({
 	chip: {
 		minHeight: 36,
+		maxWidth: '100%',
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: SPACING.sm,
 		paddingVertical: SPACING.xs,
 		paddingHorizontal: 14,
-		borderRadius: RADII.full
+		borderRadius: RADII.sheet
 	},
 	label: { flexShrink: 1, fontWeight: '600' },
 	disabled: { opacity: DISABLED_OPACITY }

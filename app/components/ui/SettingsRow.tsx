@@ -19,7 +19,7 @@ interface SettingsRowProps {
 	subtitle?: string
 	value?: string
 	valueColor?: ColorToken
-	/** A control such as a `Switch`, for a row without `onPress`. */
+	/** A control such as a `Switch`, for a row without `onPress`. At a large font it moves under the text. */
 	trailing?: ReactNode
 	onPress?(): void
 	isDisabled?: boolean
@@ -49,7 +49,7 @@ const SettingsRow: FC<SettingsRowProps> = ({
 				<IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />
 			}
 			trailing={
-				trailing ??
+				(!isLargeFont && trailing) ||
 				(chevron && <View style={styles.chevron}>{chevron}</View>)
 			}
 			minHeight={subtitle ? 64 : 56}
@@ -75,6 +75,9 @@ const SettingsRow: FC<SettingsRowProps> = ({
 					{subtitle}
 				</AppText>
 			)}
+			{isLargeFont && !!trailing && (
+				<View style={styles.stackedControl}>{trailing}</View>
+			)}
 		</ListRow>
 	)
 }
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
 		columnGap: SPACING.md
 	},
 	title: { flexShrink: 1, fontWeight: '500' },
+	stackedControl: { alignSelf: 'flex-start', marginVertical: SPACING.md },
 	chevron: { marginLeft: -SPACING.md }
 })
 

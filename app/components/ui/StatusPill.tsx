@@ -37,11 +37,12 @@ const StatusPill: FC<StatusPillProps> = ({ label, icon, tone = 'neutral' }) => {
 const styles = StyleSheet.create({
 	pill: {
 		minHeight: 24,
+		maxWidth: '100%',
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: SPACING.xs,
 		paddingHorizontal: SPACING.md,
-		borderRadius: RADII.full
+		borderRadius: RADII.card
 	},
 	label: { flexShrink: 1, fontWeight: '600' }
 })

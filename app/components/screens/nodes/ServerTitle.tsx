@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		columnGap: SPACING.sm
 	},
-	url: { flexShrink: 1, fontWeight: '500' }
+	url: { flexShrink: 1, minWidth: 0, fontWeight: '500' }
 })
 
 export default ServerTitle
