@@ -10,6 +10,7 @@ import type {
 	SignedRecord
 } from '../transfer-record.type'
 
+import { adoptMalleatedCopy } from './adopt-malleated-copy'
 import { rebroadcastAttempt } from './broadcast-attempt'
 import { discardHeldClaims, releaseClaims } from './held-claims'
 import { markConflicts } from './mark-conflicts'
@@ -167,8 +168,12 @@ export async function checkTransfer(
 		findRecord(sql, id)
 	)
 	if (!isCoinRecord(storedRecord)) return ABSENT_RESULT
-	const observation = await observeTransfer(context, storedRecord)
-	const result = await applyObservation(context, storedRecord, observation)
+	const observedRecord =
+		storedRecord.origin === 'signed'
+			? await adoptMalleatedCopy(context, storedRecord)
+			: storedRecord
+	const observation = await observeTransfer(context, observedRecord)
+	const result = await applyObservation(context, observedRecord, observation)
 	const { record } = result
 	if (
 		record?.origin !== 'signed' ||

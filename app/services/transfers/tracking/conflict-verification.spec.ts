@@ -72,15 +72,19 @@ describe.each(['BTC', 'DOGE', 'DASH'] as const)('a transfer of %s', coin => {
 	})
 })
 
-it('keeps a transfer pending when the conflicting transaction is a malleated copy of it', async () => {
+it('lists a transfer once, as confirmed, when a malleated copy of it is mined', async () => {
 	const { alice, chain, draft } = await setUpSender(network, 'DOGE')
 	chain.setBroadcastBehavior('drop')
-	const { getTransfer } = await alice.send(draft)
+	const { transferId } = await alice.send(draft)
 
 	mineAlteredBroadcast('DOGE', malleateScripts)
+	chain.setBroadcastBehavior('accept')
 	await network.advanceTime(SETTLING_TIME_MS)
 
-	expect(getTransfer().status).toBe('pending')
+	const history = await alice.readHistory('DOGE')
+	expect(
+		history.filter(({ direction }) => direction === 'out')
+	).toMatchObject([{ id: transferId, status: 'confirmed' }])
 })
 
 it('keeps a transfer pending when the conflicting transaction is a malleated copy of a rejected one', async () => {
