@@ -3,11 +3,11 @@ import { type CryptoProvider, deriveMessagingKeys } from '@sealpost/core'
 import type { AccountKeys } from '@/services/session/session-context.type'
 import type { Session } from '@/services/session/session-manager'
 
+import { MINUTE_MS } from '@/config/time.constant'
+
 import type { AccountContext } from './account-context'
 import { type ExpiryTimer, startExpiryTimer } from './expiry-timer'
 import { trackUnsentMessages } from './track-unsent-messages'
-
-const MINUTE_MS = 60_000
 
 export interface AccountLock {
 	unlockAccount(keys: AccountKeys): Promise<void>

@@ -2,9 +2,9 @@ import { COINS, type Network } from '@sealpost/core'
 
 import type { SessionScope } from '@/services/session/session-scope'
 
-import type { RelayClient } from './relay-client.type'
+import { MINUTE_MS } from '@/config/time.constant'
 
-const MINUTE_MS = 60_000
+import type { RelayClient } from './relay-client.type'
 
 /** How long after its reply to a broadcast a relay may lack it in a pool, and then in a block. */
 const DELIVERY_TIMEOUTS_MS: Record<Network, { pool: number; block: number }> = {

@@ -43,3 +43,30 @@ it('prefers the relay with the oldest fault', () => {
 
 	expect(ranking.sortRelayUrls(RELAY_URLS)).toEqual(RELAY_URLS)
 })
+
+describe('with a built-in relay', () => {
+	const BUILT_IN_URL = 'wss://built-in.test'
+	const createRanking = () =>
+		createRelayRanking({ getMonotonicTimeMs: () => 0 }, [BUILT_IN_URL])
+
+	it("does not leave the user's only relay for it", () => {
+		const relayUrls = ['wss://a.test', BUILT_IN_URL]
+
+		expect(createRanking().demoteRelay('wss://a.test', relayUrls)).toBe(
+			false
+		)
+	})
+
+	it("ranks the user's faulty relay above it", () => {
+		const relayUrls = [...RELAY_URLS, BUILT_IN_URL]
+		const ranking = createRanking()
+
+		ranking.demoteRelay('wss://a.test', relayUrls)
+
+		expect(ranking.sortRelayUrls(relayUrls)).toEqual([
+			'wss://b.test',
+			'wss://a.test',
+			BUILT_IN_URL
+		])
+	})
+})

@@ -94,7 +94,10 @@ export function createSessionManager(
 ): SessionManager {
 	// Opening waits for closing, so that one database connection exists at a time.
 	const mutex = new Mutex()
-	const relayRanking = createRelayRanking(dependencies.clock)
+	const relayRanking = createRelayRanking(
+		dependencies.clock,
+		dependencies.configuration.relayUrls
+	)
 	let session: Session | null = null
 
 	async function stopSession(): Promise<void> {

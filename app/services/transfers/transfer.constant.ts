@@ -1,6 +1,6 @@
 import type { CoinNetwork } from '@/types/wallet.type'
 
-const MINUTE_MS = 60_000
+import { MINUTE_MS } from '@/config/time.constant'
 
 interface TrackingRules {
 	/** Confirmation count from which a reorganization is no longer looked for. */
