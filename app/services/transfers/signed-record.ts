@@ -36,7 +36,7 @@ export function listEthereumPlans(records: readonly SignedRecord[]) {
 	})
 }
 
-/** An exchanger follows only the hash that was announced first. */
+/** An exchanger follows only the hash that was announced first, so only a blocked deposit can be replaced, by its cancellation. */
 export function isReplaceable(record: SignedRecord): boolean {
 	const supportsReplacement =
 		record.network === 'BTC' || record.network === 'ETH'
@@ -44,7 +44,7 @@ export function isReplaceable(record: SignedRecord): boolean {
 		supportsReplacement &&
 		record.status === 'pending' &&
 		record.height === null &&
-		!record.isExchangerDeposit
+		(!record.isExchangerDeposit || record.isBlocked === true)
 	)
 }
 

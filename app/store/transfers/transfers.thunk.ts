@@ -11,6 +11,7 @@ import {
 } from './transfers.selector'
 import { transfersSlice } from './transfers.slice'
 
+export { QUOTE_CACHE_LIFETIME_MS } from '@/services/transfers/sending/send-context'
 export { TransferError } from '@/services/transfers/transfer.error'
 
 const { setHistoryStatus } = transfersSlice.actions

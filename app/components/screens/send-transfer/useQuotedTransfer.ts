@@ -7,7 +7,10 @@ import type { TransferDraft, TransferQuote } from '@/types/transfer.type'
 
 import { selectIsNetworkReachable } from '@/store/connection/connection.selector'
 import type { RootState } from '@/store/root.reducer'
-import { quoteTransfer } from '@/store/transfers/transfers.thunk'
+import {
+	QUOTE_CACHE_LIFETIME_MS,
+	quoteTransfer
+} from '@/store/transfers/transfers.thunk'
 import {
 	selectAddressRecordStatus,
 	selectWallet
@@ -33,9 +36,6 @@ export interface QuotedTransfer {
 	openReview(): void
 	closeReview(): void
 }
-
-/** The send service caches the partner's key and records for this long. */
-const PARTNER_RECHECK_DELAY_MS = 30_000
 
 /** Changes whenever a stored value that a quote depends on changes. */
 function selectQuoteInputs(state: RootState, { coin }: TransferDraft): string {
@@ -85,7 +85,7 @@ export function useQuotedTransfer(draft: TransferDraft): QuotedTransfer {
 			quote?.blocker === 'partner_address_missing' ||
 			quote?.blocker === 'partner_key_missing'
 		if (!isWaitingForPartner) return
-		const timer = setTimeout(requestQuote, PARTNER_RECHECK_DELAY_MS)
+		const timer = setTimeout(requestQuote, QUOTE_CACHE_LIFETIME_MS)
 		return () => clearTimeout(timer)
 	}, [quote, requestQuote])
 

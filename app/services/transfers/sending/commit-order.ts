@@ -186,7 +186,7 @@ export async function commitReplacementOrder(
 	order: ReplacementOrder
 ): Promise<CommittedAttempt> {
 	const { transferId, replacedHash } = order
-	await loadReplaceableTransfer(context, transferId)
+	await loadReplaceableTransfer(context, transferId, order.replacement)
 	const attempt = await signAttempt(context, order.plan, order.replacement)
 	return context.database.runTransaction(async transaction => {
 		const stored = await findRecord(transaction, transferId)

@@ -1,4 +1,8 @@
-import { type UtxoPlan, formatOutpoint } from '@sealpost/core'
+import {
+	type ReplacementKind,
+	type UtxoPlan,
+	formatOutpoint
+} from '@sealpost/core'
 
 import { findCurrentAttempt, isReplaceable } from '../signed-record'
 import { findRecord } from '../storage/transfer-queries'
@@ -43,7 +47,8 @@ function hasDescendants(
 /** Reads the transfer's state from its chain, and throws unless it can be replaced now. */
 export async function loadReplaceableTransfer(
 	context: SendContext,
-	transferId: string
+	transferId: string,
+	kind: ReplacementKind
 ): Promise<ReplaceableTransfer> {
 	const loadRecord = async (): Promise<ReplaceableTransfer> => {
 		const record = await context.database.runRead(sql =>
@@ -62,10 +67,11 @@ export async function loadReplaceableTransfer(
 	}
 	await context.tracker.runCheck((await loadRecord()).record)
 	const { record, attempt } = await loadRecord()
-	if (
-		record.partnerAddress !== null &&
-		(await isExchanger(context, record.partnerAddress))
-	) {
+	const isDeposit =
+		record.isExchangerDeposit ||
+		(record.partnerAddress !== null &&
+			(await isExchanger(context, record.partnerAddress)))
+	if (isDeposit && !(record.isBlocked && kind === 'cancel')) {
 		throw new TransferError(
 			'not_replaceable',
 			'an exchanger follows only the announced hash'

@@ -13,14 +13,26 @@ const SETTLING_TIME_MS = 20_000
 const network = createNetworkPerTest()
 
 /** The pool loses a transfer of 2 ETH and refuses it from then on, while it keeps a later one of 3 USDT. */
-async function setUpNonceGap() {
-	const sender = await setUpSender(network, 'ETH', { ETH: '10', USDT: '10' })
+async function setUpNonceGap({ isDeposit = false } = {}) {
+	const sender = await setUpSender(network, 'ETH', {
+		ADM: '1',
+		ETH: '10',
+		USDT: '10'
+	})
 	const { alice, bob, chain, draft } = sender
+	if (isDeposit) {
+		const { messaging } = alice.device.getSession()
+		await network.awaitResult(
+			messaging.setBotKind(bob.address, 'exchanger')
+		)
+	}
 	chain.setBroadcastBehavior('stall', 1)
 	const refused = await alice.send(draft)
 	const waiting = await alice.send({
 		coin: 'USDT',
-		recipient: toAddress(bob, 'USDT'),
+		recipient: isDeposit
+			? { kind: 'partner', address: bob.address }
+			: toAddress(bob, 'USDT'),
 		amountText: '3'
 	})
 	chain.pool.delete(refused.getTransfer().hash)
@@ -28,9 +40,9 @@ async function setUpNonceGap() {
 	await network.waitUntil(() => refused.getTransfer().failure)
 	await network.advanceTime(1000)
 
-	const quoteAction = (kind: 'cancel' | 'unblock') =>
+	const quoteAction = kind =>
 		alice.device.runThunk(quoteReplacement(waiting.transferId, kind))
-	async function submitAction(kind: 'cancel' | 'unblock') {
+	async function submitAction(kind) {
 		await alice.submit((await quoteAction(kind)).id)
 		await network.advanceTime(SETTLING_TIME_MS)
 	}
@@ -96,6 +108,47 @@ it('pays neither transfer when the user cancels the blocked one and sends a new 
 	expect([bob.getBalance('ETH'), bob.getBalance('USDT')].map(String)).toEqual(
 		[String(toBaseUnits('1', 'ETH')), '0']
 	)
+})
+
+it('refuses a new transfer until a pool has the cancellation of the blocked one', async () => {
+	const { alice, chain, draft, submitAction } = await setUpNonceGap()
+	chain.setBroadcastBehavior('drop')
+
+	await submitAction('cancel')
+
+	expect((await alice.quote(draft)).blocker).toBe('blocked_transfer')
+})
+
+it('refuses a reviewed transfer when the pool has lost the cancellation since', async () => {
+	const { alice, chain, draft, waiting, submitAction } = await setUpNonceGap()
+	await submitAction('cancel')
+	const { id } = await alice.quote(draft)
+
+	chain.pool.delete(waiting.getTransfer().hash)
+
+	await expect(alice.submit(id)).rejects.toMatchObject({
+		code: 'blocked_transfer'
+	})
+})
+
+describe('a blocked deposit to an exchanger', () => {
+	it('can be cancelled', async () => {
+		const { waiting, submitAction } = await setUpNonceGap({
+			isDeposit: true
+		})
+
+		await submitAction('cancel')
+
+		expect(waiting.getTransfer().replacement).toBe('cancel')
+	})
+
+	it('cannot be sped up', async () => {
+		const { quoteAction } = await setUpNonceGap({ isDeposit: true })
+
+		await expect(quoteAction('speed_up')).rejects.toMatchObject({
+			code: 'not_replaceable'
+		})
+	})
 })
 
 it('no longer shows the transfer as blocked once a pool has the refused one', async () => {

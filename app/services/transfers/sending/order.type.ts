@@ -25,6 +25,8 @@ export interface CoinOrder extends PaymentFields {
 	network: CoinNetwork
 	plan: SigningPlan
 	isExchangerDeposit: boolean
+	/** Takes a rejected nonce, so that the transfers behind it execute. */
+	isUnblocking: boolean
 }
 
 export interface ReplacementOrder {

@@ -6,11 +6,13 @@ import {
 	reduceGasFee
 } from '@sealpost/core'
 
-import type { SignedRecord, SigningPlan } from '../transfer-record.type'
+import type { SigningPlan } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
 
+import { assertNoBlockedPayment } from './assert-no-blocked-payment'
 import { catchShortfall } from './catch-shortfall'
 import { estimateGas, readEthereumFunds } from './ethereum-funds'
+import type { CoinOrder } from './order.type'
 import type { Pricing, PricingRequest } from './pricing.type'
 import type { SendContext } from './send-context'
 
@@ -32,15 +34,6 @@ async function planGas(
 	)
 }
 
-/** A new transfer takes the missing nonce, and would execute the blocked payments without the user's consent. */
-function assertNoBlockedPayment(blockedRecords: readonly SignedRecord[]): void {
-	if (blockedRecords.some(({ replacement }) => replacement !== 'cancel'))
-		throw new TransferError(
-			'blocked_transfer',
-			'a pending payment waits for the nonce of a rejected transfer'
-		)
-}
-
 export async function priceEthereumTransfer(
 	context: SendContext,
 	request: PricingRequest
@@ -48,7 +41,7 @@ export async function priceEthereumTransfer(
 	const { coin, ownAddress, toAddress, amount } = request
 	const { availableAmount, availableEther, blockedRecords, getNextNonce } =
 		await readEthereumFunds(context, coin, ownAddress)
-	assertNoBlockedPayment(blockedRecords)
+	await assertNoBlockedPayment(context, blockedRecords)
 	const isCovered = amount !== null && amount <= availableAmount
 	const unpriced = {
 		availableAmount,
@@ -119,16 +112,19 @@ export async function priceEthereumTransfer(
 /** Throws `quote_expired` when another transaction took the nonce or the funds, or the gas limit is too low. */
 export async function assertEthereumPlanCurrent(
 	context: SendContext,
-	request: Pick<PricingRequest, 'coin'> & { amount: bigint },
+	order: CoinOrder,
 	plan: Extract<SigningPlan, { family: 'ethereum' }>
 ): Promise<void> {
-	const funds = await readEthereumFunds(
+	const funds = await readEthereumFunds(context, order.coin, plan.ownAddress)
+	// By unblocking, the user consents to every waiting payment but the cancelled ones.
+	await assertNoBlockedPayment(
 		context,
-		request.coin,
-		plan.ownAddress
+		funds.blockedRecords.filter(
+			({ replacement }) => !order.isUnblocking || replacement === 'cancel'
+		)
 	)
 	const isCovered =
-		request.amount <= funds.availableAmount &&
+		order.amount <= funds.availableAmount &&
 		plan.call.value + plan.gas.maximumFee <= funds.availableEther
 	if (!isCovered || funds.getNextNonce() !== plan.nonce)
 		throw new TransferError(

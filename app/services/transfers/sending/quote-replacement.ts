@@ -99,7 +99,8 @@ export async function quoteReplacement(
 ): Promise<{ quote: Omit<ReplacementQuote, 'id'>; order: ReplacementOrder }> {
 	const { record, attempt } = await loadReplaceableTransfer(
 		context,
-		transferId
+		transferId,
+		requestedKind
 	)
 	const { coin, network, amount, comment } = record
 	// Speeding up a cancellation must not restore the payment.

@@ -87,6 +87,7 @@ function createOrder(
 			network: getCoinNetwork(coin),
 			plan: pricing.plan,
 			isExchangerDeposit: isExchanger,
+			isUnblocking: false,
 			...payment
 		}
 	)

@@ -61,7 +61,8 @@ export async function quoteUnblocking(
 			amount: 0n,
 			comment: '',
 			partner: null,
-			isExchangerDeposit: false
+			isExchangerDeposit: false,
+			isUnblocking: true
 		},
 		quote: {
 			kind: 'unblock',

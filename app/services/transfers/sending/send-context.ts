@@ -11,7 +11,7 @@ import type { TransferTracker } from '../tracking/transfer-tracker'
 import type { TransferContext } from '../transfer-context.type'
 
 /** Long enough that typing causes no requests; `submitTransfer` reads the chain again. */
-const CACHE_LIFETIME_MS = 30_000
+export const QUOTE_CACHE_LIFETIME_MS = 30_000
 
 export interface SendContext extends TransferContext {
 	tracker: TransferTracker
@@ -32,7 +32,10 @@ export function createSendContext(
 	context: TransferContext,
 	tracker: TransferTracker
 ): SendContext {
-	const cache = createExpiringCache<unknown>(context.clock, CACHE_LIFETIME_MS)
+	const cache = createExpiringCache<unknown>(
+		context.clock,
+		QUOTE_CACHE_LIFETIME_MS
+	)
 
 	function getCached<Value>(
 		key: string,
