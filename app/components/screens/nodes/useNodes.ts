@@ -63,7 +63,8 @@ export const useNodes = (): NodesModel => {
 		nodes,
 		isAutomatic,
 		isConnected,
-		selectNetwork: option => navigation.setParams({ network: option }),
+		selectNetwork: nextNetwork =>
+			navigation.setParams({ network: nextNetwork }),
 		setAutomatic: isOn =>
 			dispatch(
 				isOn

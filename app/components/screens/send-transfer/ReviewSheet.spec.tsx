@@ -45,6 +45,21 @@ describe('review', () => {
 		expect(screen.getByText('Pending')).toBeOnTheScreen()
 	})
 
+	it("keeps a form with typed text below a link's form that is sent", async () => {
+		const { device, bob } = await openReview()
+		await enterPin()
+		await pressEnabledButton('Send')
+		await fillField('Note', 'Rent')
+		const uri = `bitcoin:${bob.getCoinAddress('BTC')}?amount=0.1`
+		act(() => device.standIns.links.receiveUrl(uri))
+		await pressEnabledButton('Confirm')
+		await enterPin()
+
+		await pressButton('Back')
+
+		expect(await screen.findByDisplayValue('Rent')).toBeOnTheScreen()
+	})
+
 	it('keeps the PIN pad outside the summary that scrolls', async () => {
 		await openReview()
 

@@ -62,7 +62,10 @@ const SendTransfer: FC = () => {
 		if (!partnerAddress || isCovered)
 			showToast({ message: t('review.sent') })
 		if (partnerAddress || isCovered) closeScreen()
-		else navigation.popTo('WalletDetail', { coin: sentCoin })
+		// Popping further would discard a form below this one.
+		else if (navigation.getState().routes.at(-2)?.name === 'WalletDetail')
+			navigation.popTo('WalletDetail', { coin: sentCoin })
+		else navigation.replace('WalletDetail', { coin: sentCoin })
 	}
 
 	return (
