@@ -84,3 +84,17 @@ test('swap', async ({ openDevice, standIn, t }) => {
 	await wallet.getButton('actions.close').click()
 	await captureScreen(page, 'swap-discard')
 })
+
+test('a first swap', async ({ openDevice, standIn, t }) => {
+	const { page, alice, wallet } = await openWalletDevice(
+		{ openDevice, standIn, t },
+		{ hasAddressRecords: false }
+	)
+	standIn.bots.exchanger.sendText(alice, 'Ready to swap')
+	await getChatRow(page, 'Ready to swap').click()
+	await page.getByRole('button', { name: t('chat:swap.title') }).click()
+	await wallet.fillTransfer({ amount: '80' })
+	await wallet.getButton('swap:requestQuote').click()
+	await page.getByTestId('swap-reply').waitFor()
+	await captureScreen(page, 'swap-publish-first')
+})

@@ -97,3 +97,17 @@ test('no node', async ({ openDevice, standIn, t }) => {
 	})
 	await captureScreen(page, 'nodes-unreachable')
 })
+
+test('a removed built-in relay', async ({ openDevice, standIn, t }) => {
+	const page = await openDevice({
+		account: standIn.createFundedAccount('alice')
+	})
+	await openTab(page, t('tabs.settings'))
+	await page.getByRole('button', { name: t('nodes:title') }).click()
+	await page
+		.getByTestId(/^relay-/)
+		.getByRole('button')
+		.click()
+	await page.getByText(t('nodes:relays.restore')).scrollIntoViewIfNeeded()
+	await captureScreen(page, 'nodes-relay-removed')
+})

@@ -20,6 +20,8 @@ test('send form', async ({ openDevice, standIn, t }) => {
 	await wallet.getButton('wallets:send').click()
 	await wallet.fillTransfer({ recipient: bob.address, amount: '1' })
 	await captureScreen(page, 'send-insufficient')
+	await wallet.fillTransfer({ amount: '0.5' })
+	await captureScreen(page, 'send-no-message-balance')
 	await wallet.getButton('actions.close').click()
 	await captureScreen(page, 'send-discard')
 	await wallet.closeSheet()
