@@ -4,7 +4,6 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import PinPrompt from '@/components/pin/PinPrompt'
-import Button from '@/components/ui/Button'
 
 import { useIsLargeFont } from '@/hooks/useIsLargeFont'
 import { useIsShortWindow } from '@/hooks/useIsShortWindow'
@@ -12,7 +11,7 @@ import { useAppSelector } from '@/hooks/useStore'
 
 import { selectIsNetworkReachable } from '@/store/connection/connection.selector'
 
-import FailureNotice from './FailureNotice'
+import FailureStep from './FailureStep'
 import { useCoinFormatters } from './useCoinFormatters'
 import type { Submission } from './useSubmission'
 
@@ -38,7 +37,7 @@ const SubmissionPrompt: FC<SubmissionPromptProps> = ({
 	onSubmit,
 	onBack
 }) => {
-	const { t } = useTranslation(['send', 'common'])
+	const { t } = useTranslation('send')
 	const { formatFullCoins } = useCoinFormatters()
 	const isLargeFont = useIsLargeFont()
 	const hasLittleRoom = useIsShortWindow() || isLargeFont
@@ -52,18 +51,7 @@ const SubmissionPrompt: FC<SubmissionPromptProps> = ({
 		selectIsNetworkReachable(state, network)
 	)
 
-	if (failure) {
-		return (
-			<>
-				<FailureNotice failure={failure} />
-				<Button
-					label={t('common:actions.back')}
-					variant='secondary'
-					onPress={onBack}
-				/>
-			</>
-		)
-	}
+	if (failure) return <FailureStep failure={failure} onBack={onBack} />
 
 	return (
 		<PinPrompt

@@ -2,11 +2,10 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import AppText from '@/components/ui/AppText'
-import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import SkeletonRows from '@/components/ui/SkeletonRows'
 import AmountRow from '@/components/wallet/AmountRow'
-import FailureNotice from '@/components/wallet/FailureNotice'
+import FailureStep from '@/components/wallet/FailureStep'
 import WarningNotice from '@/components/wallet/WarningNotice'
 
 import type { QuotedReplacement } from './useReplacementQuote'
@@ -21,20 +20,9 @@ const ReplacementSummary: FC<ReplacementSummaryProps> = ({
 	failure,
 	onBack
 }) => {
-	const { t } = useTranslation(['wallets', 'send', 'common'])
+	const { t } = useTranslation(['wallets', 'send'])
 
-	if (failure) {
-		return (
-			<>
-				<FailureNotice failure={failure} />
-				<Button
-					label={t('common:actions.back')}
-					variant='secondary'
-					onPress={onBack}
-				/>
-			</>
-		)
-	}
+	if (failure) return <FailureStep failure={failure} onBack={onBack} />
 	if (!quote) return <SkeletonRows rowCount={2} avatarSize={40} />
 	return (
 		<>
