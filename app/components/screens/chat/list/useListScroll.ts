@@ -1,11 +1,12 @@
 import {
 	type RefObject,
+	useCallback,
 	useEffect,
 	useEffectEvent,
 	useRef,
 	useState
 } from 'react'
-import type { FlatList, FlatListProps } from 'react-native'
+import type { FlatList, FlatListProps, ViewToken } from 'react-native'
 
 import type { MessageListItem } from './create-list-items'
 
@@ -19,7 +20,11 @@ interface ListScroll {
 	isSettled: boolean
 	listProps: Pick<
 		FlatListProps<MessageListItem>,
-		'onScroll' | 'onScrollToIndexFailed' | 'scrollEventThrottle'
+		| 'onScroll'
+		| 'onScrollBeginDrag'
+		| 'onScrollToIndexFailed'
+		| 'onViewableItemsChanged'
+		| 'scrollEventThrottle'
 	> & { ref: RefObject<FlatList<MessageListItem> | null> }
 }
 
@@ -36,33 +41,37 @@ export function useListScroll(
 	request: ScrollRequest | null
 ): ListScroll {
 	const listRef = useRef<FlatList<MessageListItem>>(null)
-	const hasAttemptFailedRef = useRef(false)
+	const viewableIdsRef = useRef<string[]>([])
 	const [isScrolledUp, setIsScrolledUp] = useState(false)
 	const [settledRequest, setSettledRequest] = useState<ScrollRequest | null>(
 		null
 	)
+	const isSettled = settledRequest === request
 
-	/** Returns `false` while the row has not been measured. */
+	/**
+	 * Returns whether the scroll is complete. The list estimates the offset of a
+	 * row that it has not measured and learns its own offset asynchronously, so
+	 * only its viewability report proves that it has reached the row.
+	 */
 	const attemptScroll = useEffectEvent((target: ScrollRequest): boolean => {
-		hasAttemptFailedRef.current = false
-		if (target.kind === 'latest')
+		if (target.kind === 'latest') {
 			listRef.current?.scrollToOffset({ offset: 0 })
-		else {
-			const index = items.findIndex(
-				({ message }) => message.id === target.messageId
-			)
-			if (index !== -1)
-				listRef.current?.scrollToIndex({
-					index,
-					viewPosition: VIEW_POSITIONS[target.kind],
-					animated: false
-				})
+			return true
 		}
-		return !hasAttemptFailedRef.current
+		const index = items.findIndex(
+			({ message }) => message.id === target.messageId
+		)
+		if (index === -1) return true
+		listRef.current?.scrollToIndex({
+			index,
+			viewPosition: VIEW_POSITIONS[target.kind],
+			animated: false
+		})
+		return viewableIdsRef.current.includes(target.messageId)
 	})
 
 	useEffect(() => {
-		if (!request) return
+		if (!request || isSettled) return
 		let attemptCount = 0
 		const timer = setInterval(() => {
 			attemptCount++
@@ -72,11 +81,18 @@ export function useListScroll(
 			setSettledRequest(request)
 		}, ATTEMPT_INTERVAL_MS)
 		return () => clearInterval(timer)
-	}, [request])
+	}, [isSettled, request])
+
+	const storeViewableIds = useCallback(
+		({ viewableItems }: { viewableItems: ViewToken[] }) => {
+			viewableIdsRef.current = viewableItems.map(({ key }) => key)
+		},
+		[]
+	)
 
 	return {
 		isScrolledUp,
-		isSettled: settledRequest === request,
+		isSettled,
 		listProps: {
 			ref: listRef,
 			scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
@@ -84,14 +100,14 @@ export function useListScroll(
 				setIsScrolledUp(
 					nativeEvent.contentOffset.y > SCROLLED_UP_OFFSET
 				),
+			onScrollBeginDrag: () => setSettledRequest(request),
+			onViewableItemsChanged: storeViewableIds,
 			// Rows differ in height, so one that was never rendered has no known offset.
-			onScrollToIndexFailed: ({ index, averageItemLength }) => {
-				hasAttemptFailedRef.current = true
+			onScrollToIndexFailed: ({ index, averageItemLength }) =>
 				listRef.current?.scrollToOffset({
 					offset: index * averageItemLength,
 					animated: false
 				})
-			}
 		}
 	}
 }
