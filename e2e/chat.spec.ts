@@ -201,6 +201,27 @@ test('a tap on a quote scrolls to a message on an older page', async ({
 	await expect(getMessage(page, 'Message 60.')).toBeInViewport()
 })
 
+test('a tap on a quote finds a loaded message among rows of different heights', async ({
+	standIn,
+	openDevice
+}) => {
+	const tallTexts = Array(10).fill('A line\n'.repeat(20))
+	const { page, alice, bob, messageIds } = await openChatWithBob(
+		{ standIn, openDevice },
+		[...tallTexts, ...createNumberedTexts(30)]
+	)
+	await expect(page.getByRole('article')).toHaveCount(40)
+	bob.sendPayload(alice, {
+		kind: 'text',
+		text: 'About this',
+		replyToId: messageIds[tallTexts.length + 5]
+	})
+
+	await getMessage(page, 'About this').getByRole('button').click()
+
+	await expect(getMessage(page, 'Message 5.')).toBeInViewport()
+})
+
 test('a search result opens at its message, and the jump button returns to the latest', async ({
 	standIn,
 	openDevice

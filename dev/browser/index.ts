@@ -10,6 +10,7 @@ import { createApp } from '@/create-app'
 import { createTestPassphrase } from '../accounts/account-identity'
 import { TEST_PIN } from '../development.config'
 
+import { installLayoutEvents } from './browser-layout-events'
 import { createBrowserDependencies } from './create-browser-dependencies'
 import { createPreview } from './create-preview'
 import { injectFaults } from './inject-faults'
@@ -45,6 +46,7 @@ async function prepareRuntime(
 }
 
 async function startPreview(): Promise<void> {
+	installLayoutEvents()
 	const options = takePreviewOptions()
 	const dependencies = injectFaults(await createBrowserDependencies(options))
 	const runtime = createRuntime(dependencies)
