@@ -6,8 +6,10 @@ import { MINUTE_MS } from '@/config/time.constant'
 
 import type { RelayClient } from './relay-client.type'
 
+type Stage = 'pool' | 'block'
+
 /** How long after its reply to a broadcast a relay may lack it in a pool, and then in a block. */
-const DELIVERY_TIMEOUTS_MS: Record<Network, { pool: number; block: number }> = {
+const DELIVERY_TIMEOUTS_MS: Record<Network, Record<Stage, number>> = {
 	// A node accepts a message for at least 5 s, within which the next relay has to receive it.
 	ADM: { pool: 1000, block: MINUTE_MS },
 	BTC: { pool: 20_000, block: 60 * MINUTE_MS },
@@ -15,6 +17,9 @@ const DELIVERY_TIMEOUTS_MS: Record<Network, { pool: number; block: number }> = {
 	DOGE: { pool: 20_000, block: 10 * MINUTE_MS },
 	DASH: { pool: 20_000, block: 20 * MINUTE_MS }
 }
+
+/** Longer than an ADM node takes to apply a block, during which it finds none of the block's transactions. */
+const LOOKUP_INTERVAL_MS = 500
 
 type BroadcastTransaction = RelayClient['broadcastTransaction']
 type Broadcast = Parameters<BroadcastTransaction>[0]
@@ -54,22 +59,34 @@ export function createBroadcastMonitor(
 		deliveries.get(getDeliveryKey(delivery)) === delivery &&
 		client.getRelayUrl() === delivery.relayUrl
 
-	const hasReached = ({ report }: Delivery, stage: 'pool' | 'block') =>
+	const hasReached = ({ report }: Delivery, stage: Stage) =>
 		report !== null && (stage === 'pool' || report.height !== null)
 
-	async function monitorDelivery(delivery: Delivery): Promise<void> {
+	/** Looks the transaction up shortly before the timeout of `stage` and at it, unless it was pushed. */
+	async function waitForStage(
+		delivery: Delivery,
+		stage: Stage
+	): Promise<void> {
 		const { coin, id } = delivery
-		const timeoutsMs = DELIVERY_TIMEOUTS_MS[COINS[coin].network]
-		for (const stage of ['pool', 'block'] as const) {
-			await scope.waitForDelay(timeoutsMs[stage])
-			if (!isMonitored(delivery)) return
-			if (hasReached(delivery, stage)) continue
+		const timeoutMs = DELIVERY_TIMEOUTS_MS[COINS[coin].network][stage]
+		for (const delayMs of [
+			timeoutMs - LOOKUP_INTERVAL_MS,
+			LOOKUP_INTERVAL_MS
+		]) {
+			await scope.waitForDelay(delayMs)
+			if (!isMonitored(delivery) || hasReached(delivery, stage)) return
 			delivery.report = await client
 				.sendQuery(coin, 'transaction', { id })
 				.then(({ transaction }) => transaction)
 				.catch(() => null)
-			if (isMonitored(delivery) && !hasReached(delivery, stage))
-				return client.leaveRelay()
+		}
+	}
+
+	async function monitorDelivery(delivery: Delivery): Promise<void> {
+		for (const stage of ['pool', 'block'] as const) {
+			await waitForStage(delivery, stage)
+			if (!isMonitored(delivery)) return
+			if (!hasReached(delivery, stage)) return client.leaveRelay()
 		}
 	}
 

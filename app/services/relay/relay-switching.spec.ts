@@ -146,6 +146,24 @@ describe('with two relays', () => {
 		expect(connections).toEqual([])
 	})
 
+	it('stays on a relay whose node misses a message in one lookup', async () => {
+		const { device, network } = fixture
+		const connections = recordConnections()
+		let lookupId: string | number | undefined
+		device.rewriteFrames(frame => {
+			if (frame.type === 'query' && frame.method === 'transaction')
+				lookupId ??= frame.requestId
+			if (frame.type === 'result' && frame.requestId === lookupId)
+				return { ...frame, value: { transaction: null } }
+			return frame.type === 'tx' ? null : frame
+		})
+
+		await device.sendText('hello')
+		await network.advanceTime(2 * MINUTE_MS)
+
+		expect(connections).toEqual([])
+	})
+
 	it('changes the relay once in 10 minutes while the whole network is stalled', async () => {
 		const { chain, device, network } = fixture
 		const connections = recordConnections()
