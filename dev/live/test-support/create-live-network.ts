@@ -1,5 +1,6 @@
 import {
 	PASSPHRASE_ENTROPY_BYTE_COUNT,
+	calculateTransactionId,
 	convertToAdmTimestamp,
 	deriveMessagingKeys,
 	generatePassphrase,
@@ -60,10 +61,21 @@ export function createLiveNetwork({ nodeUrl, nethash, fundedPassphrase }) {
 		)
 	}
 
+	/** Resolves when a block includes `transaction`. */
+	async function confirmTransaction(transaction) {
+		const id = calculateTransactionId(transaction)
+		await broadcastTransaction(transaction)
+		await waitUntil(
+			async () =>
+				(await queryNode('transaction', { id })).transaction?.height
+		)
+	}
+
 	return {
 		node,
 		queryNode,
 		broadcastTransaction,
+		confirmTransaction,
 		fetchTimestamp,
 		/** Resolves to the relay's URL. */
 		async startRelay(options = {}) {

@@ -21,10 +21,22 @@ import { createDeviceStandIns } from '../../testing/create-device-stand-ins'
 import { waitUntil } from './create-live-network'
 
 /** The app's runtime on empty storage, with real timers and sockets, logged in as `account`. */
-export async function startLiveDevice({ relayUrl, account, customNode }) {
+export async function startLiveDevice({ relayUrls, account, customNode }) {
+	const createSocket = createSocketFactory(WebSocket)
+	const socketUrls = []
+	let droppedFrameTypes = []
 	const standIns = await createDeviceStandIns({
-		configuration: createDevelopmentConfiguration([relayUrl]),
-		createSocket: createSocketFactory(WebSocket),
+		configuration: createDevelopmentConfiguration(relayUrls),
+		createSocket(url, handlers) {
+			socketUrls.push(url)
+			return createSocket(url, {
+				...handlers,
+				onMessage(text) {
+					if (!droppedFrameTypes.includes(JSON.parse(text).type))
+						handlers.onMessage(text)
+				}
+			})
+		},
 		fetch
 	})
 	const { services, start, store } = createRuntime(standIns)
@@ -44,9 +56,15 @@ export async function startLiveDevice({ relayUrl, account, customNode }) {
 		account,
 		address: account.address,
 		logger: standIns.logger,
+		/** The relay URL of each connection attempt. */
+		socketUrls,
 		dispatch,
 		getState,
 		listMessages,
+		/** Discards the relay's frames of `frameTypes` from now on. */
+		dropFrames(frameTypes) {
+			droppedFrameTypes = frameTypes
+		},
 		async loadAllMessages(address) {
 			await dispatch(closeChat(address))
 			await dispatch(openChat(address))
