@@ -104,6 +104,8 @@ export type TransferErrorCode =
 	| 'foreign_pending_transaction'
 	/** A blocked Ethereum payment has to be unblocked or cancelled first. */
 	| 'blocked_transfer'
+	/** No pool has the cancellation of a blocked Ethereum payment yet. */
+	| 'cancellation_pending'
 	/** The amount needs more inputs than one transaction can hold. */
 	| 'transaction_too_large'
 	/** The reviewed values no longer hold; quote and review again. */

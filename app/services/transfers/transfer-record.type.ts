@@ -81,7 +81,7 @@ export interface AdmRecord extends RecordFields {
 	canSendAgain: boolean
 }
 
-/** Signed on this device. The first attempt is the original; the others replace it, or are mined copies of one. */
+/** Signed on this device. The first attempt is the original; the others replace it, or are malleated copies of one. */
 export interface SignedRecord extends CoinRecordFields {
 	origin: 'signed'
 	walletAddress: string

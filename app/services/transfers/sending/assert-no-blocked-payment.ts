@@ -4,15 +4,20 @@ import { TransferError } from '../transfer.error'
 
 import type { SendContext } from './send-context'
 
-/** Until a pool has the cancellation, the payment that it replaces is what would execute. */
-async function isCancelledInPool(
+/** Until a pool has a cancellation, the payment that it replaces is what would execute. */
+export async function assertCancellationsInPool(
 	{ relay }: SendContext,
-	{ coin, hash, replacement }: SignedRecord
-): Promise<boolean> {
-	return (
-		replacement === 'cancel' &&
-		(await lookUpTransaction(relay, coin, hash)).transaction !== null
-	)
+	blockedRecords: readonly SignedRecord[]
+): Promise<void> {
+	for (const { coin, hash, replacement } of blockedRecords)
+		if (
+			replacement === 'cancel' &&
+			!(await lookUpTransaction(relay, coin, hash)).transaction
+		)
+			throw new TransferError(
+				'cancellation_pending',
+				'no pool has the cancellation of a blocked payment'
+			)
 }
 
 /** A new transfer takes the missing nonce, and would execute the blocked payments without the user's consent. */
@@ -20,10 +25,10 @@ export async function assertNoBlockedPayment(
 	context: SendContext,
 	blockedRecords: readonly SignedRecord[]
 ): Promise<void> {
-	for (const record of blockedRecords)
-		if (!(await isCancelledInPool(context, record)))
-			throw new TransferError(
-				'blocked_transfer',
-				'a pending payment waits for the nonce of a rejected transfer'
-			)
+	if (blockedRecords.some(({ replacement }) => replacement !== 'cancel'))
+		throw new TransferError(
+			'blocked_transfer',
+			'a pending payment waits for the nonce of a rejected transfer'
+		)
+	await assertCancellationsInPool(context, blockedRecords)
 }

@@ -1,6 +1,6 @@
-import type { DatabaseTransaction } from '@/services/database/database.service'
 import { getCurrentTimeMs } from '@/services/wallets/get-current-time'
 
+import { saveWithClaim } from '../save-with-claim'
 import {
 	findCurrentAttempt,
 	getPlanFee,
@@ -68,30 +68,6 @@ export async function commitAdmOrder(
 		.catch(rethrowAsAdmTransferError)
 }
 
-/** Stores `record`, whose last attempt is new, together with that attempt's claim. */
-async function saveWithClaim(
-	{ messaging, writer }: SendContext,
-	transaction: DatabaseTransaction,
-	{ record, attempt }: CommittedAttempt,
-	replacesHash?: string
-): Promise<CommittedAttempt> {
-	const { id, coin, amount, comment, partnerAddress } = record
-	await writer.saveRecord(transaction, record)
-	if (partnerAddress === null) return { record, attempt }
-	const heldClaimId = await messaging.enqueueClaim(transaction, {
-		partnerAddress,
-		claim: { coin, amount, comment, hash: attempt.hash, replacesHash }
-	})
-	// The ledger observer has added the claim to the stored record's `messageIds`.
-	const messageIds = (await findRecord(transaction, id))?.messageIds ?? []
-	await writer.saveRecord(transaction, {
-		...record,
-		messageIds,
-		attempts: [...record.attempts.slice(0, -1), { ...attempt, heldClaimId }]
-	})
-	return { record, attempt }
-}
-
 async function assertOrderCurrent(
 	context: SendContext,
 	order: CoinOrder
@@ -152,11 +128,11 @@ export async function commitCoinOrder(
 		attempt,
 		await getCurrentTimeMs(context)
 	)
-	return context.database.runTransaction(async transaction => {
+	await context.database.runTransaction(async transaction => {
 		// Signing is deterministic, so sending a rejected transfer again can give the same bytes.
 		const previous = await findRecord(transaction, record.id)
 		if (!previous)
-			return saveWithClaim(context, transaction, { record, attempt })
+			return saveWithClaim(context, transaction, record, attempt)
 		if (previous.origin !== 'signed' || !isRejected(previous))
 			throw new TransferError(
 				'quote_expired',
@@ -170,15 +146,14 @@ export async function commitCoinOrder(
 		const otherAttempts = attempts.filter(
 			({ hash }) => hash !== attempt.hash
 		)
-		return saveWithClaim(context, transaction, {
-			record: {
-				...record,
-				messageIds,
-				attempts: [...otherAttempts, attempt]
-			},
+		return saveWithClaim(
+			context,
+			transaction,
+			{ ...record, messageIds, attempts: [...otherAttempts, attempt] },
 			attempt
-		})
+		)
 	})
+	return { record, attempt }
 }
 
 export async function commitReplacementOrder(
@@ -216,11 +191,10 @@ export async function commitReplacementOrder(
 				attempt
 			]
 		})
-		return saveWithClaim(
-			context,
-			transaction,
-			{ record, attempt },
-			replacedHash
-		)
+		await saveWithClaim(context, transaction, record, {
+			hash: attempt.hash,
+			replacesHash: replacedHash
+		})
+		return { record, attempt }
 	})
 }

@@ -116,7 +116,18 @@ it('refuses a new transfer until a pool has the cancellation of the blocked one'
 
 	await submitAction('cancel')
 
-	expect((await alice.quote(draft)).blocker).toBe('blocked_transfer')
+	expect((await alice.quote(draft)).blocker).toBe('cancellation_pending')
+})
+
+it('refuses to unblock a transfer until a pool has its cancellation', async () => {
+	const { chain, quoteAction, submitAction } = await setUpNonceGap()
+	chain.setBroadcastBehavior('drop')
+
+	await submitAction('cancel')
+
+	await expect(quoteAction('unblock')).rejects.toMatchObject({
+		code: 'cancellation_pending'
+	})
 })
 
 it('refuses a reviewed transfer when the pool has lost the cancellation since', async () => {
@@ -127,7 +138,7 @@ it('refuses a reviewed transfer when the pool has lost the cancellation since', 
 	chain.pool.delete(waiting.getTransfer().hash)
 
 	await expect(alice.submit(id)).rejects.toMatchObject({
-		code: 'blocked_transfer'
+		code: 'cancellation_pending'
 	})
 })
 

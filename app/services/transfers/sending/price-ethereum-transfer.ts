@@ -9,7 +9,10 @@ import {
 import type { SigningPlan } from '../transfer-record.type'
 import { TransferError } from '../transfer.error'
 
-import { assertNoBlockedPayment } from './assert-no-blocked-payment'
+import {
+	assertCancellationsInPool,
+	assertNoBlockedPayment
+} from './assert-no-blocked-payment'
 import { catchShortfall } from './catch-shortfall'
 import { estimateGas, readEthereumFunds } from './ethereum-funds'
 import type { CoinOrder } from './order.type'
@@ -117,12 +120,9 @@ export async function assertEthereumPlanCurrent(
 ): Promise<void> {
 	const funds = await readEthereumFunds(context, order.coin, plan.ownAddress)
 	// By unblocking, the user consents to every waiting payment but the cancelled ones.
-	await assertNoBlockedPayment(
-		context,
-		funds.blockedRecords.filter(
-			({ replacement }) => !order.isUnblocking || replacement === 'cancel'
-		)
-	)
+	if (order.isUnblocking)
+		await assertCancellationsInPool(context, funds.blockedRecords)
+	else await assertNoBlockedPayment(context, funds.blockedRecords)
 	const isCovered =
 		order.amount <= funds.availableAmount &&
 		plan.call.value + plan.gas.maximumFee <= funds.availableEther

@@ -5,6 +5,7 @@ import type { ReplacementQuote } from '@/types/transfer.type'
 import { findRecord } from '../storage/transfer-queries'
 import { TransferError } from '../transfer.error'
 
+import { assertCancellationsInPool } from './assert-no-blocked-payment'
 import { estimateGas, readEthereumFunds } from './ethereum-funds'
 import type { CoinOrder } from './order.type'
 import { recheckRejectedTransfers } from './recheck-rejected-transfers'
@@ -33,6 +34,7 @@ export async function quoteUnblocking(
 			'not_replaceable',
 			'the transfer is not blocked'
 		)
+	await assertCancellationsInPool(context, blockedRecords)
 
 	const call = createTransferCall({
 		coin: 'ETH',

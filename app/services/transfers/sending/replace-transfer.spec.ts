@@ -132,6 +132,19 @@ it('keeps the original pending when its replacement is rejected', async () => {
 	})
 })
 
+it('repeats the cancellation, not the payment, when a node loses both and rejects it once', async () => {
+	const { chain, getTransfer, submitReplacement } =
+		await setUpStalledTransfer('ETH')
+	chain.setBroadcastBehavior('stall', 1)
+	await submitReplacement('cancel')
+
+	chain.pool.clear()
+	chain.setBroadcastBehavior('reject', 1)
+	await network.waitUntil(() => isSettled(getTransfer()))
+
+	expect(getTransfer().failure).toEqual({ code: 'cancelled' })
+})
+
 it('does not restore the payment when a cancellation is sped up', async () => {
 	const { chain, quoteStalledTransfer, submitReplacement } =
 		await setUpStalledTransfer('ETH')

@@ -1,5 +1,9 @@
 import { calculateUnsignedId } from '@sealpost/core'
 
+import type { DatabaseTransaction } from '@/services/database/database.service'
+import { MessagingError } from '@/services/messaging/messaging.error'
+
+import { saveWithClaim } from '../save-with-claim'
 import { findRecord } from '../storage/transfer-queries'
 import type { TransferContext } from '../transfer-context.type'
 import { formatWalletTransferId } from '../transfer-defaults'
@@ -7,47 +11,88 @@ import type { SignedRecord } from '../transfer-record.type'
 
 import { lookUpTransaction } from './observation'
 
-/**
- * Anyone can re-encode the signatures of a legacy transaction, which changes its
- * id and not its payment. When such a copy of an attempt is mined, it becomes an
- * attempt too, in place of the row that the history made for it.
- */
-export async function adoptMalleatedCopy(
-	{ database, rawTransactions, relay, writer }: TransferContext,
-	record: SignedRecord
-): Promise<SignedRecord> {
-	const { conflictHash: hash, network } = record
+/** A relay can invent any number of copies, and the claim of each costs an ADM fee. */
+const MAXIMUM_COPY_COUNT = 3
+
+interface MalleatedCopy {
+	hash: string
+	rawTx: string
+	/** The newest attempt that differs from the copy only in its signatures. */
+	replacesHash: string
+}
+
+async function findMalleatedCopy(
+	{ rawTransactions, relay }: TransferContext,
+	{ attempts, conflictHash: hash, network }: SignedRecord
+): Promise<MalleatedCopy | null> {
 	if (
 		network === 'ETH' ||
 		hash === null ||
-		record.attempts.some(attempt => attempt.hash === hash)
+		attempts.some(attempt => attempt.hash === hash) ||
+		!(await lookUpTransaction(relay, network, hash)).transaction
 	)
-		return record
-	const { transaction: copy } = await lookUpTransaction(relay, network, hash)
-	if (!copy || copy.height === null) return record
+		return null
 	const { rawTx } = await rawTransactions.getUtxoTransaction(network, hash)
 	const unsignedId = calculateUnsignedId({ network, rawTx })
-	const original = record.attempts.find(
+	const equalAttempts = attempts.filter(
 		attempt =>
 			calculateUnsignedId({ network, rawTx: attempt.rawTx }) ===
 			unsignedId
 	)
-	if (!original) return record
+	const replacesHash = equalAttempts.at(-1)?.hash
+	return replacesHash && equalAttempts.length <= MAXIMUM_COPY_COUNT
+		? { hash, rawTx, replacesHash }
+		: null
+}
 
-	return database.runTransaction(async transaction => {
+async function saveCopy(
+	context: TransferContext,
+	transaction: DatabaseTransaction,
+	storedRecord: SignedRecord,
+	{ hash, rawTx, replacesHash }: MalleatedCopy
+): Promise<SignedRecord> {
+	const record = {
+		...storedRecord,
+		// The copy follows its original, so that it never supersedes a later cancellation.
+		attempts: storedRecord.attempts.flatMap(attempt =>
+			attempt.hash === replacesHash
+				? [attempt, { ...attempt, hash, rawTx, heldClaimId: null }]
+				: [attempt]
+		)
+	}
+	try {
+		return await saveWithClaim(context, transaction, record, {
+			hash,
+			replacesHash
+		})
+	} catch (error) {
+		// `record` is stored at this point, and its status must not depend on the ADM balance.
+		if (
+			error instanceof MessagingError &&
+			error.code === 'insufficient_balance'
+		)
+			return record
+		throw error
+	}
+}
+
+/**
+ * Anyone can re-encode the signatures of a legacy transaction, which changes its
+ * id and not its payment. Such a copy of an attempt becomes an attempt too, in
+ * place of the row that the history made for it, and is announced in the chat.
+ */
+export async function adoptMalleatedCopy(
+	context: TransferContext,
+	record: SignedRecord
+): Promise<SignedRecord> {
+	const copy = await findMalleatedCopy(context, record)
+	if (!copy) return record
+	return context.database.runTransaction(async transaction => {
 		const storedRecord = await findRecord(transaction, record.id)
 		if (storedRecord?.origin !== 'signed') return record
-		const rowId = formatWalletTransferId({ ...record, hash })
+		const rowId = formatWalletTransferId({ ...record, hash: copy.hash })
 		if ((await findRecord(transaction, rowId))?.origin === 'history')
-			await writer.deleteRecord(transaction, rowId)
-		const adoptedRecord = {
-			...storedRecord,
-			attempts: [
-				...storedRecord.attempts,
-				{ ...original, hash, rawTx, heldClaimId: null }
-			]
-		}
-		await writer.saveRecord(transaction, adoptedRecord)
-		return adoptedRecord
+			await context.writer.deleteRecord(transaction, rowId)
+		return saveCopy(context, transaction, storedRecord, copy)
 	})
 }
