@@ -2,6 +2,7 @@ import { hexToBytes } from '@noble/hashes/utils.js'
 import {
 	type Coin,
 	type MessagePayload,
+	type UtxoNetwork,
 	decryptMessage,
 	parseMessagePayload
 } from '@sealpost/core'
@@ -102,12 +103,12 @@ function describePayment(
 }
 
 /** The first output is the recipient's; the second is change. */
-function describeBitcoinEntry({
-	inputs: [input],
-	outputs: [output]
-}: UtxoEntry): TransactionDescription | null {
+function describeUtxoEntry(
+	coin: UtxoNetwork,
+	{ inputs: [input], outputs: [output] }: UtxoEntry
+): TransactionDescription | null {
 	return input?.address && output?.address
-		? describePayment('BTC', input.address, output.address, output.amount)
+		? describePayment(coin, input.address, output.address, output.amount)
 		: null
 }
 
@@ -171,7 +172,11 @@ export function createChainObserver(
 
 	const readers = [
 		observeChain(chains.ADM, entry => describeAdmEntry(entry, users)),
-		observeChain(chains.BTC, describeBitcoinEntry),
+		...[chains.BTC, chains.DOGE, chains.DASH].map(chain =>
+			observeChain(chain, entry =>
+				describeUtxoEntry(chain.network, entry)
+			)
+		),
 		observeChain(chains.ETH, describeEthereumEntry)
 	]
 	return {

@@ -26,7 +26,14 @@ import {
 	USER_NAMES
 } from './simulation.constant'
 
-const BALANCES = { ADM: '100', BTC: '0.05', ETH: '1', USDT: '500' }
+const BALANCES = {
+	ADM: '100',
+	BTC: '0.05',
+	ETH: '1',
+	USDT: '500',
+	DOGE: '500',
+	DASH: '2'
+}
 const FUNDING_AGE_MS = 3_600_000
 /** Puts the funding below every reorganization and finality depth. */
 const FUNDING_DEPTH = 100
@@ -66,7 +73,7 @@ function fundAccounts(network: TestNetwork): {
 		balances: BALANCES
 	})
 	for (const account of accounts) {
-		for (const coin of ['BTC', 'ETH'] as const) {
+		for (const coin of ['BTC', 'ETH', 'DOGE', 'DASH'] as const) {
 			forger.sendCoins({
 				coin,
 				recipient: account.getCoinAddress(coin),

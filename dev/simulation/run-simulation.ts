@@ -17,8 +17,6 @@ import { type SimulatedDevice, createSimulatedDevice } from './simulated-device'
 import { DEVICE_USER_NAMES } from './simulation.constant'
 import type { Simulation } from './simulation.type'
 
-const UNUSED_CHAIN_OPTIONS = { blockIntervalMs: 3_600_000 }
-
 export interface SimulationResult {
 	seed: number
 	/** Names the seed, the invariant and the item; `null` when all invariants held. */
@@ -43,8 +41,8 @@ function createNetwork(
 			ADM: { blockIntervalMs: 5000 },
 			BTC: { blockIntervalMs: 40_000 },
 			ETH: { blockIntervalMs: 8000 },
-			DOGE: UNUSED_CHAIN_OPTIONS,
-			DASH: UNUSED_CHAIN_OPTIONS
+			DOGE: { blockIntervalMs: 20_000 },
+			DASH: { blockIntervalMs: 30_000 }
 		},
 		prepareChains(chains) {
 			for (const [name, snapshot] of chainSnapshots)

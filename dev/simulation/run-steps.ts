@@ -1,5 +1,6 @@
 import { showChats } from './device-screens'
 import { FAULTS } from './faults'
+import { runAction } from './run-action'
 import type { SimulatedDevice } from './simulated-device'
 import type { EndFault, Simulation } from './simulation.type'
 import { USER_ACTIONS } from './user-actions'
@@ -30,7 +31,7 @@ async function resumeDevice(
 
 /** The action continues in the background, so it overlaps later actions and faults. */
 function startAction(simulation: Simulation, device: SimulatedDevice): void {
-	const { random, recordEvent } = simulation
+	const { random } = simulation
 	const { name, options } = random.drawItem(
 		USER_ACTIONS.flatMap(({ listOptions, name, weight }) => {
 			const options = listOptions(simulation, device)
@@ -40,17 +41,7 @@ function startAction(simulation: Simulation, device: SimulatedDevice): void {
 			)
 		})
 	)
-	recordEvent(`action: ${name}`, device.name)
-	random
-		.drawItem(options)()
-		.catch((error: unknown) => {
-			if (error instanceof TypeError || error instanceof ReferenceError)
-				simulation.unexpectedErrors.push(error)
-			recordEvent(
-				'action refused or interrupted',
-				`${name} on ${device.name}: ${error}`
-			)
-		})
+	void runAction(simulation, device, name, random.drawItem(options))
 }
 
 function drawPauseMs({ random }: Simulation): number {

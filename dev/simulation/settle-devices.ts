@@ -5,8 +5,10 @@ import { watchWallet } from '@/store/wallets/wallets.thunk'
 import { listTransfers, showChats, showWallets } from './device-screens'
 import { findFinalViolation } from './invariants'
 import { isAwaitingUnseenTimeout } from './invariants/find-pending-item'
+import { runAction } from './run-action'
 import { SIMULATED_COINS, SIMULATED_NETWORKS } from './simulation.constant'
 import type { Simulation } from './simulation.type'
+import { listResumptions } from './user-actions'
 
 const CHECK_INTERVAL_MS = 20_000
 /** Lets every late frame arrive and every unanswered request time out. */
@@ -34,6 +36,23 @@ function watchWalletsAfterLoss({ devices }: Simulation): void {
 			for (const coin of SIMULATED_COINS) app.dispatch(watchWallet(coin))
 }
 
+/** A transfer on hold stays pending until its sender acts. One resumption fills one missing nonce. */
+async function resumeBlockedTransfers(simulation: Simulation): Promise<void> {
+	for (const device of simulation.devices) {
+		const [resumeTransfer] = listResumptions(simulation, device)
+		if (resumeTransfer)
+			await simulation.network.awaitResult(
+				runAction(
+					simulation,
+					device,
+					'resumption after the faults',
+					resumeTransfer
+				),
+				MAX_SETTLING_TIME_MS
+			)
+	}
+}
+
 function hasPoolTransactions({ network }: Simulation): boolean {
 	return SIMULATED_NETWORKS.some(name => network.chains[name].pool.size > 0)
 }
@@ -51,6 +70,7 @@ async function waitForInvariants(
 				Promise.all([showChats(device), showWallets(device)]),
 				MAX_SETTLING_TIME_MS
 			)
+		await resumeBlockedTransfers(simulation)
 		if (elapsedMs >= MAX_SETTLING_TIME_MS)
 			return findFinalViolation(simulation, options)
 		if (
@@ -85,9 +105,11 @@ export async function settleDevices(
 	const violation = await waitForInvariants(simulation, {
 		hasUnseenTimeoutElapsed: false
 	})
-	const hasUnseenTransfer = simulation.devices
-		.flatMap(listTransfers)
-		.some(transfer => isAwaitingUnseenTimeout(simulation, transfer))
+	const hasUnseenTransfer = simulation.devices.some(device =>
+		listTransfers(device).some(transfer =>
+			isAwaitingUnseenTimeout(simulation, device, transfer)
+		)
+	)
 	if (violation || !hasUnseenTransfer) return violation
 	await skipUnseenTimeout(simulation)
 	return waitForInvariants(simulation, { hasUnseenTimeoutElapsed: true })

@@ -1,7 +1,14 @@
-export const SIMULATED_NETWORKS = ['ADM', 'BTC', 'ETH'] as const
+export const SIMULATED_NETWORKS = ['ADM', 'BTC', 'ETH', 'DOGE', 'DASH'] as const
 export type SimulatedNetwork = (typeof SIMULATED_NETWORKS)[number]
 
-export const SIMULATED_COINS = ['ADM', 'BTC', 'ETH', 'USDT'] as const
+export const SIMULATED_COINS = [
+	'ADM',
+	'BTC',
+	'ETH',
+	'USDT',
+	'DOGE',
+	'DASH'
+] as const
 export type SimulatedCoin = (typeof SIMULATED_COINS)[number]
 
 export const USER_NAMES = ['alice', 'bob', 'carol'] as const
@@ -15,5 +22,7 @@ export const BASE_AMOUNTS: Record<SimulatedCoin, bigint> = {
 	ADM: 100_000_000n,
 	BTC: 100_000n,
 	ETH: 10n ** 15n,
-	USDT: 1_000_000n
+	USDT: 1_000_000n,
+	DOGE: 200_000_000n,
+	DASH: 1_000_000n
 }

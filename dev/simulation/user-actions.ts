@@ -1,11 +1,10 @@
-import {
-	COINS,
-	type Coin,
-	type ReplacementKind,
-	formatAmount
-} from '@sealpost/core'
+import { COINS, type Coin, formatAmount } from '@sealpost/core'
 
-import type { TransferRecipient } from '@/types/transfer.type'
+import type {
+	ReplacementAction,
+	Transfer,
+	TransferRecipient
+} from '@/types/transfer.type'
 
 import {
 	retryMessage,
@@ -139,32 +138,65 @@ async function sendPayment(
 	)
 }
 
+function sendNewPayment(
+	simulation: Simulation,
+	device: SimulatedDevice,
+	{
+		coin,
+		partner,
+		recipientKind
+	}: {
+		coin: SimulatedCoin
+		partner: User
+		recipientKind: TransferRecipient['kind']
+	}
+): Promise<void> {
+	return sendPayment(simulation, device, {
+		coin,
+		amount:
+			BASE_AMOUNTS[coin] +
+			BigInt(simulation.orders.allocateSequenceNumber()),
+		recipient:
+			recipientKind === 'partner'
+				? { kind: 'partner', address: partner.address }
+				: { kind: 'address', text: partner.getCoinAddress(coin) }
+	})
+}
+
 function createPaymentAction(
 	coin: SimulatedCoin,
 	recipientKind: TransferRecipient['kind'],
 	weight: number
 ): WeightedAction {
-	const isInChat = recipientKind === 'partner'
-	const createRecipient = (partner: User): TransferRecipient =>
-		isInChat
-			? { kind: 'partner', address: partner.address }
-			: { kind: 'address', text: partner.getCoinAddress(coin) }
 	return {
-		name: `${coin} ${isInChat ? 'in chat' : 'to address'}`,
+		name: `${coin} ${recipientKind === 'partner' ? 'in chat' : 'to address'}`,
 		weight,
 		listOptions: (simulation, device) =>
 			listPartners(simulation, device).map(
 				partner => () =>
-					sendPayment(simulation, device, {
+					sendNewPayment(simulation, device, {
 						coin,
-						amount:
-							BASE_AMOUNTS[coin] +
-							BigInt(simulation.orders.allocateSequenceNumber()),
-						recipient: createRecipient(partner)
+						partner,
+						recipientKind
 					})
 			)
 	}
 }
+
+/** A transfer goes on hold only behind an unmined one, which separate steps rarely produce. */
+const listConsecutivePayments: UserAction = (simulation, device) =>
+	listPartners(simulation, device).map(partner => async () => {
+		const recipientKind = simulation.random.drawItem([
+			'partner',
+			'address'
+		] as const)
+		for (const coin of ['ETH', 'USDT'] as const)
+			await sendNewPayment(simulation, device, {
+				coin,
+				partner,
+				recipientKind
+			})
+	})
 
 const listAdmResends: UserAction = ({ orders }, device) =>
 	listTransfers(device)
@@ -203,16 +235,32 @@ const listCoinResends: UserAction = (simulation, device) =>
 		)
 
 /** A replacement is no order: it must never add a second payment. */
-function createReplacementAction(kind: ReplacementKind): UserAction {
+function createReplacementAction(
+	kind: ReplacementAction,
+	isOffered: (transfer: Transfer) => boolean
+): UserAction {
 	return (_simulation, device) =>
 		listTransfers(device)
-			.filter(({ isReplaceable }) => isReplaceable)
+			.filter(isOffered)
 			.map(({ id }) => async () => {
 				const { dispatch } = device.app
 				const quote = await dispatch(quoteReplacement(id, kind))
 				await dispatch(submitTransfer(quote.id, TEST_PIN))
 			})
 }
+
+const listSpeedUps = createReplacementAction(
+	'speed_up',
+	({ isBlocked, isReplaceable }) => isReplaceable && !isBlocked
+)
+const listCancellations = createReplacementAction(
+	'cancel',
+	({ isReplaceable }) => isReplaceable
+)
+export const listResumptions = createReplacementAction(
+	'unblock',
+	({ isBlocked }) => isBlocked === true
+)
 
 export const USER_ACTIONS: readonly WeightedAction[] = [
 	{ name: 'message', weight: 10, listOptions: listTexts },
@@ -226,16 +274,14 @@ export const USER_ACTIONS: readonly WeightedAction[] = [
 	createPaymentAction('ETH', 'address', 1),
 	createPaymentAction('USDT', 'partner', 1),
 	createPaymentAction('USDT', 'address', 1),
+	createPaymentAction('DOGE', 'partner', 1),
+	createPaymentAction('DOGE', 'address', 1),
+	createPaymentAction('DASH', 'partner', 1),
+	createPaymentAction('DASH', 'address', 1),
+	{ name: 'ETH, then USDT', weight: 3, listOptions: listConsecutivePayments },
 	{ name: 'ADM sent again', weight: 10, listOptions: listAdmResends },
 	{ name: 'coin sent again', weight: 3, listOptions: listCoinResends },
-	{
-		name: 'speed-up',
-		weight: 3,
-		listOptions: createReplacementAction('speed_up')
-	},
-	{
-		name: 'cancellation',
-		weight: 2,
-		listOptions: createReplacementAction('cancel')
-	}
+	{ name: 'speed-up', weight: 3, listOptions: listSpeedUps },
+	{ name: 'cancellation', weight: 2, listOptions: listCancellations },
+	{ name: 'resumption', weight: 20, listOptions: listResumptions }
 ]

@@ -18,6 +18,7 @@ import {
 import {
 	createBroadcastFault,
 	delayNode,
+	evictPreviousNonce,
 	failNode,
 	reorganizeChain,
 	reversePool,
@@ -44,6 +45,8 @@ export const FAULTS: readonly Fault[] = [
 	createBroadcastFault('acknowledged, then dropped', 'drop'),
 	createBroadcastFault('stalled in the pool', 'stall'),
 	createBroadcastFault('lost node reply', 'lose_reply'),
+	evictPreviousNonce,
+	evictPreviousNonce,
 	stopRelay,
 	failNode,
 	delayNode,

@@ -1,3 +1,4 @@
+import { getPoolEntries } from '../../chains/chain-state'
 import type { BroadcastBehavior } from '../../chains/chain.type'
 import {
 	SIMULATED_NETWORKS,
@@ -6,13 +7,15 @@ import {
 import type { Fault } from '../simulation.type'
 
 /**
- * The app treats a block as final at a depth of 30 on ADM, 6 on BTC and 64 on
- * ETH, which no reorganization of the real networks reaches.
+ * The app treats a block as final at a depth of 30 on ADM, 6 on BTC and DASH, 64
+ * on ETH and 20 on DOGE, which no reorganization of the real networks reaches.
  */
 const MAX_REORGANIZATION_DEPTHS: Record<SimulatedNetwork, number> = {
 	ADM: 10,
 	BTC: 2,
-	ETH: 14
+	ETH: 14,
+	DOGE: 7,
+	DASH: 2
 }
 const DISCARD_PROBABILITY = 0.3
 const MAX_LAG_BLOCK_COUNT = 5
@@ -35,6 +38,30 @@ export function createBroadcastFault(
 			}
 		})
 		return () => endFaults.forEach(endFault => endFault())
+	}
+}
+
+/**
+ * When the Ethereum pool gets a transaction, it evicts the sender's previous one
+ * and rejects the next broadcast. If that is the rebroadcast of the evicted
+ * transaction, the later transfer goes on hold.
+ */
+export const evictPreviousNonce: Fault = ({ network, recordEvent }) => {
+	const chain = network.chains.ETH
+	const unsubscribe = chain.subscribe({
+		onPoolEntry({ from, nonce }) {
+			const previousEntry = getPoolEntries(chain).find(
+				entry => entry.from === from && entry.nonce === nonce - 1
+			)
+			if (!previousEntry) return
+			recordEvent('evicted from the pool', previousEntry.id)
+			chain.pool.delete(previousEntry.id)
+			chain.setBroadcastBehavior('reject', 1)
+		}
+	})
+	return () => {
+		unsubscribe()
+		chain.setBroadcastBehavior('accept')
 	}
 }
 

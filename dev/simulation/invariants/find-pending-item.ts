@@ -18,17 +18,35 @@ function isPendingMessage(device: SimulatedDevice, message: Message): boolean {
 	)
 }
 
+/** A resumption has no order, and a DOGE or DASH transfer is never replaceable. */
+function isSignedByDevice(
+	{ orders }: Simulation,
+	device: SimulatedDevice,
+	{ amount, coin, isReplaceable }: Transfer
+): boolean {
+	const label = formatPaymentLabel(coin, amount)
+	return (
+		isReplaceable ||
+		orders
+			.listOrders()
+			.some(order => order.device === device && order.label === label)
+	)
+}
+
 /** A transaction that the device did not sign and no node has is pending for 3 hours by design. */
 export function isAwaitingUnseenTimeout(
-	{ network }: Simulation,
+	simulation: Simulation,
+	device: SimulatedDevice,
 	transfer: Transfer
 ): boolean {
-	const { coin, hash, isReplaceable, status } = transfer
-	const { ledger, pool } = network.chains.getChain(COINS[coin].network)
+	const { coin, hash, status } = transfer
+	const { ledger, pool } = simulation.network.chains.getChain(
+		COINS[coin].network
+	)
 	return (
 		status === 'pending' &&
 		coin !== 'ADM' &&
-		!isReplaceable &&
+		!isSignedByDevice(simulation, device, transfer) &&
 		hash !== null &&
 		!pool.has(hash) &&
 		!ledger.findEntry(hash)
@@ -51,7 +69,7 @@ export function createPendingInvariant({
 				candidate =>
 					candidate.status === 'pending' &&
 					(hasUnseenTimeoutElapsed ||
-						!isAwaitingUnseenTimeout(simulation, candidate))
+						!isAwaitingUnseenTimeout(simulation, device, candidate))
 			)
 			if (transfer)
 				return `${device.name} shows "${formatPaymentLabel(transfer.coin, transfer.amount)}" (${transfer.hash}) as pending`
