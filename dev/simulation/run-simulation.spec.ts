@@ -1,7 +1,7 @@
 import { type InitialState, createInitialState } from './create-initial-state'
 import { runSimulation } from './run-simulation'
 
-const QUICK_SEEDS = [1, 2, 3, 4, 5, 6]
+const QUICK_SEEDS = [1, 2, 3, 4, 5, 10]
 
 let initialState: InitialState
 
