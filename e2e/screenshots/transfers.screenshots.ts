@@ -105,4 +105,21 @@ test('transfer on hold', async ({ openDevice, standIn, t }) => {
 	await captureScreen(page, 'transfer-on-hold')
 	await wallet.getButton('wallets:replacement.unblock.action').click()
 	await captureScreen(page, 'transfer-resume')
+	await wallet.closeSheet()
+
+	chain.setBroadcastBehavior('drop')
+	await page.getByText(t('wallets:transfer.statuses.blocked')).click()
+	await wallet.getButton('wallets:replacement.cancel.action').click()
+	await enterPin(page)
+	await page
+		.getByText(t('wallets:transfer.blockedCancellation'))
+		.scrollIntoViewIfNeeded()
+	await captureScreen(page, 'transfer-on-hold-cancelling')
+	await wallet.closeSheet()
+	await wallet.getButton('chat:composer.sendTransfer').click()
+	await wallet.chooseCoin('ETH')
+	await page
+		.getByText(t('send:failures.cancellation_pending.title'))
+		.scrollIntoViewIfNeeded()
+	await captureScreen(page, 'send-cancellation-pending')
 })
