@@ -11,14 +11,6 @@ export function findCurrentAttempt(
 	return record.attempts.filter(attempt => !attempt.isRejected).at(-1)
 }
 
-/** The cancellation that the user asked for last, also when a node rejected it. */
-export function findRequestedCancellation(
-	record: SignedRecord
-): SignedAttempt | undefined {
-	const lastAttempt = record.attempts.at(-1)
-	return lastAttempt?.replacement === 'cancel' ? lastAttempt : undefined
-}
-
 export function isRejected(record: SignedRecord): boolean {
 	return record.failure?.code === 'rejected'
 }

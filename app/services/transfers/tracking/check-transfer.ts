@@ -1,6 +1,6 @@
 import type { DatabaseTransaction } from '@/services/database/database.service'
 
-import { findCurrentAttempt, findRequestedCancellation } from '../signed-record'
+import { findCurrentAttempt } from '../signed-record'
 import { serializeRecord } from '../storage/record-json'
 import { findRecord, isCoinRecord } from '../storage/transfer-queries'
 import type { TransferContext } from '../transfer-context.type'
@@ -188,11 +188,6 @@ export async function checkTransfer(
 		!observation.lookupResults.has(attempt.hash) &&
 		!observation.conflict
 	)
-		await rebroadcastAttempt(
-			context,
-			record,
-			// A payment that the user has cancelled is never sent again.
-			findRequestedCancellation(record) ?? attempt
-		)
+		await rebroadcastAttempt(context, record, attempt)
 	return result
 }

@@ -41,6 +41,17 @@ test('a scroll settles once the list shows the requested row', () => {
 	expect(result.current.isSettled).toBe(true)
 })
 
+test('a row that fills the viewport is shown from its beginning', () => {
+	const { result, list } = startScroll()
+
+	reportViewableRow(result, 'target')
+	advanceTime(100)
+
+	expect(list.scrollToIndex).toHaveBeenLastCalledWith(
+		expect.objectContaining({ index: 1, viewPosition: 1 })
+	)
+})
+
 test('a scroll to a row that never becomes viewable times out', () => {
 	const { result } = startScroll()
 

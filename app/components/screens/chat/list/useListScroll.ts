@@ -29,12 +29,13 @@ interface ListScroll {
 }
 
 const SCROLLED_UP_OFFSET = 240
-const SCROLL_EVENT_INTERVAL_MS = 100
+/** Android drops a throttled event, and the list would miss the offset of the last attempt. */
+const SCROLL_EVENT_INTERVAL_MS = 16
 /** Long enough for the list to render and measure one more batch of rows. */
 const ATTEMPT_INTERVAL_MS = 60
 const MAX_ATTEMPT_COUNT = 50
 /** In the inverted list, 1 is the top of the viewport. */
-const VIEW_POSITIONS = { message: 0.5, unread: 0.9 }
+const VIEW_POSITIONS = { center: 0.5, top: 1 }
 
 export function useListScroll(
 	items: readonly MessageListItem[],
@@ -62,12 +63,17 @@ export function useListScroll(
 			({ message }) => message.id === target.messageId
 		)
 		if (index === -1) return true
+		const isViewable = viewableIdsRef.current.includes(target.messageId)
+		const fillsViewport = isViewable && viewableIdsRef.current.length === 1
 		listRef.current?.scrollToIndex({
 			index,
-			viewPosition: VIEW_POSITIONS[target.kind],
+			viewPosition:
+				target.kind === 'unread' || fillsViewport
+					? VIEW_POSITIONS.top
+					: VIEW_POSITIONS.center,
 			animated: false
 		})
-		return viewableIdsRef.current.includes(target.messageId)
+		return isViewable
 	})
 
 	useEffect(() => {
