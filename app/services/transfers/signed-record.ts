@@ -1,3 +1,5 @@
+import type { CoinNetwork } from '@/types/wallet.type'
+
 import type {
 	SignedAttempt,
 	SignedRecord,
@@ -36,12 +38,14 @@ export function listEthereumPlans(records: readonly SignedRecord[]) {
 	})
 }
 
+export function supportsReplacement(network: CoinNetwork): boolean {
+	return network === 'BTC' || network === 'ETH'
+}
+
 /** An exchanger follows only the hash that was announced first, so only a blocked deposit can be replaced, by its cancellation. */
 export function isReplaceable(record: SignedRecord): boolean {
-	const supportsReplacement =
-		record.network === 'BTC' || record.network === 'ETH'
 	return (
-		supportsReplacement &&
+		supportsReplacement(record.network) &&
 		record.status === 'pending' &&
 		record.height === null &&
 		(!record.isExchangerDeposit || record.isBlocked === true)

@@ -4,6 +4,7 @@ import { setUpSender } from '../test-support/transfer-scenarios'
 import {
 	createNetworkPerTest,
 	isConfirmed,
+	isSettled,
 	toAddress,
 	toBaseUnits
 } from '../test-support/wallet-user'
@@ -86,6 +87,18 @@ it('pays the blocked transfer and not the refused one when the user unblocks it'
 	expect([bob.getBalance('ETH'), bob.getBalance('USDT')].map(String)).toEqual(
 		['0', String(toBaseUnits('3', 'USDT'))]
 	)
+})
+
+it('pays the blocked transfer when the user unblocks it after a rejected cancellation', async () => {
+	const { chain, waiting, submitAction } = await setUpNonceGap()
+	chain.setBroadcastBehavior('reject', 1)
+	await submitAction('cancel')
+	chain.pool.delete(waiting.getTransfer().hash)
+
+	await submitAction('unblock')
+	await network.waitUntil(() => isSettled(waiting.getTransfer()))
+
+	expect(waiting.getTransfer().status).toBe('confirmed')
 })
 
 it('settles both transfers when the user unblocks the later one', async () => {

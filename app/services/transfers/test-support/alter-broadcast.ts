@@ -9,13 +9,14 @@ type TransactionFields = ReturnType<typeof RawTx.decode>
 const OP_PUSHDATA1 = 0x4c
 
 /** Returns a chain entry with altered bytes. The stand-in verifies no signature, so it shows what a relay can invent. */
-export function alterFirstBroadcast(
+export function alterBroadcast(
 	network: TestNetwork,
 	coin: UtxoNetwork,
-	alterFields: (fields: TransactionFields) => TransactionFields
+	alterFields: (fields: TransactionFields) => TransactionFields,
+	broadcastIndex = 0
 ) {
 	const { receivedBroadcasts, rules } = network.chains[coin]
-	const [rawTx] = receivedBroadcasts
+	const rawTx = receivedBroadcasts[broadcastIndex]
 	const alteredRawTx = bytesToHex(
 		RawTx.encode(alterFields(RawTx.decode(hexToBytes(rawTx))))
 	)

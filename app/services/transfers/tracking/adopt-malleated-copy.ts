@@ -12,13 +12,14 @@ import type { SignedRecord } from '../transfer-record.type'
 import { lookUpTransaction } from './observation'
 
 /** A relay can invent any number of copies, and the claim of each costs an ADM fee. */
-const MAXIMUM_COPY_COUNT = 3
+const MAXIMUM_ANNOUNCED_COPY_COUNT = 3
 
 interface MalleatedCopy {
 	hash: string
 	rawTx: string
 	/** The newest attempt that differs from the copy only in its signatures. */
 	replacesHash: string
+	shouldAnnounce: boolean
 }
 
 async function findMalleatedCopy(
@@ -40,25 +41,30 @@ async function findMalleatedCopy(
 			unsignedId
 	)
 	const replacesHash = equalAttempts.at(-1)?.hash
-	return replacesHash && equalAttempts.length <= MAXIMUM_COPY_COUNT
-		? { hash, rawTx, replacesHash }
-		: null
+	const shouldAnnounce = equalAttempts.length <= MAXIMUM_ANNOUNCED_COPY_COUNT
+	return replacesHash ? { hash, rawTx, replacesHash, shouldAnnounce } : null
 }
 
 async function saveCopy(
 	context: TransferContext,
 	transaction: DatabaseTransaction,
 	storedRecord: SignedRecord,
-	{ hash, rawTx, replacesHash }: MalleatedCopy
+	{ hash, rawTx, replacesHash, shouldAnnounce }: MalleatedCopy
 ): Promise<SignedRecord> {
 	const record = {
 		...storedRecord,
-		// The copy follows its original, so that it never supersedes a later cancellation.
-		attempts: storedRecord.attempts.flatMap(attempt =>
-			attempt.hash === replacesHash
-				? [attempt, { ...attempt, hash, rawTx, heldClaimId: null }]
-				: [attempt]
-		)
+		conflictHash: null,
+		attempts: storedRecord.attempts.flatMap(attempt => {
+			if (attempt.hash !== replacesHash) return [attempt]
+			// A node that has the copy rejects the original, which is then no failure.
+			const original = { ...attempt, isRejected: false }
+			// The copy follows its original, so that it never supersedes a later cancellation.
+			return [original, { ...original, hash, rawTx, heldClaimId: null }]
+		})
+	}
+	if (!shouldAnnounce) {
+		await context.writer.saveRecord(transaction, record)
+		return record
 	}
 	try {
 		return await saveWithClaim(context, transaction, record, {
@@ -89,7 +95,11 @@ export async function adoptMalleatedCopy(
 	if (!copy) return record
 	return context.database.runTransaction(async transaction => {
 		const storedRecord = await findRecord(transaction, record.id)
-		if (storedRecord?.origin !== 'signed') return record
+		if (
+			storedRecord?.origin !== 'signed' ||
+			storedRecord.conflictHash !== copy.hash
+		)
+			return record
 		const rowId = formatWalletTransferId({ ...record, hash: copy.hash })
 		if ((await findRecord(transaction, rowId))?.origin === 'history')
 			await context.writer.deleteRecord(transaction, rowId)

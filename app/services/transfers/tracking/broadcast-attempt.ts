@@ -70,5 +70,14 @@ export async function rebroadcastAttempt(
 		if (parentAttempt)
 			await rebroadcastAttempt(context, parent, parentAttempt)
 	}
-	await broadcastAttempt(context, record, attempt)
+	if (attempt.replacement !== 'cancel') {
+		await broadcastAttempt(context, record, attempt)
+		return
+	}
+	// The reply is ignored: a rejection would restore the payment without the user's knowledge.
+	await context.relay.broadcastTransaction({
+		coin: record.coin,
+		id: attempt.hash,
+		rawTx: attempt.rawTx
+	})
 }

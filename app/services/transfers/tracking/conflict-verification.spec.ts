@@ -1,5 +1,5 @@
 import {
-	alterFirstBroadcast,
+	alterBroadcast,
 	malleateScripts
 } from '../test-support/alter-broadcast'
 import { setUpSender } from '../test-support/transfer-scenarios'
@@ -11,7 +11,7 @@ const network = createNetworkPerTest()
 
 function mineAlteredBroadcast(coin, alterFields) {
 	network.chains[coin].confirmEntries([
-		alterFirstBroadcast(network, coin, alterFields)
+		alterBroadcast(network, coin, alterFields)
 	])
 }
 

@@ -1,5 +1,6 @@
 import type { TransferFailure } from '@/types/transfer.type'
 
+import { supportsReplacement } from '../signed-record'
 import { getTransactionSpendKeys } from '../spend-keys'
 import { PENDING_STATE } from '../transfer-defaults'
 import type {
@@ -99,7 +100,11 @@ function applyCandidate(
 			blockTimeMs !== null &&
 			Math.abs(blockTimeMs - attempt.claimedAtMs) >
 				TRACKING_RULES[record.network].claimTimeToleranceMs,
-		replacement: attempt.isReplacement ? replacement : null,
+		// On the other networks, a replacing claim announces a malleated copy.
+		replacement:
+			attempt.isReplacement && supportsReplacement(record.network)
+				? replacement
+				: null,
 		unseenSinceMs: null
 	}
 }
