@@ -37,7 +37,7 @@ async function startParticipant(account, partner) {
 	const [firstUrl, secondUrl] = await Promise.all(
 		relays.map(({ url }) => url)
 	)
-	const device = await startLiveDevice({ relayUrl: secondUrl, account })
+	const device = await startLiveDevice({ relayUrls: [secondUrl], account })
 	devices.push(device)
 	// An added relay is preferred to the configured one.
 	device.dispatch(addRelay(firstUrl))
